@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'internmap',
   'supercluster',
   'kdbush',
+  'fast-check',
+  'pure-rand',
 ];
 
 module.exports = {
