@@ -1,0 +1,56 @@
+package mailer
+
+import (
+	_ "embed"
+	"fmt"
+	"html/template"
+	"strings"
+)
+
+//go:embed notice.html
+var noticeSource string
+
+var noticeTemplate = template.Must(template.New("notice").Parse(noticeSource))
+
+// Notice is a mail that Entente itself writes to a user, such as a sign-in code or a digest.
+type Notice struct {
+	To         Address
+	Subject    string
+	Heading    string
+	Paragraphs []string
+	// Code is shown large, for the user to type into the app.
+	Code     string
+	Sections []NoticeSection
+	Footer   string
+}
+
+// NoticeSection is a titled list in a Notice.
+type NoticeSection struct {
+	Title string
+	Items []string
+}
+
+// BuildNotice renders a notice as a message with a text and an HTML body.
+func BuildNotice(notice Notice) (Message, error) {
+	var html strings.Builder
+	if err := noticeTemplate.Execute(&html, notice); err != nil {
+		return Message{}, fmt.Errorf("render notice: %w", err)
+	}
+
+	blocks := append([]string{notice.Heading}, notice.Paragraphs...)
+	if notice.Code != "" {
+		blocks = append(blocks, notice.Code)
+	}
+	for _, section := range notice.Sections {
+		blocks = append(blocks, section.Title+"\n- "+strings.Join(section.Items, "\n- "))
+	}
+	blocks = append(blocks, notice.Footer)
+
+	return Message{
+		To:       []Address{notice.To},
+		Subject:  notice.Subject,
+		TextBody: strings.Join(blocks, "\n\n") + "\n",
+		HTMLBody: html.String(),
+		Headers:  map[string]string{"Auto-Submitted": "auto-generated"},
+	}, nil
+}
