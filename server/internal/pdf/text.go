@@ -1,0 +1,110 @@
+package pdf
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+	"sync"
+	"unicode"
+
+	"github.com/jung-kurt/gofpdf"
+	"golang.org/x/image/font/sfnt"
+	"golang.org/x/text/unicode/norm"
+)
+
+// maximumRune is the last code point that gofpdf accepts; a higher one fails the whole document.
+const maximumRune = 0xFFFF
+
+var getParsedFont = sync.OnceValue(func() *sfnt.Font {
+	font, err := sfnt.Parse(regularFont)
+	if err != nil {
+		panic(fmt.Errorf("parse embedded font: %w", err))
+	}
+	return font
+})
+
+func hasGlyph(character rune) bool {
+	if character > maximumRune || unicode.Is(unicode.C, character) {
+		return false
+	}
+	if character <= unicode.MaxASCII {
+		return true
+	}
+	glyphIndex, err := getParsedFont().GlyphIndex(nil, character)
+	return err == nil && glyphIndex != 0
+}
+
+// FindUnsupportedLetters returns the distinct letters of text that FontFamily cannot draw.
+func FindUnsupportedLetters(text string) []rune {
+	var letters []rune
+	for _, character := range norm.NFC.String(text) {
+		if unicode.IsLetter(character) && !hasGlyph(character) && !slices.Contains(letters, character) {
+			letters = append(letters, character)
+		}
+	}
+	return letters
+}
+
+// SanitizeText returns text with only line feeds and characters that FontFamily can draw. A letter
+// without a glyph becomes "?", so that the gap is visible; any other, such as an emoji, is removed.
+func SanitizeText(text string) string {
+	return strings.Map(func(character rune) rune {
+		switch {
+		case character == '\n' || hasGlyph(character):
+			return character
+		case character == '\t':
+			return ' '
+		case unicode.IsLetter(character):
+			return '?'
+		default:
+			return -1
+		}
+	}, norm.NFC.String(text))
+}
+
+// WrapText sanitizes text and splits it into lines no wider than width in the document's current
+// font. Line feeds are kept, and a word wider than width is split. Empty text has no lines.
+func WrapText(document *gofpdf.Fpdf, text string, width float64) []string {
+	var lines []string
+	for paragraph := range strings.Lines(strings.TrimSpace(SanitizeText(text))) {
+		lines = append(lines, wrapParagraph(document, paragraph, width)...)
+	}
+	return lines
+}
+
+func wrapParagraph(document *gofpdf.Fpdf, paragraph string, width float64) []string {
+	var lines []string
+	line := ""
+	for _, word := range strings.Fields(paragraph) {
+		if line != "" && document.GetStringWidth(line+" "+word) <= width {
+			line += " " + word
+			continue
+		}
+		if line != "" {
+			lines = append(lines, line)
+		}
+		line = ""
+		for _, character := range word {
+			if line != "" && document.GetStringWidth(line+string(character)) > width {
+				lines = append(lines, line)
+				line = ""
+			}
+			line += string(character)
+		}
+	}
+	return append(lines, line)
+}
+
+// TruncateText sanitizes text and shortens it to one line no wider than width in the document's
+// current font, ending in an ellipsis when characters were removed.
+func TruncateText(document *gofpdf.Fpdf, text string, width float64) string {
+	line := strings.Join(strings.Fields(SanitizeText(text)), " ")
+	if document.GetStringWidth(line) <= width {
+		return line
+	}
+	characters := []rune(line)
+	for len(characters) > 0 && document.GetStringWidth(string(characters)+"…") > width {
+		characters = characters[:len(characters)-1]
+	}
+	return strings.TrimSpace(string(characters)) + "…"
+}

@@ -1,0 +1,77 @@
+package pdf_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"pgregory.net/rapid"
+
+	"entente/server/internal/pdf"
+)
+
+func TestSanitizeText(t *testing.T) {
+	cases := map[string]struct{ text, expected string }{
+		"keeps Latin, Greek and Cyrillic": {"Şule Żółć Ωμέγα Иван", "Şule Żółć Ωμέγα Иван"},
+		"removes emoji":                   {"Launch🚀❤️", "Launch"},
+		"marks letters without a glyph":   {"Kade 東京", "Kade ??"},
+		"composes accents":                {"Bru\u0302le\u0301", "Brûlé"},
+		"keeps only the line feed":        {"one\r\ntwo\tthree", "one\ntwo three"},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, pdf.SanitizeText(testCase.text))
+		})
+	}
+}
+
+func TestFindUnsupportedLettersListsEachOnce(t *testing.T) {
+	assert.Equal(t, []rune("東京"), pdf.FindUnsupportedLetters("Żółć 東京 東 🚀"))
+}
+
+func TestWrapTextKeepsBlankLines(t *testing.T) {
+	actual := pdf.WrapText(pdf.NewDocument(pdf.PageSizeA4), "one\n\ntwo", 100)
+
+	assert.Equal(t, []string{"one", "", "two"}, actual)
+}
+
+func TestWrappedLinesFitTheWidth(t *testing.T) {
+	document := pdf.NewDocument(pdf.PageSizeA4)
+	rapid.Check(t, func(t *rapid.T) {
+		for _, line := range pdf.WrapText(document, rapid.StringN(0, 200, -1).Draw(t, "text"), 20) {
+			assert.LessOrEqual(t, document.GetStringWidth(line), 20.0)
+		}
+	})
+}
+
+func TestTruncateTextEndsInEllipsis(t *testing.T) {
+	actual := pdf.TruncateText(pdf.NewDocument(pdf.PageSizeA4), strings.Repeat("W", 70), 20)
+
+	assert.Equal(t, "WWWWW…", actual)
+}
+
+func TestAddressFormatLines(t *testing.T) {
+	cases := map[string]struct {
+		address  pdf.Address
+		expected []string
+	}{
+		"omits the sender's country": {
+			pdf.Address{Street: "Kade 1", Postcode: "2611 AA", City: "Delft", Country: "NL"},
+			[]string{"Kade 1", "2611 AA Delft"},
+		},
+		"puts a British postcode on its own line": {
+			pdf.Address{Street: "1 Quay Road", Postcode: "BS1 4DJ", City: "Bristol", Country: "GB"},
+			[]string{"1 Quay Road", "Bristol", "BS1 4DJ", "United Kingdom"},
+		},
+		"puts state and ZIP code after an American city": {
+			pdf.Address{Street: "1 Pier St", Postcode: "02110", City: "Boston", Region: "MA", Country: "US"},
+			[]string{"1 Pier St", "Boston, MA 02110", "United States"},
+		},
+		"omits empty lines": {pdf.Address{City: "Delft"}, []string{"Delft"}},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, testCase.expected, testCase.address.FormatLines("NL"))
+		})
+	}
+}
