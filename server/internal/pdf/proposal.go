@@ -1,11 +1,12 @@
 package pdf
 
 import (
+	"cmp"
 	"fmt"
 	"io"
-	"strings"
 	"time"
 
+	"entente/server/internal/mergefield"
 	"entente/server/internal/money"
 )
 
@@ -14,7 +15,7 @@ const dateLayout = "2 January 2006"
 // Party is the sender or the recipient of a document.
 type Party struct {
 	Name         string
-	Address      Address
+	Address      mergefield.Address
 	ContactName  string
 	ContactEmail string
 }
@@ -91,17 +92,10 @@ func drawLetterhead(page *layout, proposal Proposal) error {
 		nameStyle := textStyle{BoldStyle, 15, 7, accentColor}
 		brandEndY = page.drawText(proposal.Sender.Name, nameStyle, textBox{pageMargin, halfWidth, "L"}, page.y)
 	}
-	addressLines := proposal.Sender.Address.FormatLines(proposal.getCustomerCountry())
-	senderY = page.drawText(strings.Join(addressLines, "\n"), captionStyle, senderBox, senderY)
+	customerCountry := cmp.Or(proposal.Customer.Address.Country, proposal.Sender.Address.Country)
+	senderY = page.drawText(mergefield.FormatAddress(proposal.Sender.Address, customerCountry), captionStyle, senderBox, senderY)
 	page.y = max(brandEndY, senderY) + 9
 	return nil
-}
-
-func (proposal Proposal) getCustomerCountry() string {
-	if proposal.Customer.Address.Country == "" {
-		return proposal.Sender.Address.Country
-	}
-	return proposal.Customer.Address.Country
 }
 
 func drawProposalTitle(page *layout, proposal Proposal) {
@@ -116,11 +110,11 @@ func drawCustomerAndDates(page *layout, proposal Proposal) {
 	customerBox := textBox{pageMargin, 66, "L"}
 	customerY := page.drawText("PREPARED FOR", labelStyle, customerBox, page.y)
 	customerY = page.drawText(proposal.Customer.Name, strongStyle, customerBox, customerY)
-	customerLines := proposal.Customer.Address.FormatLines(proposal.Sender.Address.Country)
 	if proposal.Customer.ContactName != "" {
-		customerLines = append([]string{"Attn. " + proposal.Customer.ContactName}, customerLines...)
+		customerY = page.drawText("Attn. "+proposal.Customer.ContactName, bodyStyle, customerBox, customerY)
 	}
-	customerY = page.drawText(strings.Join(customerLines, "\n"), bodyStyle, customerBox, customerY)
+	customerAddress := mergefield.FormatAddress(proposal.Customer.Address, proposal.Sender.Address.Country)
+	customerY = page.drawText(customerAddress, bodyStyle, customerBox, customerY)
 
 	authorBox := textBox{pageMargin + 72, 58, "L"}
 	authorY := page.drawText("YOUR CONTACT", labelStyle, authorBox, page.y)

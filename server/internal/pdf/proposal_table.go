@@ -30,7 +30,7 @@ type priceTable struct {
 
 func newPriceTable(page *layout, proposal Proposal) priceTable {
 	columns := []figureColumn{
-		{"QUANTITY", 22, func(line ProposalLine) string { return joinParts(" ", line.Quantity.String(), line.Unit) }},
+		{"QUANTITY", 22, func(line ProposalLine) string { return line.Quantity.String() + " " + line.Unit }},
 		{"UNIT PRICE", 25, func(line ProposalLine) string { return money.Format(line.UnitPrice, proposal.Currency) }},
 	}
 	if slices.ContainsFunc(proposal.Lines, func(line ProposalLine) bool { return !line.DiscountPercent.IsZero() }) {

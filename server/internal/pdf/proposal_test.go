@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"entente/server/internal/mergefield"
 	"entente/server/internal/money"
 	"entente/server/internal/pdf"
 	"entente/server/internal/pdf/pdftest"
@@ -33,8 +34,8 @@ func createProposal(lineCount int) pdf.Proposal {
 		Title:      "Fleet sensors",
 		IssuedOn:   time.Date(2027, 1, 12, 0, 0, 0, 0, time.UTC),
 		ValidUntil: time.Date(2027, 2, 11, 0, 0, 0, 0, time.UTC),
-		Sender:     pdf.Party{Name: "Kade Systems", Address: pdf.Address{Country: "NL"}},
-		Customer:   pdf.Party{Name: "O'Dell & Zn", Address: pdf.Address{Postcode: "2611 AA", City: "Delft"}},
+		Sender:     pdf.Party{Name: "Kade Systems", Address: mergefield.Address{Country: "NL"}},
+		Customer:   pdf.Party{Name: "O'Dell & Zn", Address: mergefield.Address{Postcode: "2611 AA", City: "Delft"}},
 		Terms:      "Payment within 30 days.",
 		Currency:   "EUR",
 		Lines:      slices.Repeat([]pdf.ProposalLine{line}, lineCount),
