@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharedCases from '../../server/internal/money/testdata/totals.json';
 import { calculateTotals, convertMoney, sumMoney } from './money';
 
