@@ -6,6 +6,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import YAML from 'yaml';
+import { expandEntity } from './entityOperations.mjs';
 
 const rootDirectory = path.resolve(import.meta.dirname, '..');
 const serverDirectory = path.join(rootDirectory, 'server');
@@ -26,16 +27,26 @@ function addDefinitions(target, definitions, fileName) {
   }
 }
 
+function addPart(document, part, fileName) {
+  for (const [routePath, operations] of Object.entries(part.paths ?? {})) {
+    document.paths[routePath] ??= {};
+    addDefinitions(document.paths[routePath], operations, `${fileName} (${routePath})`);
+  }
+  for (const [section, definitions] of Object.entries(part.components ?? {})) {
+    document.components[section] ??= {};
+    addDefinitions(document.components[section], definitions, fileName);
+  }
+}
+
 function joinParts() {
   const document = readPart(BASE_PART);
   const fileNames = readdirSync(partDirectory).filter((name) => name !== BASE_PART);
   for (const fileName of fileNames.sort()) {
     const part = readPart(fileName);
-    addDefinitions(document.paths, part.paths, fileName);
-    for (const [section, definitions] of Object.entries(part.components ?? {})) {
-      document.components[section] ??= {};
-      addDefinitions(document.components[section], definitions, fileName);
+    for (const [name, entity] of Object.entries(part['x-entities'] ?? {})) {
+      addPart(document, expandEntity(name, entity), fileName);
     }
+    addPart(document, part, fileName);
   }
   return document;
 }
