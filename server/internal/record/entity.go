@@ -109,7 +109,7 @@ func getOrAddTable[T Model](store *Store) *table[T] {
 	modelType := reflect.TypeFor[T]()
 	if store.tables[modelType] == nil {
 		var model T
-		store.tables[modelType] = &table[T]{tableName: model.TableName(), fields: parseFields(&model)}
+		store.tables[modelType] = &table[T]{tableName: model.TableName(), fields: getFields[T]()}
 	}
 	return store.tables[modelType].(*table[T])
 }

@@ -1,0 +1,36 @@
+package record
+
+import (
+	"encoding/base64"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"entente/server/internal/apperror"
+)
+
+// Cursor is the position after a row in a list that is ordered by (key, id).
+type Cursor struct {
+	Key string
+	ID  uuid.UUID
+}
+
+// Encode returns the opaque form that clients pass back.
+func (c Cursor) Encode() string {
+	return base64.RawURLEncoding.EncodeToString([]byte(c.ID.String() + " " + c.Key))
+}
+
+// DecodeCursor parses the result of Encode, or returns a 422.
+func DecodeCursor(encoded string) (Cursor, error) {
+	decoded, decodeErr := base64.RawURLEncoding.DecodeString(encoded)
+	idText, key, _ := strings.Cut(string(decoded), " ")
+	id, parseErr := uuid.Parse(idText)
+	if decodeErr != nil || parseErr != nil {
+		return Cursor{}, newInvalidCursorError()
+	}
+	return Cursor{Key: key, ID: id}, nil
+}
+
+func newInvalidCursorError() error {
+	return apperror.InvalidField("cursor", "This page doesn't belong to this list.")
+}

@@ -1,0 +1,178 @@
+package record
+
+import (
+	"fmt"
+	"maps"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"entente/server/internal/apperror"
+	"entente/server/internal/principal"
+)
+
+// A model with the field `OwnerID uuid.UUID` is owned: the owner defaults to the caller and must be
+// an active user. Any other record is owned by its creator.
+const ownerJSONName = "ownerId"
+
+// OwnerChange reports that a record was created with, or handed over to, OwnerID.
+type OwnerChange struct {
+	Entity   string
+	Noun     string
+	RecordID uuid.UUID
+	OwnerID  uuid.UUID
+	// Record is a pointer to the model.
+	Record any
+	IsBulk bool
+}
+
+// AfterOwnerChange adds a rule that runs for every owned entity. It is called during start-up.
+func (s *Store) AfterOwnerChange(rule func(tx *Tx, change OwnerChange) error) {
+	s.ownerChangeRules = append(s.ownerChangeRules, rule)
+}
+
+// AuthorizeShared is the usual permission rule: everyone creates and edits, and only the owner or an
+// admin deletes and restores.
+func AuthorizeShared[T Model](tx *Tx, change Change[T]) error {
+	if change.Action != ActionDelete && change.Action != ActionRestore {
+		return nil
+	}
+	if tx.Principal.HasRole(principal.RoleAdmin) || IsOwnedBy(change.Previous, tx.Principal.UserID) {
+		return nil
+	}
+	return apperror.Forbidden(fmt.Sprintf("Only the owner or an administrator can %s this %s.",
+		change.Action, getTable[T](tx.store).Noun))
+}
+
+// AuthorizeRoles returns a permission rule that allows every action to roles and none to others.
+func AuthorizeRoles[T Model](roles ...principal.Role) Rule[T] {
+	return func(tx *Tx, _ Change[T]) error {
+		return tx.Principal.RequireRole(roles...)
+	}
+}
+
+// IsOwnedBy reports whether userID is the owner of model, or its creator if it has no owner field.
+func IsOwnedBy[T Model](model *T, userID uuid.UUID) bool {
+	ownerID := getOwnerField(model)
+	if ownerID == nil {
+		ownerID = GetBase(model).CreatedBy
+	}
+	return ownerID != nil && *ownerID == userID
+}
+
+// ReassignOwnedRecords hands over up to limit undeleted records of shared entities from one user to
+// another, and returns their count by entity name. Call it in a new transaction until the result is
+// empty.
+func ReassignOwnedRecords(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (map[string]int, error) {
+	counts := map[string]int{}
+	for _, name := range slices.Sorted(maps.Keys(tx.store.resources)) {
+		if limit <= 0 || fromUserID == toUserID {
+			break
+		}
+		count, err := tx.store.resources[name].reassign(tx.Privileged(), fromUserID, toUserID, limit)
+		if err != nil {
+			return nil, err
+		}
+		if count > 0 {
+			counts[name] = count
+		}
+		limit -= count
+	}
+	return counts, nil
+}
+
+func (t *table[T]) reassign(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (int, error) {
+	if getOwnerField(new(T)) == nil || t.PrivateTo != "" {
+		return 0, nil
+	}
+	query := Query[T](tx).Where("owner_id = ?", fromUserID)
+	if t.Visibility != nil {
+		// What only the previous owner could see stays private.
+		visibility := t.Visibility(principal.Principal{TenantID: tx.Principal.TenantID, UserID: toUserID})
+		query = query.Where("("+visibility.SQL+")", visibility.Vars...)
+	}
+	var models []T
+	if err := query.Limit(limit).Find(&models).Error; err != nil {
+		return 0, fmt.Errorf("find %s of user %s: %w", t.Name, fromUserID, err)
+	}
+	batch := NewBatch[T](tx)
+	for index := range models {
+		current := models[index]
+		*getOwnerField(&current) = toUserID
+		if err := batch.Update(&models[index], &current); err != nil {
+			return 0, err
+		}
+	}
+	return len(models), batch.Flush()
+}
+
+// getOwnerField returns a pointer to the owner field of model, or nil if it has none.
+func getOwnerField[T Model](model *T) *uuid.UUID {
+	ownerField, ok := getFields[T]().byJSONName[ownerJSONName]
+	if !ok {
+		return nil
+	}
+	ownerID, _ := ownerField.getValue(model).Addr().Interface().(*uuid.UUID)
+	return ownerID
+}
+
+// findNewOwner returns the owner that change sets, or nil if it sets none.
+func findNewOwner[T Model](change Change[T]) *uuid.UUID {
+	ownerID := getOwnerField(change.Current)
+	if ownerID == nil || (change.Previous != nil && *getOwnerField(change.Previous) == *ownerID) {
+		return nil
+	}
+	return ownerID
+}
+
+func checkOwnerChange[T Model](tx *Tx, change Change[T]) error {
+	ownerID := findNewOwner(change)
+	if ownerID == nil {
+		return nil
+	}
+	mayHandOver := change.Previous == nil || tx.IsPrivileged() ||
+		tx.Principal.HasRole(principal.RoleAdmin, principal.RoleManager) ||
+		IsOwnedBy(change.Previous, tx.Principal.UserID)
+	if !mayHandOver {
+		return apperror.Forbidden("Only the owner, a sales lead or an administrator can change the owner.")
+	}
+	return RequireActiveUser(tx, ownerJSONName, *ownerID)
+}
+
+// RequireActiveUser returns a 422 for the field jsonName unless userID is an active user.
+func RequireActiveUser(tx *Tx, jsonName string, userID uuid.UUID) error {
+	key := recordKey{"active users", userID}
+	if tx.state.isLive[key] || (userID == tx.Principal.UserID && !tx.Principal.IsSystem()) {
+		return nil
+	}
+	var userCount int64
+	if err := tx.Table("users").Where("id = ? AND active", userID).Count(&userCount).Error; err != nil {
+		return fmt.Errorf("look up user %s: %w", userID, err)
+	}
+	if userCount == 0 {
+		return apperror.InvalidField(jsonName, "Choose an active colleague.")
+	}
+	tx.state.isLive[key] = true
+	return nil
+}
+
+func (t *table[T]) runOwnerChangeRules(tx *Tx, change Change[T]) error {
+	ownerID := findNewOwner(change)
+	if ownerID == nil {
+		return nil
+	}
+	ownerChange := OwnerChange{
+		Entity:   t.Name,
+		Noun:     t.Noun,
+		RecordID: GetBase(change.Current).ID,
+		OwnerID:  *ownerID,
+		Record:   change.Current,
+		IsBulk:   change.IsBulk,
+	}
+	for _, rule := range tx.store.ownerChangeRules {
+		if err := rule(tx, ownerChange); err != nil {
+			return err
+		}
+	}
+	return nil
+}
