@@ -1,61 +1,46 @@
 -- +goose Up
-
--- A tenant is also the one row of its own "workspaces" entity, so tenant_id repeats id.
 CREATE TABLE tenants (
-    id             uuid PRIMARY KEY,
-    tenant_id      uuid NOT NULL CHECK (tenant_id = id),
-    name           text NOT NULL,
-    address        text NOT NULL DEFAULT '',
-    postcode       text NOT NULL DEFAULT '',
-    city           text NOT NULL DEFAULT '',
-    region         text NOT NULL DEFAULT '',
-    country        text NOT NULL DEFAULT '',
-    currency       text NOT NULL,
-    time_zone      text NOT NULL,
-    logo           text NOT NULL DEFAULT '',
-    created_at     timestamptz NOT NULL,
-    updated_at     timestamptz NOT NULL,
-    sync_timestamp timestamptz NOT NULL,
-    deleted_at     timestamptz,
-    updated_by     uuid
+    id         uuid PRIMARY KEY,
+    created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE UNIQUE INDEX tenants_sync_index ON tenants (tenant_id, sync_timestamp, id);
+
+-- One row per tenant; the id is the tenant's id.
+CREATE TABLE workspaces (
+    LIKE record_columns INCLUDING ALL,
+    name      text NOT NULL,
+    address   text NOT NULL DEFAULT '',
+    postcode  text NOT NULL DEFAULT '',
+    city      text NOT NULL DEFAULT '',
+    region    text NOT NULL DEFAULT '',
+    country   text NOT NULL DEFAULT '',
+    currency  text NOT NULL,
+    time_zone text NOT NULL,
+    logo      text NOT NULL DEFAULT '',
+    CHECK (id = tenant_id),
+    FOREIGN KEY (tenant_id) REFERENCES tenants (id)
+);
 
 CREATE TABLE users (
-    id             uuid PRIMARY KEY,
-    tenant_id      uuid NOT NULL REFERENCES tenants (id),
-    email          text NOT NULL CHECK (email = lower(email)),
-    name           text NOT NULL,
-    role           text NOT NULL CHECK (role IN ('admin', 'manager', 'sales', 'marketing')),
-    active         boolean NOT NULL,
-    created_at     timestamptz NOT NULL,
-    updated_at     timestamptz NOT NULL,
-    sync_timestamp timestamptz NOT NULL,
-    deleted_at     timestamptz,
-    updated_by     uuid,
-    UNIQUE (tenant_id, id),
-    CONSTRAINT users_email_key UNIQUE (email)
+    LIKE record_columns INCLUDING ALL,
+    email  text NOT NULL,
+    name   text NOT NULL,
+    role   text NOT NULL CHECK (role IN ('admin', 'manager', 'sales', 'marketing')),
+    active boolean NOT NULL,
+    CONSTRAINT users_email_key UNIQUE (email),
+    FOREIGN KEY (tenant_id) REFERENCES tenants (id)
 );
-CREATE INDEX users_sync_index ON users (tenant_id, sync_timestamp, id);
 
--- The id is the user's id.
+-- One row per user; the id is the user's id.
 CREATE TABLE preferences (
-    id                       uuid PRIMARY KEY,
-    tenant_id                uuid NOT NULL,
-    attention_threshold_days integer NOT NULL CHECK (attention_threshold_days BETWEEN 7 AND 365),
+    LIKE record_columns INCLUDING ALL,
+    attention_threshold_days integer NOT NULL,
     time_zone                text NOT NULL,
     muted_notification_kinds jsonb NOT NULL DEFAULT '[]',
     reminders_enabled        boolean NOT NULL DEFAULT true,
     digest_enabled           boolean NOT NULL DEFAULT false,
-    digest_hour              integer NOT NULL DEFAULT 7 CHECK (digest_hour BETWEEN 0 AND 23),
-    created_at               timestamptz NOT NULL,
-    updated_at               timestamptz NOT NULL,
-    sync_timestamp           timestamptz NOT NULL,
-    deleted_at               timestamptz,
-    updated_by               uuid,
+    digest_hour              integer NOT NULL DEFAULT 7,
     FOREIGN KEY (tenant_id, id) REFERENCES users (tenant_id, id)
 );
-CREATE INDEX preferences_sync_index ON preferences (tenant_id, sync_timestamp, id);
 
 -- Kept apart from users, so that no listing or change history can hold a hash.
 CREATE TABLE passwords (
@@ -116,4 +101,5 @@ CREATE TABLE invitations (
 );
 
 -- +goose Down
-DROP TABLE invitations, one_time_codes, refresh_tokens, sessions, passwords, preferences, users, tenants;
+DROP TABLE invitations, one_time_codes, refresh_tokens, sessions, passwords, preferences, users,
+    workspaces, tenants;
