@@ -1,0 +1,27 @@
+import { createThemedStyles } from '../ThemeProvider';
+import { IconTile } from './IconTile';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+/** A round, labelled button for the row under a detail screen's name. */
+export function QuickAction({ icon, label, ...pressableProps }) {
+  const styles = useStyles();
+
+  return (
+    <PressableScale aria-label={label} style={styles.action} {...pressableProps}>
+      <IconTile icon={icon} shape="circle" size={48} iconSize={22} />
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  action: { minWidth: 64, alignItems: 'center', gap: spacing.xs },
+}));

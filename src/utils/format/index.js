@@ -1,0 +1,8 @@
+export * from './dates';
+export * from './durations';
+export * from './numbers';
+
+/** Joins the parts that have a value with a middle dot: "Buyer · Novara Foods". */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
