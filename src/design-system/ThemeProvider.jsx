@@ -11,7 +11,7 @@ const HapticsContext = createContext(SILENT_HAPTICS);
 /**
  * @param {object} props
  * @param {'system' | 'light' | 'dark'} [props.appearance]
- * @param {{trigger(kind: 'selection' | 'impact' | 'success' | 'warning'): void}} [props.haptics]
+ * @param {{trigger(kind: 'selection' | 'light' | 'success' | 'warning'): void}} [props.haptics]
  */
 export function ThemeProvider({ appearance = 'system', haptics = SILENT_HAPTICS, children }) {
   const systemScheme = useColorScheme();

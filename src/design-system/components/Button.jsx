@@ -39,7 +39,7 @@ export function Button({
       aria-label={title}
       aria-busy={loading}
       disabled={disabled || loading}
-      haptic="impact"
+      haptic="light"
       style={[
         styles.button,
         isSmall && styles.small,

@@ -12,7 +12,7 @@ export function FloatingButton({ label, icon = 'plus', ...pressableProps }) {
   return (
     <PressableScale
       aria-label={label}
-      haptic="impact"
+      haptic="light"
       style={[styles.button, { bottom }]}
       {...pressableProps}
     >

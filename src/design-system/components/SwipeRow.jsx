@@ -30,7 +30,7 @@ export function SwipeRow({ rowKey, leftActions = [], rightActions = [], enabled,
 
   function runAction(action) {
     swipeableRef.current.close();
-    haptics.trigger('impact');
+    haptics.trigger('light');
     action.onPress();
   }
 
