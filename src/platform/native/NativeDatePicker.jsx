@@ -61,7 +61,7 @@ function IosDatePicker({ mode, value, title, minimumDate, maximumDate, onConfirm
 export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  backdrop: { flex: 1, marginBottom: -radii.sheet, backgroundColor: colors.scrim },
+  backdrop: { flex: 1, marginBottom: -radii.sheet, backgroundColor: colors.scrim, opacity: 0.45 },
   sheet: {
     gap: spacing.md,
     padding: spacing.lg,

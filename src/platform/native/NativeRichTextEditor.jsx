@@ -11,8 +11,7 @@ const METHODS_BY_FORMAT = {
 };
 const NO_MENTION_INDICATORS = [];
 
-// The library reads a value as HTML only inside an html element, and returns it in one.
-const wrapHtml = (html) => (html ? `<html>${html}</html>` : '');
+// The library returns its content inside an html element.
 const unwrapHtml = (html) => html.replace(/^\s*<html>\s*|\s*<\/html>\s*$/g, '');
 
 /** @param {import('../index').RichTextEditorProps} props */
@@ -27,7 +26,7 @@ export function NativeRichTextEditor({
 }) {
   const inputRef = useRef(null);
   const selectionRef = useRef({ start: 0, end: 0 });
-  const [defaultValue] = useState(() => wrapHtml(initialHtml));
+  const [defaultValue] = useState(initialHtml);
   const flatStyle = StyleSheet.flatten(style) ?? {};
   const htmlStyle = useMemo(
     () => ({
@@ -46,7 +45,7 @@ export function NativeRichTextEditor({
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current.focus(),
     setHtml(html) {
-      inputRef.current.setValue(wrapHtml(html));
+      inputRef.current.setValue(html);
       onChangeHtml(html);
     },
     toggleFormat: (format) => inputRef.current[METHODS_BY_FORMAT[format]](),

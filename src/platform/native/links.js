@@ -50,7 +50,10 @@ async function readShare(url) {
   }
   const directory = `${CACHE_DIRECTORY}/${shareId}`;
   const [name] = await BlobUtil.fs.ls(directory);
-  return { type: 'file', file: await describeFile(`${directory}/${name}`, name, getMimeType(name)) };
+  return {
+    type: 'file',
+    file: await describeFile(`${directory}/${name}`, name, getMimeType(name)),
+  };
 }
 
 export function createIncomingShares() {

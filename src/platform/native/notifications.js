@@ -26,7 +26,9 @@ function readSource(notification) {
 
 async function canScheduleExactAlarms() {
   const settings = await notifee.getNotificationSettings();
-  return Platform.OS !== 'android' || settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+  return (
+    Platform.OS !== 'android' || settings.android.alarm !== AndroidNotificationSetting.DISABLED
+  );
 }
 
 async function schedule(source) {
