@@ -97,8 +97,8 @@ module.exports = [
     languageOptions: { globals: { ...globals.node, ...globals.browser, __DEV__: 'readonly' } },
   },
   {
-    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
-    files: ['e2e/**'],
+    // A Playwright fixture takes an object pattern, even an empty one, and a `use` that is no hook.
+    files: ['e2e/**', 'dev/screenshots/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ];

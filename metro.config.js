@@ -1,11 +1,10 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // The development tools create and delete files in .cache, which Metro need not watch.
+    blockList: [defaultConfig.resolver.blockList, /[\\/]\.cache[\\/]/].flat(),
+  },
+});

@@ -7,7 +7,7 @@ import { isResponding, startProcess, waitUntil } from './processes.mjs';
 import { ROOT_DIRECTORY } from './settings.mjs';
 import { SetupError } from './SetupError.mjs';
 
-const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789abcdef';
+export const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789abcdef';
 
 function getStorageDirectory(settings) {
   return path.join(settings.dataDirectory, 'storage');

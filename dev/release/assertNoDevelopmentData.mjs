@@ -1,0 +1,21 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { ORGANIZATIONS } from '../seed/data/organizations.mjs';
+import { EMPTY_WORKSPACE, SEEDED_WORKSPACE, TEST_PASSWORD, USERS } from '../seed/logins.mjs';
+import { DEVELOPMENT_SECRET_KEY } from '../stack/server.mjs';
+
+const DEVELOPMENT_STRINGS = [
+  TEST_PASSWORD,
+  DEVELOPMENT_SECRET_KEY,
+  SEEDED_WORKSPACE.name,
+  EMPTY_WORKSPACE.name,
+  ...[...Object.values(USERS), EMPTY_WORKSPACE.admin].map((user) => user.email),
+  ...ORGANIZATIONS.map(([name]) => name),
+];
+
+/** Fails when the file contains a test login, the development key or seed data. */
+export function assertNoDevelopmentData(filePath) {
+  const content = readFileSync(filePath);
+  const matches = DEVELOPMENT_STRINGS.filter((text) => content.includes(text));
+  assert.deepEqual(matches, [], `${filePath} contains development data`);
+}
