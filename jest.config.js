@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@notifee',
   'react-redux',
   '@reduxjs',
   'immer',
