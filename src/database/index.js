@@ -1,0 +1,3 @@
+export { createWordQuery } from './createWordQuery';
+export { readLocalValue, writeLocalValue } from './localValues';
+export { getTableName, selectRecord, selectRecords, selectRecordsByIds } from './selectRecords';

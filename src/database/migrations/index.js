@@ -1,0 +1,12 @@
+import { syncMigration } from './001-sync';
+import { relationsMigration } from './002-relations';
+
+/**
+ * Each migration is a list of statements. A database's user_version is the number of migrations
+ * that it has, so new ones go at the end and released ones never change.
+ */
+export const migrations = [
+  // Storage of the sync layer, then one migration per group of entities.
+  syncMigration,
+  relationsMigration,
+];

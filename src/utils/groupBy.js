@@ -1,0 +1,12 @@
+/** Returns a map from each key to its items, in their original order. */
+export function groupBy(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, []);
+    }
+    itemsByKey.get(key).push(item);
+  }
+  return itemsByKey;
+}
