@@ -1,0 +1,2 @@
+export { ApiError, getErrorMessage, UserError } from './ApiError';
+export { createHttpClient } from './createHttpClient';
