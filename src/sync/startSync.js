@@ -1,0 +1,125 @@
+import { AppState } from 'react-native';
+
+import { ApiError, serializeError } from '../api/ApiError';
+import { createLiveSocket } from './createLiveSocket';
+import { createRetryingTask } from './createRetryingTask';
+import { replayOutbox } from './outbox/replayOutbox';
+import { invalidateServerQueries } from './queryApis';
+import { syncActions } from './syncSlice';
+
+const POLL_INTERVAL_MS = 15_000;
+
+/**
+ * Decides when to send and pull: after an edit, a socket message, a return of the network or of
+ * the app, and on a timer while the socket is down.
+ */
+export function startSync({
+  serverUrl,
+  platform,
+  apiClient,
+  tokenManager,
+  localStore,
+  puller,
+  entityNames,
+  dispatch,
+}) {
+  let hasNetwork = false;
+
+  const replayTask = createRetryingTask(async () => {
+    if (hasNetwork) {
+      await replayOutbox({ localStore, apiClient, puller });
+    }
+  }, logUnexpectedError);
+
+  const pullTask = createRetryingTask(
+    async () => {
+      if (hasNetwork) {
+        await puller.pullChanges();
+        dispatch(syncActions.setPullError(null));
+      }
+    },
+    (error) => {
+      logUnexpectedError(error);
+      dispatch(syncActions.setPullError(error.isNetworkError ? null : serializeError(error)));
+    },
+  );
+
+  async function synchronize() {
+    await Promise.all([replayTask.run(), pullTask.run()]);
+  }
+
+  const socket = createLiveSocket({
+    serverUrl,
+    network: platform.network,
+    getAccessToken: tokenManager.getAccessToken,
+    onOpen() {
+      // Messages about jobs and other online-only data may have been missed.
+      dispatch(invalidateServerQueries());
+      synchronize();
+    },
+    // A pull refreshes an expired token, and finds out whether the session has been revoked.
+    onInterrupt: pullTask.run,
+    onEntitiesChange(changedNames) {
+      const onlineOnlyNames = changedNames.filter((name) => !entityNames.includes(name));
+      dispatch(invalidateServerQueries(onlineOnlyNames));
+      if (onlineOnlyNames.length < changedNames.length) {
+        pullTask.run();
+      }
+    },
+  });
+
+  function resume() {
+    if (hasNetwork) {
+      socket.open();
+      synchronize();
+    }
+  }
+
+  const unsubscribeConnectivity = platform.connectivity.subscribe((isOnline) => {
+    hasNetwork = isOnline;
+    dispatch(syncActions.setHasNetwork(isOnline));
+    socket.close();
+    resume();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      resume();
+    } else if (appState === 'background') {
+      socket.close();
+    }
+  });
+  const pollTimer = setInterval(() => {
+    if (!socket.isOpen()) {
+      dispatch(invalidateServerQueries());
+      pullTask.run();
+    }
+  }, POLL_INTERVAL_MS);
+
+  function handleReachabilityChange(isReachable) {
+    if (isReachable) {
+      dispatch(invalidateServerQueries());
+      replayTask.run();
+    } else {
+      // The pull repeats until the server answers, which ends the offline state.
+      pullTask.run();
+    }
+  }
+
+  function stop() {
+    unsubscribeConnectivity();
+    appStateSubscription.remove();
+    clearInterval(pollTimer);
+    socket.close();
+    replayTask.stop();
+    pullTask.stop();
+  }
+
+  return { synchronize, sendOutbox: replayTask.run, handleReachabilityChange, stop };
+}
+
+/** A failed request shows in the banner or in Pending changes; anything else is a defect. */
+function logUnexpectedError(error) {
+  if (!(error instanceof ApiError)) {
+    console.error('sync failed', error);
+  }
+}
