@@ -1,0 +1,13 @@
+/**
+ * What a feature adds to the app. Any other property is a list for the extension point of that
+ * name; docs/architecture.md lists them.
+ *
+ * @typedef {object} Feature
+ * @property {import('../sync/entities').EntityDefinition[]} [entities]
+ * @property {Object<string, import('react').ComponentType>} [screens] By route name.
+ * @property {Object<string, import('react').ComponentType>} [signedOutScreens] The first one opens.
+ * @property {Object<string, string>} [links] The path after entente://, by route name.
+ */
+
+/** @type {Feature[]} */
+export const features = [];

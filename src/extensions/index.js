@@ -1,0 +1,1 @@
+export { ExtensionProvider, Extensions, useExtensions } from './ExtensionContext';
