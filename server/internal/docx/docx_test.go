@@ -186,13 +186,22 @@ func TestParseFindsTheFieldsOfThePublicSamples(t *testing.T) {
 			require.NoError(t, err)
 
 			for partName, part := range file.Parts {
-				var actual []string
-				for index, text := range strings.Split(readPart(t, output.Bytes(), partName), "@@") {
-					if index%2 == 1 {
+				// The manifest counts a token in a text box twice, once for each enclosing paragraph, so
+				// names are compared by their first occurrence.
+				var expected, actual []string
+				for _, name := range slices.Concat(part.MergeFields, part.Tokens) {
+					if !slices.Contains(expected, name) {
+						expected = append(expected, name)
+					}
+				}
+				xml := readPart(t, output.Bytes(), partName)
+				for index, text := range strings.Split(xml, "@@") {
+					if index%2 == 1 && !slices.Contains(actual, text) {
 						actual = append(actual, text)
 					}
 				}
-				assert.Equal(t, slices.Concat(part.MergeFields, part.Tokens), actual, partName)
+				assert.Equal(t, expected, actual, partName)
+				assert.NotRegexp(t, `MERGEFIELD|«|>\{`, xml, partName)
 			}
 		})
 	}
