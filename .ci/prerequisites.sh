@@ -2,7 +2,6 @@
 # Sourced by .ci/run. Each function does nothing when its tool or service is already there.
 
 readonly NODE_MAJOR_VERSION=24
-readonly GO_VERSION=1.26
 readonly GOLANGCI_LINT_VERSION=2.15.0
 readonly TOOL_DIRECTORY=${XDG_CACHE_HOME:-$HOME/.cache}/entente-ci
 
@@ -39,30 +38,20 @@ install_debian_packages() {
   fi
 }
 
-install_conda_package() {
-  local executable=$1 package=$2
-  local prefix=$TOOL_DIRECTORY/${package/=/-}
-  if [[ ! -x $prefix/bin/$executable ]]; then
+install_node() {
+  if has_command node && [[ $(node --version) == "v$NODE_MAJOR_VERSION".* ]]; then
+    return
+  fi
+  local prefix=$TOOL_DIRECTORY/nodejs-$NODE_MAJOR_VERSION
+  if [[ ! -x $prefix/bin/node ]]; then
     has_command micromamba || {
-      echo "Install $package, or micromamba so that this script can." >&2
+      echo "Install Node $NODE_MAJOR_VERSION, or micromamba so that this script can." >&2
       return 1
     }
-    micromamba create --yes --quiet --prefix "$prefix" --channel conda-forge "$package"
+    micromamba create --yes --quiet --prefix "$prefix" --channel conda-forge \
+      "nodejs=$NODE_MAJOR_VERSION"
   fi
   PATH=$prefix/bin:$PATH
-}
-
-install_node() {
-  if ! has_command node || [[ $(node --version) != "v$NODE_MAJOR_VERSION".* ]]; then
-    install_conda_package node "nodejs=$NODE_MAJOR_VERSION"
-  fi
-}
-
-install_go() {
-  if ! has_command go; then
-    install_conda_package go "go-nocgo=$GO_VERSION"
-    export CGO_ENABLED=1 CC=gcc
-  fi
 }
 
 install_golangci_lint() {
@@ -112,7 +101,6 @@ install_prerequisites() {
   mkdir -p "$TOOL_DIRECTORY"
   install_debian_packages
   install_node
-  install_go
   install_golangci_lint
   start_postgresql
   start_redis
