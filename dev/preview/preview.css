@@ -40,10 +40,11 @@ textarea {
 .phone-frame {
   width: 390px;
   height: min(844px, 100vh - 48px);
-  border: 10px solid #14121c;
-  border-radius: 54px;
-  background: #14121c;
-  box-shadow: 0 24px 64px rgb(20 18 28 / 30%);
+  border: 0;
+  border-radius: 44px;
+  box-shadow:
+    0 0 0 10px #14121c,
+    0 24px 64px 10px rgb(20 18 28 / 30%);
 }
 
 @media (prefers-color-scheme: dark) {

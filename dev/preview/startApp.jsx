@@ -10,5 +10,9 @@ TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 export async function startApp() {
   const serverUrl = `http://${window.location.hostname}:${import.meta.env.VITE_SERVER_PORT}`;
   const [platform] = await Promise.all([createBrowserPlatform({ serverUrl }), loadFonts()]);
-  createRoot(document.getElementById('root')).render(<App platform={platform} />);
+  // An error that the app's boundary catches is reported too, so that it fails an end-to-end test.
+  const root = createRoot(document.getElementById('root'), {
+    onCaughtError: (error) => window.reportError(error),
+  });
+  root.render(<App platform={platform} />);
 }

@@ -40,7 +40,8 @@ export function checkBundle(platform) {
   ]);
 
   const developmentModules = readJson(sourceMapPath)
-    .sources.map((sourcePath) => path.relative(ROOT_DIRECTORY, sourcePath))
+    .sections.flatMap((section) => section.map.sources)
+    .map((sourcePath) => path.relative(ROOT_DIRECTORY, sourcePath))
     .filter((sourcePath) => DEVELOPMENT_MODULE_PATTERN.test(sourcePath));
   assert.deepEqual(developmentModules, [], `The ${platform} bundle contains development modules`);
   assertNoDevelopmentData(bundlePath);
