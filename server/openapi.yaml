@@ -18,6 +18,237 @@ paths:
           description: Both answer.
         default:
           $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: signInWithPassword
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - password
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                password:
+                  type: string
+                  maxLength: 1000
+                deviceName:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          $ref: "#/components/responses/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/code/request:
+    post:
+      operationId: requestSignInCode
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AuthCodeRequest"
+      responses:
+        "202":
+          description: A code is mailed if the address belongs to an active user.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/code:
+    post:
+      operationId: signInWithCode
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - code
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 20
+                deviceName:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          $ref: "#/components/responses/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset/request:
+    post:
+      operationId: requestPasswordReset
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AuthCodeRequest"
+      responses:
+        "202":
+          description: A code is mailed if the address belongs to an active user.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      summary: Sets a new password, ends the user's other sessions and signs in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - code
+                - newPassword
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 20
+                newPassword:
+                  type: string
+                  maxLength: 1000
+                deviceName:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          $ref: "#/components/responses/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token. A 401 has the code session_expired or session_revoked.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AuthRefreshRequest"
+      responses:
+        "200":
+          description: The new tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthTokens"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/logout:
+    post:
+      operationId: signOut
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AuthRefreshRequest"
+      responses:
+        "204":
+          description: The session has ended, or never existed.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/password:
+    get:
+      operationId: getPasswordStatus
+      responses:
+        "200":
+          description: Whether the caller has a password, or signs in by code only.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - hasPassword
+                properties:
+                  hasPassword:
+                    type: boolean
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: changePassword
+      summary: Sets the caller's password and ends their other sessions.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - currentPassword
+                - newPassword
+              properties:
+                currentPassword:
+                  type: string
+                  maxLength: 1000
+                  description: Ignored when the caller has no password.
+                newPassword:
+                  type: string
+                  maxLength: 1000
+      responses:
+        "204":
+          description: The password is set.
+        default:
+          $ref: "#/components/responses/Error"
+  /devices:
+    get:
+      operationId: listDevices
+      summary: Lists the caller's sessions, the current one first.
+      responses:
+        "200":
+          description: The devices.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Device"
+        default:
+          $ref: "#/components/responses/Error"
+  /devices/{id}:
+    delete:
+      operationId: revokeDevice
+      summary: Revokes one of the caller's sessions; that device then deletes its saved data.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The session is revoked, or already was.
+        default:
+          $ref: "#/components/responses/Error"
   /contacts:
     get:
       operationId: listContacts
@@ -152,6 +383,326 @@ paths:
                 $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: Lists the invitations that have not been accepted, newest first. Admins only.
+      responses:
+        "200":
+          description: The invitations.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createInvitation
+      summary: Mails an invitation, which replaces an earlier one to the same address.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - email
+                - role
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                name:
+                  type: string
+                  maxLength: 200
+                role:
+                  $ref: "#/components/schemas/UserRole"
+      responses:
+        "201":
+          description: The invitation, whose code has been mailed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations/{id}:
+    delete:
+      operationId: revokeInvitation
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The code no longer works.
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations/{id}/resend:
+    post:
+      operationId: resendInvitation
+      summary: Mails a new code with a new expiry; the old code no longer works.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The invitation, whose code has been mailed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/invitation:
+    post:
+      operationId: previewInvitation
+      summary: Describes the invitation that a code stands for.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - code
+              properties:
+                code:
+                  type: string
+                  maxLength: 100
+      responses:
+        "200":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationPreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/invitation/accept:
+    post:
+      operationId: acceptInvitation
+      summary: Creates the invited user and signs in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - code
+                - name
+                - password
+              properties:
+                code:
+                  type: string
+                  maxLength: 100
+                name:
+                  type: string
+                  maxLength: 200
+                password:
+                  type: string
+                  maxLength: 1000
+                deviceName:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          $ref: "#/components/responses/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /users:
+    get:
+      operationId: listUsers
+      tags:
+        - records
+      x-entity: users
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}:
+    get:
+      operationId: getUser
+      tags:
+        - records
+      x-entity: users
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateUser
+      tags:
+        - records
+      x-entity: users
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /preferences:
+    get:
+      operationId: listPreferences
+      tags:
+        - records
+      x-entity: preferences
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PreferencesPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /preferences/{id}:
+    get:
+      operationId: getPreferences
+      tags:
+        - records
+      x-entity: preferences
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updatePreferences
+      tags:
+        - records
+      x-entity: preferences
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PreferencesPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces:
+    get:
+      operationId: listWorkspaces
+      tags:
+        - records
+      x-entity: workspaces
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkspacePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}:
+    get:
+      operationId: getWorkspace
+      tags:
+        - records
+      x-entity: workspaces
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateWorkspace
+      tags:
+        - records
+      x-entity: workspaces
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkspacePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -210,6 +761,12 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/Error"
+    AuthSession:
+      description: The user is signed in.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/AuthSignedIn"
   schemas:
     Error:
       type: object
@@ -286,6 +843,69 @@ components:
         - danger
         - info
         - neutral
+    AuthCodeRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 254
+    AuthRefreshRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 200
+    AuthTokens:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+    AuthSignedIn:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+        - user
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+    Device:
+      type: object
+      required:
+        - id
+        - name
+        - signedInAt
+        - lastUsedAt
+        - isCurrent
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        signedInAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
     Contact:
       type: object
       x-go-type: record.JSON
@@ -678,3 +1298,374 @@ components:
         ownerId:
           type: string
           format: uuid
+    Invitation:
+      type: object
+      required:
+        - id
+        - email
+        - name
+        - role
+        - invitedBy
+        - sentAt
+        - expiresAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        name:
+          type: string
+        role:
+          $ref: "#/components/schemas/UserRole"
+        invitedBy:
+          type: string
+          format: uuid
+        sentAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+    InvitationPreview:
+      type: object
+      required:
+        - email
+        - name
+        - role
+        - workspaceName
+      properties:
+        email:
+          type: string
+        name:
+          type: string
+        role:
+          $ref: "#/components/schemas/UserRole"
+        workspaceName:
+          type: string
+    User:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - email
+        - name
+        - role
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        email:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+        role:
+          $ref: "#/components/schemas/UserRole"
+        active:
+          type: boolean
+          readOnly: true
+    UserPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/User"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    UserPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        role:
+          $ref: "#/components/schemas/UserRole"
+    Preferences:
+      type: object
+      description: Private to one user, whose id it has.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - attentionThresholdDays
+        - timeZone
+        - mutedNotificationKinds
+        - remindersEnabled
+        - digestEnabled
+        - digestHour
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        attentionThresholdDays:
+          type: integer
+          minimum: 7
+          maximum: 365
+        timeZone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone name.
+        mutedNotificationKinds:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 50
+        remindersEnabled:
+          type: boolean
+        digestEnabled:
+          type: boolean
+        digestHour:
+          type: integer
+          minimum: 0
+          maximum: 23
+    PreferencesPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Preferences"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    PreferencesPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        attentionThresholdDays:
+          type: integer
+          minimum: 7
+          maximum: 365
+        timeZone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone name.
+        mutedNotificationKinds:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 50
+          nullable: true
+        remindersEnabled:
+          type: boolean
+        digestEnabled:
+          type: boolean
+        digestHour:
+          type: integer
+          minimum: 0
+          maximum: 23
+    UserRole:
+      type: string
+      enum:
+        - admin
+        - manager
+        - sales
+        - marketing
+    Workspace:
+      type: object
+      description: The one record that describes the caller's tenant.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - address
+        - postcode
+        - city
+        - region
+        - country
+        - currency
+        - timeZone
+        - logo
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        address:
+          type: string
+          maxLength: 500
+        postcode:
+          type: string
+          maxLength: 20
+        city:
+          type: string
+          maxLength: 200
+        region:
+          type: string
+          maxLength: 200
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+        currency:
+          type: string
+          maxLength: 3
+          description: An ISO 4217 code.
+        timeZone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone name.
+        logo:
+          type: string
+          readOnly: true
+          description: Empty or a PNG data URI.
+    WorkspacePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Workspace"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    WorkspacePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        address:
+          type: string
+          maxLength: 500
+          nullable: true
+        postcode:
+          type: string
+          maxLength: 20
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        region:
+          type: string
+          maxLength: 200
+          nullable: true
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+          nullable: true
+        currency:
+          type: string
+          maxLength: 3
+          description: An ISO 4217 code.
+        timeZone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone name.

@@ -4,6 +4,7 @@ import (
 	_ "embed"
 	"fmt"
 	"html/template"
+	"net/url"
 	"strings"
 )
 
@@ -20,6 +21,7 @@ type Notice struct {
 	Paragraphs []string
 	// Code is shown large, for the user to type into the app.
 	Code     string
+	Link     *NoticeLink
 	Sections []NoticeSection
 	Footer   string
 }
@@ -28,6 +30,23 @@ type Notice struct {
 type NoticeSection struct {
 	Title string
 	Items []string
+}
+
+// NoticeLink is a button that opens the app.
+type NoticeLink struct {
+	Title string
+	URL   template.URL
+}
+
+// BuildAppLink returns a link to path in the app, with parameters as its query.
+func BuildAppLink(title, path string, parameters map[string]string) *NoticeLink {
+	query := url.Values{}
+	for name, value := range parameters {
+		query.Set(name, value)
+	}
+	link := url.URL{Scheme: "entente", Host: path, RawQuery: query.Encode()}
+	// html/template drops unknown schemes unless the URL is marked as trusted.
+	return &NoticeLink{Title: title, URL: template.URL(link.String())} //nolint:gosec // Every part is escaped.
 }
 
 // BuildNotice renders a notice as a message with a text and an HTML body.
@@ -40,6 +59,9 @@ func BuildNotice(notice Notice) (Message, error) {
 	blocks := append([]string{notice.Heading}, notice.Paragraphs...)
 	if notice.Code != "" {
 		blocks = append(blocks, notice.Code)
+	}
+	if notice.Link != nil {
+		blocks = append(blocks, notice.Link.Title+": "+string(notice.Link.URL))
 	}
 	for _, section := range notice.Sections {
 		blocks = append(blocks, section.Title+"\n- "+strings.Join(section.Items, "\n- "))

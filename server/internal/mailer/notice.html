@@ -7,6 +7,7 @@
         <h1 style="margin: 0; font-size: 20px; line-height: 26px">{{.Heading}}</h1>
         {{range .Paragraphs}}<p style="margin: 12px 0 0; color: #555068">{{.}}</p>{{end}}
         {{if .Code}}<p style="margin: 20px 0 0; padding: 16px; border-radius: 12px; background: #efe9fc; color: #6430d8; font: 700 24px/32px Menlo, Consolas, monospace; letter-spacing: 2px; text-align: center">{{.Code}}</p>{{end}}
+        {{with .Link}}<a href="{{.URL}}" style="display: block; margin: 16px 0 0; padding: 13px; border-radius: 12px; background: #6430d8; color: #ffffff; font-weight: 700; text-align: center; text-decoration: none">{{.Title}}</a>{{end}}
         {{range .Sections}}
         <h2 style="margin: 20px 0 4px; font-size: 16px">{{.Title}}</h2>
         {{range .Items}}<p style="margin: 0; padding: 8px 0; border-top: 1px solid #e6e1f2">{{.}}</p>{{end}}

@@ -1,0 +1,182 @@
+// Package invitation lets an admin invite a colleague, who then creates their account in the app.
+package invitation
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"entente/server/internal/apperror"
+	"entente/server/internal/database"
+	"entente/server/internal/mailer"
+	"entente/server/internal/principal"
+	"entente/server/internal/record"
+	"entente/server/internal/tenant"
+	"entente/server/internal/user"
+)
+
+const (
+	lifetime = 7 * 24 * time.Hour
+	// mailTimeout ends the request before the app's own timeout makes it retry.
+	mailTimeout = 12 * time.Second
+)
+
+type invitation struct {
+	ID        uuid.UUID
+	TenantID  uuid.UUID
+	Email     string
+	Name      string
+	Role      principal.Role
+	CodeHash  []byte
+	InvitedBy uuid.UUID
+	SentAt    database.Instant
+	ExpiresAt database.Instant
+}
+
+// Service keeps and mails invitations.
+type Service struct {
+	db        *gorm.DB
+	store     *record.Store
+	mailer    *mailer.Mailer
+	publicURL string
+}
+
+// NewService returns a Service whose mails name publicURL as the server address.
+func NewService(db *gorm.DB, store *record.Store, sender *mailer.Mailer, publicURL string) *Service {
+	return &Service{db: db, store: store, mailer: sender, publicURL: publicURL}
+}
+
+// queryAsAdmin returns a query on the invitations of the caller's tenant.
+func (s *Service) queryAsAdmin(ctx context.Context) (*gorm.DB, error) {
+	caller := principal.FromContext(ctx)
+	return s.db.WithContext(ctx).Where("tenant_id = ?", caller.TenantID), caller.RequireRole(principal.RoleAdmin)
+}
+
+func (s *Service) list(ctx context.Context) ([]invitation, error) {
+	query, err := s.queryAsAdmin(ctx)
+	if err != nil {
+		return nil, err
+	}
+	var invitations []invitation
+	if err := query.Order("sent_at DESC").Find(&invitations).Error; err != nil {
+		return nil, fmt.Errorf("list invitations: %w", err)
+	}
+	return invitations, nil
+}
+
+func (s *Service) get(ctx context.Context, id uuid.UUID) (*invitation, error) {
+	query, err := s.queryAsAdmin(ctx)
+	if err != nil {
+		return nil, err
+	}
+	var found invitation
+	result := query.Where("id = ?", id).Find(&found)
+	if result.Error != nil {
+		return nil, fmt.Errorf("load invitation %s: %w", id, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, apperror.NotFound("invitation")
+	}
+	return &found, nil
+}
+
+func (s *Service) revoke(ctx context.Context, id uuid.UUID) error {
+	found, err := s.get(ctx, id)
+	if err != nil {
+		return err
+	}
+	if err := s.db.WithContext(ctx).Delete(found).Error; err != nil {
+		return fmt.Errorf("delete invitation %s: %w", id, err)
+	}
+	return nil
+}
+
+// send mails a new code to email and stores it in place of any earlier one. The mail goes first,
+// so that a failure leaves an earlier invitation valid.
+func (s *Service) send(ctx context.Context, email, name string, role principal.Role) (*invitation, error) {
+	caller := principal.FromContext(ctx)
+	if err := caller.RequireRole(principal.RoleAdmin); err != nil {
+		return nil, err
+	}
+	email = user.NormalizeEmail(email)
+	if !user.IsValidEmail(email) {
+		return nil, apperror.InvalidField("email", "Enter a valid e-mail address.")
+	}
+	db := s.db.WithContext(ctx)
+	existingUser, err := user.FindByEmail(db, email)
+	if err != nil {
+		return nil, err
+	}
+	if existingUser != nil {
+		return nil, user.NewEmailTakenError()
+	}
+
+	code, now := generateCode(), time.Now()
+	created := &invitation{
+		ID:        uuid.New(),
+		TenantID:  caller.TenantID,
+		Email:     email,
+		Name:      strings.TrimSpace(name),
+		Role:      role,
+		CodeHash:  hashCode(code),
+		InvitedBy: caller.UserID,
+		SentAt:    database.NewInstant(now),
+		ExpiresAt: database.NewInstant(now.Add(lifetime)),
+	}
+	if err := s.mailCode(ctx, created, code); err != nil {
+		return nil, err
+	}
+	err = db.Clauses(clause.Returning{}, clause.OnConflict{
+		Columns:   []clause.Column{{Name: "tenant_id"}, {Name: "email"}},
+		DoUpdates: clause.AssignmentColumns([]string{"name", "role", "code_hash", "invited_by", "sent_at", "expires_at"}),
+	}).Create(created).Error
+	if err != nil {
+		return nil, fmt.Errorf("store invitation: %w", err)
+	}
+	return created, nil
+}
+
+func (s *Service) mailCode(ctx context.Context, pending *invitation, code string) error {
+	scope := s.store.Read(ctx)
+	workspace, err := tenant.GetWorkspace(scope)
+	if err != nil {
+		return err
+	}
+	inviter, err := record.Get[user.User](scope, pending.InvitedBy)
+	if err != nil {
+		return err
+	}
+	message, err := mailer.BuildNotice(mailer.Notice{
+		To:      mailer.Address{Name: pending.Name, Address: pending.Email},
+		Subject: fmt.Sprintf("%s invited you to %s on Entente", inviter.Name, workspace.Name),
+		Heading: "Join " + workspace.Name,
+		Paragraphs: []string{
+			fmt.Sprintf("%s has invited you to Entente, where %s keeps its relations and sales.", inviter.Name, workspace.Name),
+			"Install the app and use the link below on your phone. Or open the app, set the server to " +
+				s.publicURL + ", choose “I have an invitation” and enter this code.",
+		},
+		Code:   code,
+		Link:   mailer.BuildAppLink("Open in Entente", "invitation", map[string]string{"code": code, "server": s.publicURL}),
+		Footer: "The invitation is valid for seven days. If you weren't expecting it, you can ignore this message.",
+	})
+	if err != nil {
+		return err
+	}
+
+	mailContext, cancel := context.WithTimeout(ctx, mailTimeout)
+	defer cancel()
+	if err := s.mailer.Send(mailContext, message); err != nil {
+		slog.ErrorContext(ctx, "send invitation", "error", err)
+		if mailer.GetFailureKind(err) == mailer.FailurePermanent {
+			return apperror.InvalidField("email", "The mail server refused this address. Check it and try again.")
+		}
+		return apperror.Refused("mail_unavailable", "The invitation couldn't be sent. Try again in a moment.")
+	}
+	return nil
+}
