@@ -383,6 +383,211 @@ paths:
                 $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
+  /documents:
+    get:
+      operationId: listDocuments
+      tags:
+        - records
+      x-entity: documents
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: uploadDocument
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - linkedType
+                - linkedId
+                - file
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: Repeating an upload with the same id returns the first document.
+                title:
+                  type: string
+                  maxLength: 200
+                  description: The file name when omitted.
+                category:
+                  type: string
+                  maxLength: 100
+                linkedType:
+                  $ref: "#/components/schemas/DocumentLinkedType"
+                linkedId:
+                  type: string
+                  format: uuid
+                file:
+                  type: string
+                  format: binary
+                  description: At most 25 MiB; the last part.
+      responses:
+        "201":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      tags:
+        - records
+      x-entity: documents
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateDocument
+      tags:
+        - records
+      x-entity: documents
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DocumentPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteDocument
+      tags:
+        - records
+      x-entity: documents
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/restore:
+    post:
+      operationId: restoreDocument
+      tags:
+        - records
+      x-entity: documents
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/versions:
+    post:
+      operationId: uploadDocumentVersion
+      summary: Adds a version; the earlier ones are kept.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+                  description: At most 25 MiB; the last part.
+      responses:
+        "201":
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+        default:
+          $ref: "#/components/responses/Error"
+  /documents/{id}/download-url:
+    get:
+      operationId: getDocumentDownloadUrl
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: version
+          in: query
+          description: The newest when omitted.
+          schema:
+            type: integer
+            minimum: 1
+      responses:
+        "200":
+          description: The link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DownloadLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /downloads:
+    get:
+      operationId: downloadFile
+      summary: Serves a stored file as an attachment. The signed token stands in for a sign-in.
+      security: []
+      parameters:
+        - name: token
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 4000
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /invitations:
     get:
       operationId: listInvitations
@@ -518,6 +723,135 @@ paths:
       responses:
         "200":
           $ref: "#/components/responses/AuthSession"
+        default:
+          $ref: "#/components/responses/Error"
+  /jobs/{id}:
+    get:
+      operationId: getJob
+      summary: Returns a background job that the caller started.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /jobs/{id}/download-url:
+    get:
+      operationId: getJobDownloadUrl
+      summary: Signs a link to the file that a finished job produced.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DownloadLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags:
+        - records
+      x-entity: notifications
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/{id}:
+    get:
+      operationId: getNotification
+      tags:
+        - records
+      x-entity: notifications
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Notification"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteNotification
+      tags:
+        - records
+      x-entity: notifications
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/{id}/restore:
+    post:
+      operationId: restoreNotification
+      tags:
+        - records
+      x-entity: notifications
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Notification"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/mark-read:
+    post:
+      operationId: markNotificationsRead
+      summary: Sets readAt of those of the caller's notifications that have none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - ids
+              properties:
+                ids:
+                  type: array
+                  maxItems: 500
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "200":
+          description: The changed notifications.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
   /users:
@@ -1298,6 +1632,174 @@ components:
         ownerId:
           type: string
           format: uuid
+    Document:
+      type: object
+      description: The file fields describe the newest version.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - title
+        - category
+        - linkedType
+        - linkedId
+        - version
+        - fileName
+        - mimeType
+        - sizeBytes
+        - uploadedBy
+        - uploadedAt
+        - previousVersions
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        category:
+          type: string
+          maxLength: 100
+        linkedType:
+          $ref: "#/components/schemas/DocumentLinkedType"
+        linkedId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        mimeType:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        uploadedBy:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        uploadedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        previousVersions:
+          type: array
+          readOnly: true
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/DocumentVersion"
+    DocumentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Document"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    DocumentPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        category:
+          type: string
+          maxLength: 100
+          nullable: true
+        linkedType:
+          $ref: "#/components/schemas/DocumentLinkedType"
+        linkedId:
+          type: string
+          format: uuid
+    DocumentLinkedType:
+      type: string
+      enum:
+        - org
+        - contact
+        - sale
+    DocumentVersion:
+      type: object
+      required:
+        - version
+        - fileName
+        - mimeType
+        - sizeBytes
+        - uploadedBy
+        - uploadedAt
+      properties:
+        version:
+          type: integer
+        fileName:
+          type: string
+        mimeType:
+          type: string
+        sizeBytes:
+          type: integer
+        uploadedBy:
+          type: string
+          format: uuid
+          nullable: true
+        uploadedAt:
+          type: string
+          format: date-time
+    DownloadLink:
+      type: object
+      required:
+        - url
+        - expiresAt
+        - fileName
+        - mimeType
+      properties:
+        url:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        fileName:
+          type: string
+        mimeType:
+          type: string
     Invitation:
       type: object
       required:
@@ -1343,6 +1845,155 @@ components:
           $ref: "#/components/schemas/UserRole"
         workspaceName:
           type: string
+    Job:
+      type: object
+      required:
+        - id
+        - kind
+        - title
+        - status
+        - completedCount
+        - totalCount
+        - result
+        - message
+        - file
+        - createdAt
+        - finishedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        title:
+          type: string
+        status:
+          type: string
+          enum:
+            - pending
+            - running
+            - done
+            - failed
+        completedCount:
+          type: integer
+        totalCount:
+          type: integer
+          description: 0 while the amount of work is unknown.
+        result:
+          type: object
+          additionalProperties: true
+        message:
+          type: string
+          description: A summary, or the reason of a failure, for users.
+        file:
+          type: object
+          nullable: true
+          x-go-type-name: JobFile
+          required:
+            - fileName
+            - mimeType
+            - sizeBytes
+          properties:
+            fileName:
+              type: string
+            mimeType:
+              type: string
+            sizeBytes:
+              type: integer
+              format: int64
+        createdAt:
+          type: string
+          format: date-time
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+    Notification:
+      type: object
+      description: One entry in the caller's inbox.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - userId
+        - kind
+        - title
+        - body
+        - refType
+        - refId
+        - readAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          type: string
+          readOnly: true
+          description: Such as assigned or job_failed.
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        refType:
+          type: string
+          readOnly: true
+          description: An entity name, or jobs.
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: Null when the notification is about several records.
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+    NotificationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Notification"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
     User:
       type: object
       x-go-type: record.JSON

@@ -22,6 +22,13 @@ type Attachment struct {
 	Content     []byte
 }
 
+// CalendarPart is an iCalendar object that mail clients show as an invitation.
+type CalendarPart struct {
+	// Method repeats the METHOD property of Content, such as REQUEST or CANCEL.
+	Method  string
+	Content string
+}
+
 // Message is one outgoing e-mail. Its From address is always MAIL_FROM.
 type Message struct {
 	// FromName replaces the display name of MAIL_FROM when it is set.
@@ -36,6 +43,8 @@ type Message struct {
 	TextBody     string
 	// HTMLBody is sent as an alternative to TextBody when it is set.
 	HTMLBody string
+	// Calendar is sent as a further alternative when it is set.
+	Calendar *CalendarPart
 	// MessageID has no angle brackets; it defaults to a new one.
 	MessageID string
 	// Date defaults to the time of sending.
@@ -99,6 +108,9 @@ func (m *Mailer) buildMessage(message Message) (*mail.Msg, error) {
 	encoded.SetBodyString(mail.TypeTextPlain, message.TextBody)
 	if message.HTMLBody != "" {
 		encoded.AddAlternativeString(mail.TypeTextHTML, message.HTMLBody)
+	}
+	if calendar := message.Calendar; calendar != nil {
+		encoded.AddAlternativeString(mail.ContentType("text/calendar; method="+toSingleLine(calendar.Method)), calendar.Content)
 	}
 	for _, attachment := range message.Attachments {
 		contentType := mail.ContentType(toSingleLine(cmp.Or(attachment.ContentType, "application/octet-stream")))

@@ -6,7 +6,9 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"log/slog"
 	"net/url"
+	"strings"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -90,6 +92,18 @@ func (s *Store) Write(ctx context.Context, tenantID uuid.UUID, writeContent func
 		return File{}, fmt.Errorf("commit file %q: %w", path, err)
 	}
 	return File{Path: path, SizeBytes: counter.byteCount}, nil
+}
+
+// BelongsToTenant reports whether path was generated for a file of the tenant.
+func BelongsToTenant(path string, tenantID uuid.UUID) bool {
+	return strings.HasPrefix(path, tenantID.String()+"/")
+}
+
+// Discard deletes a file to which no row refers. A failure only wastes space, so it is logged.
+func (s *Store) Discard(ctx context.Context, path string) {
+	if err := s.Delete(context.WithoutCancel(ctx), path); err != nil {
+		slog.ErrorContext(ctx, "discard file", "error", err)
+	}
 }
 
 // OpenFile returns a reader of the file at path. The caller must close it.
