@@ -32,7 +32,13 @@ export function FormOwnerField({ name = 'ownerId', label = 'Owner', ...props }) 
   const options = useUserOptions(useWatch({ name }));
 
   return (
-    <FormSelectField name={name} label={label} icon="account-outline" options={options} {...props} />
+    <FormSelectField
+      name={name}
+      label={label}
+      icon="account-outline"
+      options={options}
+      {...props}
+    />
   );
 }
 

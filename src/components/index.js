@@ -1,0 +1,54 @@
+export { useAppearance } from './AppearanceProvider';
+export { DetailLayout } from './detail/DetailLayout';
+export { DetailList, DetailScrollView } from './detail/DetailScrollView';
+export {
+  ChipsField,
+  FormChipsField,
+  FormSelectField,
+  FormSwitchField,
+  OptionField,
+} from './form/choiceFields';
+export { DateField, FormDateField, FormDateRangeField, FormDateTimeField } from './form/dateFields';
+export { FormScreen } from './form/FormScreen';
+export { FormTextField } from './form/FormTextField';
+export { MoreDetails } from './form/MoreDetails';
+export { RecordLoader } from './form/RecordLoader';
+export {
+  addressShape,
+  createEmailSchema,
+  createIntegerSchema,
+  createTextSchema,
+  EMPTY_ADDRESS,
+  isEmailAddress,
+} from './form/schemas';
+export { pickFormValues, useEditorForm, useSaveRecord } from './form/useEditorForm';
+export { useFormField } from './form/useFormField';
+export {
+  FormAddressFields,
+  FormCountryField,
+  FormLabelsField,
+  FormOwnerField,
+  useLabelOptions,
+  useUserOptions,
+} from './form/workspaceFields';
+export { NoResults } from './list/NoResults';
+export { PagedList } from './list/PagedList';
+export { useSelection } from './list/useSelection';
+export { OfflineState } from './OfflineState';
+export { canChangeOwner, canDeleteRecord } from './permissions';
+export { RecordFallback } from './RecordFallback';
+export {
+  describeContact,
+  describeOrganization,
+  getContactName,
+  splitContactName,
+} from './relations/names';
+export { attachPositions, useContactsWithPositions } from './relations/queries';
+export { FormRecordField, RecordField } from './relations/RecordField';
+export { RecordPicker } from './relations/RecordPicker';
+export { ContactRow, LabelBadges, OrganizationRow } from './relations/RelationRows';
+export { showErrorToast } from './showErrorToast';
+export { useDeleteRecord } from './useDeleteRecord';
+export { useOpenUrl } from './useOpenUrl';
+export { OfflineBanner } from './OfflineBanner';
+export { UnsyncedMarker } from './UnsyncedMarker';
