@@ -1754,10 +1754,12 @@ components:
           format: uuid
     DocumentLinkedType:
       type: string
+      description: Only the server links a document to correspondence.
       enum:
         - org
         - contact
         - sale
+        - correspondence
     DocumentVersion:
       type: object
       required:

@@ -5,7 +5,7 @@ CREATE TABLE documents (
     LIKE record_columns INCLUDING ALL,
     title                  text NOT NULL,
     category               text NOT NULL,
-    linked_type            text NOT NULL CHECK (linked_type IN ('org', 'contact', 'sale')),
+    linked_type            text NOT NULL,
     linked_id              uuid NOT NULL,
     version                integer NOT NULL,
     file_name              text NOT NULL,

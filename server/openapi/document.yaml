@@ -85,7 +85,8 @@ components:
   schemas:
     DocumentLinkedType:
       type: string
-      enum: [org, contact, sale]
+      description: Only the server links a document to correspondence.
+      enum: [org, contact, sale, correspondence]
     DocumentVersion:
       type: object
       required: [version, fileName, mimeType, sizeBytes, uploadedBy, uploadedAt]

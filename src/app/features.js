@@ -1,3 +1,7 @@
+import { authFeature } from '../features/auth';
+import { moreFeature } from '../features/more';
+import { settingsFeature } from '../features/settings';
+
 /**
  * What a feature adds to the app. Any other property is a list for the extension point of that
  * name; docs/architecture.md lists them.
@@ -10,4 +14,9 @@
  */
 
 /** @type {Feature[]} */
-export const features = [];
+export const features = [
+  // One feature per line.
+  authFeature,
+  moreFeature,
+  settingsFeature,
+];

@@ -22,6 +22,9 @@ const (
 	LinkedOrganization LinkedType = "org"
 	LinkedContact      LinkedType = "contact"
 	LinkedSale         LinkedType = "sale"
+	// LinkedCorrespondence is for the files of archived mail. It needs a privileged transaction, whose
+	// caller answers for LinkedID.
+	LinkedCorrespondence LinkedType = "correspondence"
 )
 
 var entityNamesByLinkedType = map[LinkedType]string{

@@ -72,6 +72,9 @@ func normalizeDetails(document *Document) error {
 }
 
 func (s *Service) checkLink(reader record.Reader, document *Document) error {
+	if document.LinkedType == LinkedCorrespondence && reader.GetScope().IsPrivileged() {
+		return nil
+	}
 	resource, isKnown := s.store.FindResource(entityNamesByLinkedType[document.LinkedType])
 	if !isKnown {
 		return apperror.InvalidField("linkedType", "Choose a contact, an organization or a sale.")
