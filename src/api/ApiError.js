@@ -6,18 +6,20 @@ export class ApiError extends Error {
   /** @param {import('./schema').components['schemas']['Error']} [body] */
   constructor(status, body) {
     const isExplained = typeof body?.code === 'string' && typeof body.message === 'string';
-    super(isExplained ? body.message : getFallbackMessage(status));
+    // A gateway answers 502 to 504 in its own words when it cannot reach the server.
+    const isNetworkError = status === null || (!isExplained && status >= 502 && status <= 504);
+    super(isExplained ? body.message : getFallbackMessage(isNetworkError));
     this.name = 'ApiError';
     this.status = status;
-    this.isNetworkError = status === null;
+    this.isNetworkError = isNetworkError;
     this.body = isExplained ? body : {};
     this.code = this.body.code ?? null;
     this.fieldErrors = this.body.fieldErrors ?? {};
   }
 }
 
-function getFallbackMessage(status) {
-  return status === null ? NETWORK_MESSAGE : SERVER_MESSAGE;
+function getFallbackMessage(isNetworkError) {
+  return isNetworkError ? NETWORK_MESSAGE : SERVER_MESSAGE;
 }
 
 /** Returns a text for the user about any caught error, without technical detail. */

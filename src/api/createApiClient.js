@@ -6,14 +6,14 @@ import { ApiError } from './ApiError';
  * ApiError. `options` are axios's, plus `idempotencyKey`: a write gets a new key unless the caller
  * passes the one that it used for an earlier attempt, or null for a POST that only reads.
  *
- * @param {(isReachable: boolean) => void} options.onReachabilityChange
+ * @param {() => void} options.onNetworkError
  */
 export function createApiClient({
   serverUrl,
   platform,
   sendRequest,
   tokenManager,
-  onReachabilityChange,
+  onNetworkError,
 }) {
   async function sendAuthorized(sendWithHeaders) {
     const accessToken = tokenManager.getAccessToken();
@@ -35,14 +35,12 @@ export function createApiClient({
   async function request({ method, idempotencyKey = createDefaultKey(method), ...options }) {
     const keyHeaders = idempotencyKey ? { 'Idempotency-Key': idempotencyKey } : {};
     try {
-      const body = await sendAuthorized((headers) =>
+      return await sendAuthorized((headers) =>
         sendRequest({ ...options, method, headers: { ...headers, ...keyHeaders } }),
       );
-      onReachabilityChange(true);
-      return body;
     } catch (error) {
-      if (error instanceof ApiError) {
-        onReachabilityChange(!isUnreachable(error));
+      if (error.isNetworkError) {
+        onNetworkError();
       }
       throw error;
     }
@@ -89,11 +87,6 @@ export function createApiClient({
     patch: (url, data, options) => request({ ...options, method: 'patch', url, data }),
     delete: (url, options) => request({ ...options, method: 'delete', url }),
   };
-}
-
-/** Tells whether the request reached nothing, or only a gateway in front of the server. */
-function isUnreachable(error) {
-  return error.isNetworkError || (error.status >= 502 && error.status <= 504 && !error.code);
 }
 
 function throwTransferError(error) {

@@ -101,8 +101,8 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
     return staleEntities;
   }
 
-  async function pullChanges() {
-    const status = await apiClient.get('/sync/status');
+  /** @param {import('../api/schema').components['schemas']['SyncStatus']} status */
+  async function pullChanges(status) {
     const staleEntities = await enqueueTask(async () => {
       await applySyncEpoch(status.syncEpoch);
       return listStaleEntities(status.entities);

@@ -46,5 +46,5 @@ export function createRetryingTask(task, onError) {
     clearTimeout(retryTimer);
   }
 
-  return { run, stop };
+  return { run, stop, isRunning: () => currentRun !== null };
 }

@@ -24,6 +24,7 @@ export function startSync({
   dispatch,
 }) {
   let hasNetwork = false;
+  let isServerReachable = true;
 
   const replayTask = createRetryingTask(async () => {
     if (hasNetwork) {
@@ -34,7 +35,7 @@ export function startSync({
   const pullTask = createRetryingTask(
     async () => {
       if (hasNetwork) {
-        await puller.pullChanges();
+        await puller.pullChanges(await fetchSyncStatus());
         dispatch(syncActions.setPullError(null));
       }
     },
@@ -43,6 +44,30 @@ export function startSync({
       dispatch(syncActions.setPullError(error.isNetworkError ? null : serializeError(error)));
     },
   );
+
+  // Only this request decides on the offline state, so that one slow report does not cause it.
+  async function fetchSyncStatus() {
+    try {
+      const status = await apiClient.get('/sync/status');
+      setServerReachable(true);
+      return status;
+    } catch (error) {
+      setServerReachable(!error.isNetworkError);
+      throw error;
+    }
+  }
+
+  function setServerReachable(isReachable) {
+    if (isReachable === isServerReachable) {
+      return;
+    }
+    isServerReachable = isReachable;
+    dispatch(syncActions.setServerReachable(isReachable));
+    if (isReachable) {
+      dispatch(invalidateServerQueries());
+      replayTask.run();
+    }
+  }
 
   async function synchronize() {
     await Promise.all([replayTask.run(), pullTask.run()]);
@@ -95,12 +120,9 @@ export function startSync({
     }
   }, POLL_INTERVAL_MS);
 
-  function handleReachabilityChange(isReachable) {
-    if (isReachable) {
-      dispatch(invalidateServerQueries());
-      replayTask.run();
-    } else {
-      // The pull repeats until the server answers, which ends the offline state.
+  /** Starts a pull, whose first request tells whether the server is reachable. */
+  function checkServer() {
+    if (!pullTask.isRunning()) {
       pullTask.run();
     }
   }
@@ -114,7 +136,7 @@ export function startSync({
     pullTask.stop();
   }
 
-  return { synchronize, sendOutbox: replayTask.run, handleReachabilityChange, stop };
+  return { synchronize, sendOutbox: replayTask.run, checkServer, stop };
 }
 
 /** A failed request shows in the banner or in Pending changes; anything else is a defect. */

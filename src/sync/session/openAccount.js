@@ -29,7 +29,6 @@ export async function openAccount({
   const entityNames = [...entities.keys()];
   const { createUuid } = platform;
   let isClosed = false;
-  let isServerReachable = true;
 
   // Work that is in flight when the account closes must not reach the next user's state.
   function dispatch(action) {
@@ -45,13 +44,7 @@ export async function openAccount({
     platform,
     sendRequest,
     tokenManager,
-    onReachabilityChange(isReachable) {
-      if (isReachable !== isServerReachable) {
-        isServerReachable = isReachable;
-        dispatch(syncActions.setServerReachable(isReachable));
-        sync?.handleReachabilityChange(isReachable);
-      }
-    },
+    onNetworkError: () => sync?.checkServer(),
   });
   const localStore = await createLocalStore({
     database,
