@@ -1,0 +1,11 @@
+import { ConflictPrompt } from './components/ConflictPrompt';
+import { PendingChangesRow } from './components/PendingChangesRow';
+import { PendingChangesScreen } from './screens/PendingChangesScreen';
+
+export const pendingChangesFeature = {
+  screens: { PendingChanges: PendingChangesScreen },
+  services: [{ key: 'conflictPrompt', Component: ConflictPrompt }],
+  moreRows: [
+    { key: 'pendingChanges', order: 95, group: 'workspace', Component: PendingChangesRow },
+  ],
+};
