@@ -1,3 +1,4 @@
+import { pendingChangesFeature } from '../features/pendingChanges';
 import { authFeature } from '../features/auth';
 import { moreFeature } from '../features/more';
 import { settingsFeature } from '../features/settings';
@@ -19,4 +20,5 @@ export const features = [
   authFeature,
   moreFeature,
   settingsFeature,
+  pendingChangesFeature,
 ];
