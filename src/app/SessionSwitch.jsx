@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { SignedInNavigator } from '../navigation/SignedInNavigator';
 import { SignedOutNavigator } from '../navigation/SignedOutNavigator';
@@ -19,6 +20,13 @@ export function SessionSwitch({ features }) {
       splash.hide();
     }
   }, [isLoading, splash]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      sessionManager.getAccount()?.setIsInForeground(appState !== 'background'),
+    );
+    return () => subscription.remove();
+  }, [sessionManager]);
 
   switch (status) {
     case 'loading':

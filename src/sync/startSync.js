@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { ApiError, serializeError } from '../api/ApiError';
 import { createLiveSocket } from './createLiveSocket';
 import { createRetryingTask } from './createRetryingTask';
@@ -24,6 +22,7 @@ export function startSync({
   dispatch,
 }) {
   let hasNetwork = false;
+  let isInForeground = true;
   let isServerReachable = true;
 
   const replayTask = createRetryingTask(async () => {
@@ -93,28 +92,30 @@ export function startSync({
     },
   });
 
-  function resume() {
+  function reconnect() {
+    socket.close();
     if (hasNetwork) {
-      socket.open();
+      if (isInForeground) {
+        socket.open();
+      }
       synchronize();
+    }
+  }
+
+  function setIsInForeground(nextIsInForeground) {
+    if (nextIsInForeground !== isInForeground) {
+      isInForeground = nextIsInForeground;
+      reconnect();
     }
   }
 
   const unsubscribeConnectivity = platform.connectivity.subscribe((isOnline) => {
     hasNetwork = isOnline;
     dispatch(syncActions.setHasNetwork(isOnline));
-    socket.close();
-    resume();
-  });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      resume();
-    } else if (appState === 'background') {
-      socket.close();
-    }
+    reconnect();
   });
   const pollTimer = setInterval(() => {
-    if (!socket.isOpen()) {
+    if (isInForeground && !socket.isOpen()) {
       dispatch(invalidateServerQueries());
       pullTask.run();
     }
@@ -128,15 +129,15 @@ export function startSync({
   }
 
   function stop() {
+    hasNetwork = false;
     unsubscribeConnectivity();
-    appStateSubscription.remove();
     clearInterval(pollTimer);
     socket.close();
     replayTask.stop();
     pullTask.stop();
   }
 
-  return { synchronize, sendOutbox: replayTask.run, checkServer, stop };
+  return { synchronize, sendOutbox: replayTask.run, checkServer, setIsInForeground, stop };
 }
 
 /** A failed request shows in the banner or in Pending changes; anything else is a defect. */

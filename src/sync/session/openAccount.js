@@ -90,6 +90,8 @@ export async function openAccount({
       await sync?.synchronize();
     },
 
+    setIsInForeground: (isInForeground) => sync?.setIsInForeground(isInForeground),
+
     /** Stores records that a direct API call returned, so that they show before the next pull. */
     storeRecords(entityName, records) {
       return localStore.commit(() => ({ recordsByEntity: new Map([[entityName, records]]) }));
