@@ -24,6 +24,7 @@ components:
     Cursor:
       name: cursor
       in: query
+      allowEmptyValue: true
       description: The nextCursor of the previous page.
       schema: { type: string, maxLength: 4000 }
     Limit:

@@ -74,6 +74,11 @@ func TooManyRequests(message string) *Error {
 	return New(http.StatusTooManyRequests, "too_many_requests", message)
 }
 
+// Unavailable returns a 503, after which the app keeps an edit queued.
+func Unavailable() *Error {
+	return New(http.StatusServiceUnavailable, "unavailable", "The server is busy. Try again in a moment.")
+}
+
 // IsNotFound reports whether err is or wraps a 404.
 func IsNotFound(err error) bool {
 	appError, ok := errors.AsType[*Error](err)

@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -23,9 +22,6 @@ import (
 const (
 	lockTimeout        = "10s"
 	connectionLifetime = time.Hour
-
-	codeUniqueViolation  = "23505"
-	codeLockNotAvailable = "55P03"
 )
 
 // Open connects to PostgreSQL. Every connection uses UTC and a lock_timeout.
@@ -87,15 +83,3 @@ func Migrate(ctx context.Context, databaseURL string) (err error) {
 	return nil
 }
 
-// IsUniqueViolation reports whether err is a violation of the named unique index or constraint.
-func IsUniqueViolation(err error, constraintName string) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == codeUniqueViolation &&
-		postgresError.ConstraintName == constraintName
-}
-
-// IsLockTimeout reports whether err is an expired lock_timeout.
-func IsLockTimeout(err error) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == codeLockNotAvailable
-}

@@ -4,10 +4,22 @@ import (
 	"database/sql/driver"
 	"encoding/json"
 	"fmt"
+	"slices"
 )
 
 // List is a jsonb array column. A nil List is stored and serialized as [].
 type List[T any] []T
+
+// Deduplicate returns a new list with the first occurrence of each element of list.
+func Deduplicate[T comparable](list List[T]) List[T] {
+	var unique List[T]
+	for _, element := range list {
+		if !slices.Contains(unique, element) {
+			unique = append(unique, element)
+		}
+	}
+	return unique
+}
 
 // MarshalJSON implements json.Marshaler.
 func (l List[T]) MarshalJSON() ([]byte, error) {

@@ -66,8 +66,8 @@ type Entity[T Model] struct {
 	IsOnlineOnly bool
 	// Filter applies the entity's own list parameters, which the OpenAPI document has validated.
 	Filter func(query *gorm.DB, parameters url.Values) (*gorm.DB, error)
-	// Search restricts query to the matches of a non-empty text. An entity that has it needs a
-	// sort_key column, by which a list with the search parameter is ordered.
+	// Search restricts query to the matches of a non-empty text. An entity that has it takes part
+	// in GET /search, and needs a sortKey field by which the matches are ordered.
 	Search func(query *gorm.DB, text string) *gorm.DB
 }
 

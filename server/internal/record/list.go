@@ -174,3 +174,15 @@ func (t *table[T]) loadSynced(scope *Scope, ids []uuid.UUID, records map[recordK
 	}
 	return nil
 }
+
+// ParseInstantParameter returns nil for an absent query parameter, and a 422 for a malformed one.
+func ParseInstantParameter(parameters url.Values, name string) (*database.Instant, error) {
+	if !parameters.Has(name) {
+		return nil, nil
+	}
+	instant, err := database.ParseInstant(parameters.Get(name))
+	if err != nil {
+		return nil, apperror.InvalidField(name, "This value isn't valid.")
+	}
+	return &instant, nil
+}

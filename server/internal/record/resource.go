@@ -26,6 +26,7 @@ type Resource interface {
 	Delete(tx *Tx, id uuid.UUID, updatedAt *database.Instant) error
 	Restore(tx *Tx, id uuid.UUID) (JSON, error)
 
+	isSearchable() bool
 	loadSynced(scope *Scope, ids []uuid.UUID, records map[recordKey]any) error
 	reassign(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (int, error)
 	buildLatestTimestampQuery(scope *Scope) (query any, isSynced bool)
@@ -35,6 +36,17 @@ type Resource interface {
 func (s *Store) FindResource(name string) (Resource, bool) {
 	resource, ok := s.resources[name]
 	return resource, ok
+}
+
+// GetSearchableResources returns the entities that have a Search rule, by name.
+func (s *Store) GetSearchableResources() map[string]Resource {
+	resources := maps.Clone(s.resources)
+	maps.DeleteFunc(resources, func(_ string, resource Resource) bool { return !resource.isSearchable() })
+	return resources
+}
+
+func (t *table[T]) isSearchable() bool {
+	return t.Search != nil
 }
 
 // WriteRecordOnce is WriteOnce for a write that answers with one record.

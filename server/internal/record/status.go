@@ -12,9 +12,9 @@ import (
 
 // SyncStatus tells a client which entities have changed since its last pull.
 type SyncStatus struct {
-	SyncEpoch string
+	SyncEpoch string `json:"syncEpoch"`
 	// Entities holds the latest syncTimestamp by entity name, or nil for an entity without rows.
-	Entities map[string]*database.Instant
+	Entities map[string]*database.Instant `json:"entities"`
 }
 
 // LoadSyncStatus returns the status of the principal in ctx, from one snapshot.

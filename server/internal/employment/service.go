@@ -1,0 +1,99 @@
+package employment
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"entente/server/internal/apperror"
+	"entente/server/internal/contact"
+	"entente/server/internal/database"
+	"entente/server/internal/organization"
+	"entente/server/internal/record"
+	"entente/server/internal/textnorm"
+)
+
+// hasLiveParents is the condition under which a hidden employment comes back.
+const hasLiveParents = `
+	EXISTS (SELECT FROM contacts WHERE contacts.tenant_id = employments.tenant_id
+		AND contacts.id = employments.contact_id AND contacts.deleted_at IS NULL)
+	AND EXISTS (SELECT FROM organizations WHERE organizations.tenant_id = employments.tenant_id
+		AND organizations.id = employments.organization_id AND organizations.deleted_at IS NULL)`
+
+// Register adds the employments entity to store.
+func Register(store *record.Store) {
+	record.Register(store, record.Entity[Employment]{
+		Name:      "employments",
+		Noun:      "employment",
+		Authorize: record.AuthorizeShared[Employment],
+		Validate:  validate,
+	})
+	record.AfterWrite(store, demoteOtherPrimaries)
+	record.AfterWrite(store, func(tx *record.Tx, change record.Change[contact.Contact]) error {
+		return cascade(tx, change.Action, "contact_id = ?", change.Current.ID)
+	})
+	record.AfterWrite(store, func(tx *record.Tx, change record.Change[organization.Organization]) error {
+		return cascade(tx, change.Action, "organization_id = ?", change.Current.ID)
+	})
+}
+
+func validate(tx *record.Tx, change record.Change[Employment]) error {
+	employment := change.Current
+	employment.RoleTitle = textnorm.CollapseSpace(employment.RoleTitle)
+	if employment.StartDate != nil && employment.EndDate != nil && employment.EndDate.Before(employment.StartDate.Time) {
+		return apperror.InvalidField("endDate", "The end date can't be before the start date.")
+	}
+	if change.Action == record.ActionRestore || change.HasChanged("contactId", "organizationId") {
+		if err := record.RequireReference[contact.Contact](tx, "contactId", employment.ContactID); err != nil {
+			return err
+		}
+		if err := record.RequireReference[organization.Organization](tx, "organizationId", employment.OrganizationID); err != nil {
+			return err
+		}
+	}
+	if employment.IsPrimary && employment.EndDate != nil {
+		today, err := getToday(tx)
+		if err != nil {
+			return err
+		}
+		employment.IsPrimary = !employment.IsPastOn(today)
+	}
+	return nil
+}
+
+// demoteOtherPrimaries includes deleted employments, so that none comes back as a second primary.
+// Whoever creates employments in a Batch makes one primary only if its contact has none.
+func demoteOtherPrimaries(tx *record.Tx, change record.Change[Employment]) error {
+	employment := change.Current
+	isBulkCreation := change.IsBulk && change.Action == record.ActionCreate
+	if !employment.IsPrimary || !change.HasChanged("isPrimary", "contactId") || isBulkCreation {
+		return nil
+	}
+	return record.UpdateDerived[Employment](tx, map[string]any{"is_primary": false},
+		"contact_id = ? AND is_primary AND id <> ?", employment.ContactID, employment.ID)
+}
+
+// cascade hides the employments of a deleted record, and brings them back when it is restored.
+func cascade(tx *record.Tx, action record.Action, parentCondition string, parentID uuid.UUID) error {
+	switch action {
+	case record.ActionDelete:
+		return record.DeleteWithParent[Employment](tx, parentCondition, parentID)
+	case record.ActionRestore:
+		return record.RestoreWithParent[Employment](tx, parentCondition+" AND "+hasLiveParents, parentID)
+	default:
+		return nil
+	}
+}
+
+func getToday(tx *record.Tx) (database.Date, error) {
+	var timeZone string
+	if err := tx.Table("workspaces").Select("time_zone").Row().Scan(&timeZone); err != nil {
+		return database.Date{}, fmt.Errorf("load workspace time zone: %w", err)
+	}
+	location, err := time.LoadLocation(timeZone)
+	if err != nil {
+		return database.Date{}, fmt.Errorf("load time zone %q: %w", timeZone, err)
+	}
+	return database.NewDate(tx.Now.In(location)), nil
+}
