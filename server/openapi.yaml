@@ -18,6 +18,246 @@ paths:
           description: Both answer.
         default:
           $ref: "#/components/responses/Error"
+  /activities:
+    get:
+      operationId: listActivities
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: startFrom
+          in: query
+          description: The earliest startAt, inclusive.
+          schema:
+            type: string
+            format: date-time
+        - name: startTo
+          in: query
+          description: The latest startAt, exclusive.
+          schema:
+            type: string
+            format: date-time
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createActivity
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Activity"
+        default:
+          $ref: "#/components/responses/Error"
+  /activities/{id}:
+    get:
+      operationId: getActivity
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Activity"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateActivity
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Activity"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteActivity
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /activities/{id}/restore:
+    post:
+      operationId: restoreActivity
+      tags:
+        - records
+      x-entity: activities
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Activity"
+        default:
+          $ref: "#/components/responses/Error"
+  /activity-types:
+    get:
+      operationId: listActivityTypes
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityTypePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createActivityType
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityTypeCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+        default:
+          $ref: "#/components/responses/Error"
+  /activity-types/{id}:
+    get:
+      operationId: getActivityType
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateActivityType
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityTypePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteActivityType
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /activity-types/{id}/restore:
+    post:
+      operationId: restoreActivityType
+      tags:
+        - records
+      x-entity: activity-types
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ActivityType"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: signInWithPassword
@@ -249,140 +489,6 @@ paths:
           description: The session is revoked, or already was.
         default:
           $ref: "#/components/responses/Error"
-  /contacts:
-    get:
-      operationId: listContacts
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: list
-      parameters:
-        - $ref: "#/components/parameters/UpdatedSince"
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
-        - $ref: "#/components/parameters/Search"
-      responses:
-        "200":
-          description: One page.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/ContactPage"
-        default:
-          $ref: "#/components/responses/Error"
-    post:
-      operationId: createContact
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: create
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/ContactCreate"
-      responses:
-        "201":
-          description: The record.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Contact"
-        default:
-          $ref: "#/components/responses/Error"
-  /contacts/{id}:
-    get:
-      operationId: getContact
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: get
-      parameters:
-        - $ref: "#/components/parameters/Id"
-      responses:
-        "200":
-          description: The record.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Contact"
-        default:
-          $ref: "#/components/responses/Error"
-    patch:
-      operationId: updateContact
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: update
-      parameters:
-        - $ref: "#/components/parameters/Id"
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/ContactPatch"
-      responses:
-        "200":
-          description: The record.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Contact"
-        default:
-          $ref: "#/components/responses/Error"
-    delete:
-      operationId: deleteContact
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: delete
-      parameters:
-        - $ref: "#/components/parameters/Id"
-        - $ref: "#/components/parameters/UpdatedAt"
-      responses:
-        "204":
-          description: The record is deleted, or already was.
-        default:
-          $ref: "#/components/responses/Error"
-  /contacts/{id}/restore:
-    post:
-      operationId: restoreContact
-      tags:
-        - records
-      x-entity: contacts
-      x-entity-operation: restore
-      parameters:
-        - $ref: "#/components/parameters/Id"
-      responses:
-        "200":
-          description: The record.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Contact"
-        default:
-          $ref: "#/components/responses/Error"
-  /contacts/bulk-update:
-    post:
-      operationId: bulkUpdateContacts
-      summary: Changes the labels or the owner of several contacts, all or none.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/RelationBulkUpdate"
-      responses:
-        "200":
-          description: The changed records.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/ChangeSet"
-        default:
-          $ref: "#/components/responses/Error"
   /documents:
     get:
       operationId: listDocuments
@@ -586,6 +692,141 @@ paths:
               schema:
                 type: string
                 format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /employments:
+    get:
+      operationId: listEmployments
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EmploymentPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createEmployment
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmploymentCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employment"
+        default:
+          $ref: "#/components/responses/Error"
+  /employments/{id}:
+    get:
+      operationId: getEmployment
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employment"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateEmployment
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmploymentPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employment"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteEmployment
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /employments/{id}/restore:
+    post:
+      operationId: restoreEmployment
+      tags:
+        - records
+      x-entity: employments
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Employment"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/change-job:
+    post:
+      operationId: changeJob
+      summary: Records a job change as one transaction.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobChange"
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
   /invitations:
@@ -854,6 +1095,442 @@ paths:
                 $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
+  /contacts:
+    get:
+      operationId: listContacts
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContactPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createContact
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ContactCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}:
+    get:
+      operationId: getContact
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateContact
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ContactPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteContact
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/restore:
+    post:
+      operationId: restoreContact
+      tags:
+        - records
+      x-entity: contacts
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Contact"
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations:
+    get:
+      operationId: listOrganizations
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OrganizationPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createOrganization
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganizationCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations/{id}:
+    get:
+      operationId: getOrganization
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOrganization
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganizationPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteOrganization
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations/{id}/restore:
+    post:
+      operationId: restoreOrganization
+      tags:
+        - records
+      x-entity: organizations
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+  /labels:
+    get:
+      operationId: listLabels
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LabelPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createLabel
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LabelCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Label"
+        default:
+          $ref: "#/components/responses/Error"
+  /labels/{id}:
+    get:
+      operationId: getLabel
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Label"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateLabel
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LabelPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Label"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteLabel
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /labels/{id}/restore:
+    post:
+      operationId: restoreLabel
+      tags:
+        - records
+      x-entity: labels
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Label"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/bulk-update:
+    post:
+      operationId: bulkUpdateContacts
+      summary: Changes the labels or the owner of several records, all or none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RelationBulkUpdate"
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations/bulk-update:
+    post:
+      operationId: bulkUpdateOrganizations
+      summary: Changes the labels or the owner of several records, all or none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RelationBulkUpdate"
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /search:
+    get:
+      operationId: search
+      summary: Finds records by name, e-mail address, phone number or city.
+      parameters:
+        - name: query
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+        - name: limit
+          in: query
+          description: The number of matches per entity; 20 when omitted.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+      responses:
+        "200":
+          description: The matches of each searchable entity, by entity name, ordered by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SearchResults"
+        default:
+          $ref: "#/components/responses/Error"
+  /sync/status:
+    get:
+      operationId: getSyncStatus
+      summary: Tells a client which entities to pull.
+      responses:
+        "200":
+          description: The status.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SyncStatus"
+        default:
+          $ref: "#/components/responses/Error"
+  /sync/socket:
+    get:
+      operationId: openSyncSocket
+      tags:
+        - socket
+      summary: Opens the WebSocket that names the entities which change.
+      description: 'The client offers the subprotocols `entente.v1` and `bearer.<accessToken>`. The server
+        sends `{"entities": ["contacts"]}` after each commit, and an empty list every 25 seconds.'
+      responses:
+        "101":
+          description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/Error"
   /users:
     get:
       operationId: listUsers
@@ -1054,6 +1731,7 @@ components:
     Cursor:
       name: cursor
       in: query
+      allowEmptyValue: true
       description: The nextCursor of the previous page.
       schema:
         type: string
@@ -1177,6 +1855,366 @@ components:
         - danger
         - info
         - neutral
+    Activity:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - type
+        - customTypeId
+        - subject
+        - notes
+        - startAt
+        - durationMin
+        - ownerId
+        - contactId
+        - organizationId
+        - saleId
+        - attendeeIds
+        - reminderMin
+        - done
+        - doneAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        type:
+          type: string
+          enum:
+            - call
+            - meeting
+            - task
+            - email
+            - letter
+        customTypeId:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 20000
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          description: 30 when omitted.
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        attendeeIds:
+          type: array
+          description: The contacts who take part besides contactId.
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+        reminderMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          nullable: true
+        done:
+          type: boolean
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time of the write when omitted for a done activity; null unless done.
+    ActivityPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Activity"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ActivityCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - type
+        - subject
+        - startAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+          enum:
+            - call
+            - meeting
+            - task
+            - email
+            - letter
+        customTypeId:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          description: 30 when omitted.
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        attendeeIds:
+          type: array
+          description: The contacts who take part besides contactId.
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        reminderMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          nullable: true
+        done:
+          type: boolean
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time of the write when omitted for a done activity; null unless done.
+    ActivityPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        type:
+          type: string
+          enum:
+            - call
+            - meeting
+            - task
+            - email
+            - letter
+        customTypeId:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          description: 30 when omitted.
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        attendeeIds:
+          type: array
+          description: The contacts who take part besides contactId.
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        reminderMin:
+          type: integer
+          minimum: 0
+          maximum: 44640
+          nullable: true
+        done:
+          type: boolean
+        doneAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The time of the write when omitted for a done activity; null unless done.
+    ActivityType:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - icon
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 50
+        icon:
+          type: string
+          pattern: ^[a-z0-9-]{1,60}$
+          description: A Material Design icon.
+    ActivityTypePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/ActivityType"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ActivityTypeCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 50
+        icon:
+          type: string
+          pattern: ^[a-z0-9-]{1,60}$
+          description: A Material Design icon.
+    ActivityTypePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 50
+        icon:
+          type: string
+          pattern: ^[a-z0-9-]{1,60}$
+          description: A Material Design icon.
     AuthCodeRequest:
       type: object
       additionalProperties: false
@@ -1240,398 +2278,6 @@ components:
           format: date-time
         isCurrent:
           type: boolean
-    Contact:
-      type: object
-      x-go-type: record.JSON
-      x-go-type-import:
-        path: entente/server/internal/record
-      additionalProperties: false
-      required:
-        - id
-        - createdAt
-        - updatedAt
-        - syncTimestamp
-        - createdBy
-        - updatedBy
-        - salutation
-        - firstName
-        - lastName
-        - email
-        - otherEmails
-        - phone
-        - mobilePhone
-        - address
-        - postcode
-        - city
-        - region
-        - country
-        - lat
-        - lng
-        - socialUrls
-        - labels
-        - notes
-        - ownerId
-        - attentionThresholdDays
-        - optOut
-        - optOutAt
-        - optOutSource
-        - lastActivityAt
-        - sortKey
-      properties:
-        id:
-          type: string
-          format: uuid
-        createdAt:
-          type: string
-          format: date-time
-        updatedAt:
-          type: string
-          format: date-time
-        syncTimestamp:
-          type: string
-          format: date-time
-        createdBy:
-          type: string
-          format: uuid
-          nullable: true
-        updatedBy:
-          type: string
-          format: uuid
-          nullable: true
-        salutation:
-          type: string
-          maxLength: 100
-        firstName:
-          type: string
-          maxLength: 200
-        lastName:
-          type: string
-          maxLength: 200
-        email:
-          type: string
-          maxLength: 254
-        otherEmails:
-          type: array
-          maxItems: 50
-          items:
-            type: string
-            maxLength: 254
-        phone:
-          type: string
-          maxLength: 50
-        mobilePhone:
-          type: string
-          maxLength: 50
-        address:
-          type: string
-          maxLength: 500
-        postcode:
-          type: string
-          maxLength: 20
-        city:
-          type: string
-          maxLength: 200
-        region:
-          type: string
-          maxLength: 200
-        country:
-          type: string
-          maxLength: 2
-          description: An ISO 3166-1 alpha-2 code.
-        lat:
-          type: number
-          minimum: -90
-          maximum: 90
-          nullable: true
-        lng:
-          type: number
-          minimum: -180
-          maximum: 180
-          nullable: true
-        socialUrls:
-          type: object
-          maxProperties: 20
-          additionalProperties:
-            type: string
-            maxLength: 2000
-        labels:
-          type: array
-          maxItems: 100
-          items:
-            type: string
-            format: uuid
-        notes:
-          type: string
-          maxLength: 20000
-        ownerId:
-          type: string
-          format: uuid
-          description: The caller when omitted.
-        attentionThresholdDays:
-          type: integer
-          minimum: 7
-          maximum: 365
-          nullable: true
-        optOut:
-          type: boolean
-        optOutAt:
-          type: string
-          format: date-time
-          nullable: true
-          readOnly: true
-        optOutSource:
-          type: string
-          readOnly: true
-          description: How the opt-out came about, such as manual, unsubscribe or import.
-        lastActivityAt:
-          type: string
-          format: date-time
-          nullable: true
-          readOnly: true
-        sortKey:
-          type: string
-          readOnly: true
-    ContactPage:
-      type: object
-      required:
-        - items
-        - nextCursor
-      properties:
-        items:
-          type: array
-          items:
-            anyOf:
-              - $ref: "#/components/schemas/Contact"
-              - $ref: "#/components/schemas/Tombstone"
-        nextCursor:
-          type: string
-          nullable: true
-    ContactCreate:
-      type: object
-      additionalProperties: false
-      required:
-        - lastName
-      properties:
-        id:
-          type: string
-          format: uuid
-        salutation:
-          type: string
-          maxLength: 100
-          nullable: true
-        firstName:
-          type: string
-          maxLength: 200
-          nullable: true
-        lastName:
-          type: string
-          maxLength: 200
-        email:
-          type: string
-          maxLength: 254
-          nullable: true
-        otherEmails:
-          type: array
-          maxItems: 50
-          items:
-            type: string
-            maxLength: 254
-          nullable: true
-        phone:
-          type: string
-          maxLength: 50
-          nullable: true
-        mobilePhone:
-          type: string
-          maxLength: 50
-          nullable: true
-        address:
-          type: string
-          maxLength: 500
-          nullable: true
-        postcode:
-          type: string
-          maxLength: 20
-          nullable: true
-        city:
-          type: string
-          maxLength: 200
-          nullable: true
-        region:
-          type: string
-          maxLength: 200
-          nullable: true
-        country:
-          type: string
-          maxLength: 2
-          description: An ISO 3166-1 alpha-2 code.
-          nullable: true
-        lat:
-          type: number
-          minimum: -90
-          maximum: 90
-          nullable: true
-        lng:
-          type: number
-          minimum: -180
-          maximum: 180
-          nullable: true
-        socialUrls:
-          type: object
-          maxProperties: 20
-          additionalProperties:
-            type: string
-            maxLength: 2000
-          nullable: true
-        labels:
-          type: array
-          maxItems: 100
-          items:
-            type: string
-            format: uuid
-          nullable: true
-        notes:
-          type: string
-          maxLength: 20000
-          nullable: true
-        ownerId:
-          type: string
-          format: uuid
-          description: The caller when omitted.
-        attentionThresholdDays:
-          type: integer
-          minimum: 7
-          maximum: 365
-          nullable: true
-        optOut:
-          type: boolean
-    ContactPatch:
-      type: object
-      additionalProperties: false
-      required:
-        - updatedAt
-      properties:
-        updatedAt:
-          type: string
-          format: date-time
-        salutation:
-          type: string
-          maxLength: 100
-          nullable: true
-        firstName:
-          type: string
-          maxLength: 200
-          nullable: true
-        lastName:
-          type: string
-          maxLength: 200
-        email:
-          type: string
-          maxLength: 254
-          nullable: true
-        otherEmails:
-          type: array
-          maxItems: 50
-          items:
-            type: string
-            maxLength: 254
-          nullable: true
-        phone:
-          type: string
-          maxLength: 50
-          nullable: true
-        mobilePhone:
-          type: string
-          maxLength: 50
-          nullable: true
-        address:
-          type: string
-          maxLength: 500
-          nullable: true
-        postcode:
-          type: string
-          maxLength: 20
-          nullable: true
-        city:
-          type: string
-          maxLength: 200
-          nullable: true
-        region:
-          type: string
-          maxLength: 200
-          nullable: true
-        country:
-          type: string
-          maxLength: 2
-          description: An ISO 3166-1 alpha-2 code.
-          nullable: true
-        lat:
-          type: number
-          minimum: -90
-          maximum: 90
-          nullable: true
-        lng:
-          type: number
-          minimum: -180
-          maximum: 180
-          nullable: true
-        socialUrls:
-          type: object
-          maxProperties: 20
-          additionalProperties:
-            type: string
-            maxLength: 2000
-          nullable: true
-        labels:
-          type: array
-          maxItems: 100
-          items:
-            type: string
-            format: uuid
-          nullable: true
-        notes:
-          type: string
-          maxLength: 20000
-          nullable: true
-        ownerId:
-          type: string
-          format: uuid
-          description: The caller when omitted.
-        attentionThresholdDays:
-          type: integer
-          minimum: 7
-          maximum: 365
-          nullable: true
-        optOut:
-          type: boolean
-    RelationBulkUpdate:
-      type: object
-      additionalProperties: false
-      required:
-        - ids
-      properties:
-        ids:
-          type: array
-          minItems: 1
-          maxItems: 1000
-          items:
-            type: string
-            format: uuid
-        addLabels:
-          type: array
-          maxItems: 100
-          items:
-            type: string
-            format: uuid
-        removeLabels:
-          type: array
-          maxItems: 100
-          items:
-            type: string
-            format: uuid
-        ownerId:
-          type: string
-          format: uuid
     Document:
       type: object
       description: The file fields describe the newest version.
@@ -1802,6 +2448,229 @@ components:
           type: string
         mimeType:
           type: string
+    Employment:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - contactId
+        - organizationId
+        - roleTitle
+        - startDate
+        - endDate
+        - isPrimary
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+        organizationId:
+          type: string
+          format: uuid
+        roleTitle:
+          type: string
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        isPrimary:
+          type: boolean
+          description: Demotes the contact's other employments. A past employment is saved as false.
+    EmploymentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Employment"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    EmploymentCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - contactId
+        - organizationId
+        - startDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        organizationId:
+          type: string
+          format: uuid
+        roleTitle:
+          type: string
+          maxLength: 200
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        isPrimary:
+          type: boolean
+          description: Demotes the contact's other employments. A past employment is saved as false.
+    EmploymentPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        organizationId:
+          type: string
+          format: uuid
+        roleTitle:
+          type: string
+          maxLength: 200
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        isPrimary:
+          type: boolean
+          description: Demotes the contact's other employments. A past employment is saved as false.
+    JobChange:
+      type: object
+      additionalProperties: false
+      properties:
+        endedEmployment:
+          type: object
+          additionalProperties: false
+          required:
+            - id
+            - endDate
+          properties:
+            id:
+              type: string
+              format: uuid
+            endDate:
+              type: string
+              format: date
+        newEmployment:
+          type: object
+          description: Becomes primary unless the contact keeps another primary employment.
+          additionalProperties: false
+          required:
+            - id
+            - organizationId
+            - startDate
+          properties:
+            id:
+              type: string
+              format: uuid
+            organizationId:
+              type: string
+              format: uuid
+            roleTitle:
+              type: string
+              maxLength: 200
+              x-go-type-skip-optional-pointer: true
+            startDate:
+              type: string
+              format: date
+        moveEmailToOther:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        newEmail:
+          type: string
+          maxLength: 254
+          x-go-type-skip-optional-pointer: true
+        successor:
+          type: object
+          description: Starts at the organization of endedEmployment.
+          additionalProperties: false
+          required:
+            - employmentId
+            - contactId
+            - startDate
+          properties:
+            employmentId:
+              type: string
+              format: uuid
+            contactId:
+              type: string
+              format: uuid
+            roleTitle:
+              type: string
+              maxLength: 200
+              x-go-type-skip-optional-pointer: true
+            startDate:
+              type: string
+              format: date
+        call:
+          type: object
+          description: A call of 15 minutes with the contact, at the new organization.
+          additionalProperties: false
+          required:
+            - id
+            - subject
+            - startAt
+          properties:
+            id:
+              type: string
+              format: uuid
+            subject:
+              type: string
+              maxLength: 300
+            startAt:
+              type: string
+              format: date-time
     Invitation:
       type: object
       required:
@@ -1996,6 +2865,844 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Contact:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - salutation
+        - firstName
+        - lastName
+        - email
+        - phone
+        - address
+        - postcode
+        - city
+        - region
+        - country
+        - lat
+        - lng
+        - socialUrls
+        - labels
+        - notes
+        - ownerId
+        - sortKey
+        - otherEmails
+        - mobilePhone
+        - attentionThresholdDays
+        - optOut
+        - optOutAt
+        - optOutSource
+        - lastActivityAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        salutation:
+          type: string
+          maxLength: 100
+        firstName:
+          type: string
+          maxLength: 200
+        lastName:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+        phone:
+          type: string
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 500
+        postcode:
+          type: string
+          maxLength: 20
+        city:
+          type: string
+          maxLength: 200
+        region:
+          type: string
+          maxLength: 200
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+        notes:
+          type: string
+          maxLength: 20000
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        sortKey:
+          type: string
+          readOnly: true
+          description: The name in lower case without accents.
+        otherEmails:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+        mobilePhone:
+          type: string
+          maxLength: 50
+        attentionThresholdDays:
+          type: integer
+          minimum: 7
+          maximum: 365
+          nullable: true
+        optOut:
+          type: boolean
+        optOutAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        optOutSource:
+          type: string
+          readOnly: true
+          description: How the opt-out came about, such as manual, unsubscribe or import.
+        lastActivityAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+    ContactPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Contact"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ContactCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - lastName
+      properties:
+        id:
+          type: string
+          format: uuid
+        salutation:
+          type: string
+          maxLength: 100
+          nullable: true
+        firstName:
+          type: string
+          maxLength: 200
+          nullable: true
+        lastName:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+          nullable: true
+        phone:
+          type: string
+          maxLength: 50
+          nullable: true
+        address:
+          type: string
+          maxLength: 500
+          nullable: true
+        postcode:
+          type: string
+          maxLength: 20
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        region:
+          type: string
+          maxLength: 200
+          nullable: true
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+          nullable: true
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+          nullable: true
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        otherEmails:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        mobilePhone:
+          type: string
+          maxLength: 50
+          nullable: true
+        attentionThresholdDays:
+          type: integer
+          minimum: 7
+          maximum: 365
+          nullable: true
+        optOut:
+          type: boolean
+    ContactPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        salutation:
+          type: string
+          maxLength: 100
+          nullable: true
+        firstName:
+          type: string
+          maxLength: 200
+          nullable: true
+        lastName:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+          nullable: true
+        phone:
+          type: string
+          maxLength: 50
+          nullable: true
+        address:
+          type: string
+          maxLength: 500
+          nullable: true
+        postcode:
+          type: string
+          maxLength: 20
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        region:
+          type: string
+          maxLength: 200
+          nullable: true
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+          nullable: true
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+          nullable: true
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        otherEmails:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        mobilePhone:
+          type: string
+          maxLength: 50
+          nullable: true
+        attentionThresholdDays:
+          type: integer
+          minimum: 7
+          maximum: 365
+          nullable: true
+        optOut:
+          type: boolean
+    Organization:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - regNo
+        - website
+        - parentId
+        - email
+        - phone
+        - address
+        - postcode
+        - city
+        - region
+        - country
+        - lat
+        - lng
+        - socialUrls
+        - labels
+        - notes
+        - ownerId
+        - sortKey
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 300
+        regNo:
+          type: string
+          maxLength: 50
+        website:
+          type: string
+          maxLength: 2000
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Only an admin sets it.
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+        phone:
+          type: string
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 500
+        postcode:
+          type: string
+          maxLength: 20
+        city:
+          type: string
+          maxLength: 200
+        region:
+          type: string
+          maxLength: 200
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+        notes:
+          type: string
+          maxLength: 20000
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        sortKey:
+          type: string
+          readOnly: true
+          description: The name in lower case without accents.
+    OrganizationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Organization"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    OrganizationCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 300
+        regNo:
+          type: string
+          maxLength: 50
+          nullable: true
+        website:
+          type: string
+          maxLength: 2000
+          nullable: true
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Only an admin sets it.
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+          nullable: true
+        phone:
+          type: string
+          maxLength: 50
+          nullable: true
+        address:
+          type: string
+          maxLength: 500
+          nullable: true
+        postcode:
+          type: string
+          maxLength: 20
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        region:
+          type: string
+          maxLength: 200
+          nullable: true
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+          nullable: true
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+          nullable: true
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+    OrganizationPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 300
+        regNo:
+          type: string
+          maxLength: 50
+          nullable: true
+        website:
+          type: string
+          maxLength: 2000
+          nullable: true
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Only an admin sets it.
+        email:
+          type: string
+          maxLength: 254
+          description: Stored in lower case.
+          nullable: true
+        phone:
+          type: string
+          maxLength: 50
+          nullable: true
+        address:
+          type: string
+          maxLength: 500
+          nullable: true
+        postcode:
+          type: string
+          maxLength: 20
+          nullable: true
+        city:
+          type: string
+          maxLength: 200
+          nullable: true
+        region:
+          type: string
+          maxLength: 200
+          nullable: true
+        country:
+          type: string
+          maxLength: 2
+          description: An ISO 3166-1 alpha-2 code.
+          nullable: true
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+          nullable: true
+        lng:
+          type: number
+          minimum: -180
+          maximum: 180
+          nullable: true
+        socialUrls:
+          type: object
+          description: Profile URLs by network name.
+          maxProperties: 20
+          additionalProperties:
+            type: string
+            maxLength: 2000
+          nullable: true
+        labels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+    Label:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - color
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 50
+        color:
+          $ref: "#/components/schemas/Tone"
+    LabelPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Label"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    LabelCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 50
+        color:
+          $ref: "#/components/schemas/Tone"
+    LabelPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 50
+        color:
+          $ref: "#/components/schemas/Tone"
+    RelationBulkUpdate:
+      type: object
+      additionalProperties: false
+      required:
+        - ids
+      properties:
+        ids:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+        addLabels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        removeLabels:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        ownerId:
+          type: string
+          format: uuid
+    SearchResults:
+      type: object
+      x-go-type: map[string][]any
+      required:
+        - contacts
+        - organizations
+      properties:
+        contacts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Contact"
+        organizations:
+          type: array
+          items:
+            $ref: "#/components/schemas/Organization"
+      additionalProperties:
+        type: array
+        items:
+          type: object
+          additionalProperties: true
+    SyncStatus:
+      type: object
+      x-go-type: record.SyncStatus
+      x-go-type-import:
+        path: entente/server/internal/record
+      required:
+        - syncEpoch
+        - entities
+      properties:
+        syncEpoch:
+          type: string
+          description: Changes when clients must pull everything again.
+        entities:
+          type: object
+          description: The latest syncTimestamp by entity name; null for an entity without records.
+          additionalProperties:
+            type: string
+            format: date-time
+            nullable: true
     User:
       type: object
       x-go-type: record.JSON

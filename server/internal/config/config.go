@@ -29,10 +29,11 @@ type Config struct {
 	SecretKey     string `env:"SECRET_KEY,required"`
 	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	PublicURL     string `env:"PUBLIC_URL" envDefault:"http://localhost:8080"`
-	// StorageURL is empty for the directory "storage" in the working directory.
-	StorageURL string `env:"STORAGE_URL"`
-	MailFrom   string `env:"MAIL_FROM"`
-	SMTPURL    string `env:"SMTP_URL"`
+	StorageURL    string `env:"STORAGE_URL,required"`
+	MailFrom      string `env:"MAIL_FROM,required"`
+	SMTPURL       string `env:"SMTP_URL,required"`
+	// IMAPCACertificates is the content of a PEM file with extra roots for private IMAP servers.
+	IMAPCACertificates string `env:"IMAP_CA_FILE,file"`
 
 	CORSAllowedOrigins     []string       `env:"CORS_ALLOWED_ORIGINS"`
 	TrustedProxies         []string       `env:"TRUSTED_PROXIES"`

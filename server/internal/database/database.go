@@ -82,4 +82,3 @@ func Migrate(ctx context.Context, databaseURL string) (err error) {
 	}
 	return nil
 }
-

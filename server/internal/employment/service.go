@@ -1,16 +1,13 @@
 package employment
 
 import (
-	"fmt"
-	"time"
-
 	"github.com/google/uuid"
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/contact"
-	"entente/server/internal/database"
 	"entente/server/internal/organization"
 	"entente/server/internal/record"
+	"entente/server/internal/tenant"
 	"entente/server/internal/textnorm"
 )
 
@@ -53,11 +50,11 @@ func validate(tx *record.Tx, change record.Change[Employment]) error {
 		}
 	}
 	if employment.IsPrimary && employment.EndDate != nil {
-		today, err := getToday(tx)
+		workspace, err := tenant.GetWorkspace(tx)
 		if err != nil {
 			return err
 		}
-		employment.IsPrimary = !employment.IsPastOn(today)
+		employment.IsPrimary = !employment.IsPastOn(workspace.GetDate(tx.Now.Time))
 	}
 	return nil
 }
@@ -84,16 +81,4 @@ func cascade(tx *record.Tx, action record.Action, parentCondition string, parent
 	default:
 		return nil
 	}
-}
-
-func getToday(tx *record.Tx) (database.Date, error) {
-	var timeZone string
-	if err := tx.Table("workspaces").Select("time_zone").Row().Scan(&timeZone); err != nil {
-		return database.Date{}, fmt.Errorf("load workspace time zone: %w", err)
-	}
-	location, err := time.LoadLocation(timeZone)
-	if err != nil {
-		return database.Date{}, fmt.Errorf("load time zone %q: %w", timeZone, err)
-	}
-	return database.NewDate(tx.Now.In(location)), nil
 }

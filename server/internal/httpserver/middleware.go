@@ -1,7 +1,6 @@
 package httpserver
 
 import (
-	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -14,19 +13,12 @@ import (
 	"github.com/gorilla/websocket"
 
 	"entente/server/internal/apperror"
+	"entente/server/internal/auth"
 	"entente/server/internal/principal"
 )
 
 // minCompressedBytes keeps single records, which fit in a few packets, out of the compressor.
 const minCompressedBytes = 4096
-
-type clientIPKey struct{}
-
-// ClientIP returns the address of the request's client, behind TRUSTED_PROXIES too.
-func ClientIP(ctx context.Context) string {
-	address, _ := ctx.Value(clientIPKey{}).(string)
-	return address
-}
 
 // logRequest logs the route's pattern, because a URL can hold a token or a search text.
 func logRequest(c *gin.Context) {
@@ -68,16 +60,16 @@ func setSecurityHeaders(c *gin.Context) {
 }
 
 // authenticate requires an access token on every route that is not declared with `security: []`.
-func authenticate(authenticateToken AuthenticateFunc) gin.HandlerFunc {
+func authenticate(authService *auth.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		ctx := context.WithValue(c.Request.Context(), clientIPKey{}, c.ClientIP())
+		ctx := auth.WithClientIP(c.Request.Context(), c.ClientIP())
 		if !getRoute(c).isPublic {
 			accessToken := findAccessToken(c.Request)
 			if accessToken == "" {
 				writeError(c, apperror.Unauthorized("unauthorized", "Sign in to continue."))
 				return
 			}
-			caller, err := authenticateToken(ctx, accessToken)
+			caller, err := authService.Authenticate(ctx, accessToken)
 			if err != nil {
 				writeError(c, err)
 				return

@@ -16,10 +16,12 @@ import (
 )
 
 const (
-	// defaultMaxBodyBytes applies to an operation without the extension x-max-body-bytes.
-	defaultMaxBodyBytes = 1 << 20
-	jsonMediaType       = "application/json"
-	routeContextKey     = "route"
+	// These limits apply to an operation without the extension x-max-body-bytes. An upload's handler
+	// enforces the limit of its own kind of file.
+	defaultMaxBodyBytes   = 1 << 20
+	defaultMaxUploadBytes = 26 << 20
+	jsonMediaType         = "application/json"
+	routeContextKey       = "route"
 )
 
 var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
@@ -62,13 +64,16 @@ func buildRouteTable(document *openapi3.T) routeTable {
 				isCompressed: hasTextResponse(operation),
 				maxBodyBytes: defaultMaxBodyBytes,
 			}
+			if operation.RequestBody != nil {
+				mediaTypes := operation.RequestBody.Value.Content
+				if content := mediaTypes[jsonMediaType]; content != nil {
+					current.bodySchema = content.Schema.Value
+				} else if mediaTypes["multipart/form-data"] != nil {
+					current.maxBodyBytes = defaultMaxUploadBytes
+				}
+			}
 			if limit, ok := operation.Extensions["x-max-body-bytes"].(float64); ok {
 				current.maxBodyBytes = int64(limit)
-			}
-			if operation.RequestBody != nil {
-				if content := operation.RequestBody.Value.Content[jsonMediaType]; content != nil {
-					current.bodySchema = content.Schema.Value
-				}
 			}
 			routes[[2]string{method, current.ginPath}] = current
 		}

@@ -3,7 +3,6 @@
 package httpserver
 
 import (
-	"context"
 	"fmt"
 	"net/http"
 	"time"
@@ -13,21 +12,18 @@ import (
 
 	"entente/server/internal/api"
 	"entente/server/internal/apperror"
+	"entente/server/internal/auth"
 	"entente/server/internal/config"
-	"entente/server/internal/principal"
 	"entente/server/internal/record"
 )
 
 const socketPath = "/sync/socket"
 
-// AuthenticateFunc returns the caller whom accessToken identifies, or a 401.
-type AuthenticateFunc func(ctx context.Context, accessToken string) (principal.Principal, error)
-
 // Dependencies holds what the router serves.
 type Dependencies struct {
-	Config       config.Config
-	Store        *record.Store
-	Authenticate AuthenticateFunc
+	Config config.Config
+	Store  *record.Store
+	Auth   *auth.Service
 	// Handlers implements every operation that is not a standard operation of an entity.
 	Handlers api.StrictServerInterface
 	Socket   http.Handler
@@ -57,7 +53,7 @@ func New(dependencies Dependencies) (http.Handler, error) {
 		}
 		engine.Use(skipForSocket(cors.New(corsConfig)))
 	}
-	engine.Use(routes.resolve, authenticate(dependencies.Authenticate), validateRequest, compressResponse())
+	engine.Use(routes.resolve, authenticate(dependencies.Auth), validateRequest, compressResponse())
 
 	if err := mountEntities(engine, routes, dependencies.Store); err != nil {
 		return nil, err

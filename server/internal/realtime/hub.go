@@ -19,10 +19,8 @@ const publishTimeout = time.Second
 
 // event is a message between instances.
 type event struct {
-	TenantID        uuid.UUID `json:"tenantId"`
-	Entities        []string  `json:"entities,omitempty"`
-	ClosedUserID    uuid.UUID `json:"closedUserId,omitzero"`
-	ClosedSessionID uuid.UUID `json:"closedSessionId,omitzero"`
+	TenantID uuid.UUID `json:"tenantId"`
+	Entities []string  `json:"entities"`
 }
 
 // Hub publishes events and delivers them to this instance's sockets.
@@ -59,31 +57,17 @@ func (h *Hub) Close() error {
 	return err
 }
 
-// Publish sends entityNames to the tenant's sockets. It implements record.PublishFunc.
+// Publish sends entityNames to the tenant's sockets on every instance. It only logs a failure: the
+// write has committed, and clients also poll.
 func (h *Hub) Publish(ctx context.Context, tenantID uuid.UUID, entityNames []string) {
-	h.publishEvent(ctx, event{TenantID: tenantID, Entities: entityNames})
-}
-
-// CloseUser closes the sockets of a user on every instance.
-func (h *Hub) CloseUser(ctx context.Context, tenantID, userID uuid.UUID) {
-	h.publishEvent(ctx, event{TenantID: tenantID, ClosedUserID: userID})
-}
-
-// CloseSession closes the sockets of a session on every instance.
-func (h *Hub) CloseSession(ctx context.Context, tenantID, sessionID uuid.UUID) {
-	h.publishEvent(ctx, event{TenantID: tenantID, ClosedSessionID: sessionID})
-}
-
-// publishEvent only logs a failure: the write has committed, and clients also poll.
-func (h *Hub) publishEvent(ctx context.Context, published event) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
+	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	payload, err := json.Marshal(published)
+	payload, err := json.Marshal(event{TenantID: tenantID, Entities: entityNames})
 	if err == nil {
 		err = h.redis.Publish(ctx, h.channel, payload).Err()
 	}
 	if err != nil {
-		slog.WarnContext(ctx, "publish event", "tenantId", published.TenantID, "error", err)
+		slog.WarnContext(ctx, "publish event", "tenantId", tenantID, "error", err)
 	}
 }
 
@@ -109,11 +93,7 @@ func (h *Hub) deliver(delivered event) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for recipient := range h.clientsByTenant[delivered.TenantID] {
-		if recipient.caller.UserID == delivered.ClosedUserID || recipient.caller.SessionID == delivered.ClosedSessionID {
-			recipient.close()
-		} else if len(delivered.Entities) > 0 {
-			recipient.enqueue(delivered.Entities)
-		}
+		recipient.enqueue(delivered.Entities)
 	}
 }
 

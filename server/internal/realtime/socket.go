@@ -11,15 +11,13 @@ import (
 
 	"github.com/gorilla/websocket"
 
+	"entente/server/internal/auth"
 	"entente/server/internal/principal"
 )
 
 const (
 	heartbeatInterval = 25 * time.Second
 	writeTimeout      = 10 * time.Second
-	// maxSocketLifetime makes a client authenticate again, in case the event that ended its session
-	// was lost.
-	maxSocketLifetime = time.Hour
 	maxIncomingBytes  = 512
 )
 
@@ -44,14 +42,25 @@ type client struct {
 	pendingNames []string
 }
 
-// ServeHTTP upgrades an authenticated request and serves it until either side closes.
-func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	ctx, cancel := context.WithTimeout(request.Context(), maxSocketLifetime)
+// SocketHandler upgrades authenticated requests.
+type SocketHandler struct {
+	hub  *Hub
+	auth *auth.Service
+}
+
+// NewSocketHandler returns a handler whose sockets receive the events of hub.
+func NewSocketHandler(hub *Hub, authService *auth.Service) *SocketHandler {
+	return &SocketHandler{hub: hub, auth: authService}
+}
+
+// ServeHTTP serves one socket until either side closes it or its session ends.
+func (h *SocketHandler) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	ctx, cancel := context.WithCancel(request.Context())
 	defer cancel()
 	// The client is added first, so that it misses no event after its handshake.
 	connected := &client{caller: principal.FromContext(ctx), close: cancel, wakeUp: make(chan struct{}, 1)}
-	h.addClient(connected)
-	defer h.removeClient(connected)
+	h.hub.addClient(connected)
+	defer h.hub.removeClient(connected)
 
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
@@ -59,9 +68,11 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	go connected.readUntilClosed(connection)
-	if err := errors.Join(connected.writeUntilClosed(ctx, connection), connection.Close()); err != nil {
-		slog.DebugContext(ctx, "socket closed", "userId", connected.caller.UserID, "error", err)
-	}
+	err = h.writeUntilClosed(ctx, connected, connection)
+	closeMessage := websocket.FormatCloseMessage(websocket.CloseGoingAway, "")
+	closeErr := connection.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(writeTimeout))
+	slog.DebugContext(ctx, "socket closed", "userId", connected.caller.UserID,
+		"error", errors.Join(err, closeErr, connection.Close()))
 }
 
 // readUntilClosed discards what the client sends; reading is what processes control frames.
@@ -75,21 +86,29 @@ func (c *client) readUntilClosed(connection *websocket.Conn) {
 	}
 }
 
-func (c *client) writeUntilClosed(ctx context.Context, connection *websocket.Conn) error {
+func (h *SocketHandler) writeUntilClosed(ctx context.Context, connected *client, connection *websocket.Conn) error {
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
 	for {
+		isHeartbeat := false
 		select {
 		case <-ctx.Done():
-			closeMessage := websocket.FormatCloseMessage(websocket.CloseGoingAway, "")
-			return connection.WriteControl(websocket.CloseMessage, closeMessage, time.Now().Add(writeTimeout))
-		case <-c.wakeUp:
+			return nil
+		case <-connected.wakeUp:
 		case <-heartbeat.C:
+			isHeartbeat = true
+		}
+		names := connected.takePendingNames()
+		// A deactivation announces "users" and a revocation "sessions". The heartbeat covers expiry.
+		if isHeartbeat || slices.Contains(names, "users") || slices.Contains(names, "sessions") {
+			if _, err := h.auth.CheckSession(ctx, connected.caller); err != nil {
+				return err
+			}
 		}
 		if err := connection.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 			return err
 		}
-		if err := connection.WriteJSON(socketMessage{Entities: c.takePendingNames()}); err != nil {
+		if err := connection.WriteJSON(socketMessage{Entities: names}); err != nil {
 			return err
 		}
 	}

@@ -83,7 +83,7 @@ func (b *Batch[T]) Flush() error {
 		b.table.logWrite(b.tx, write)
 	}
 	for _, write := range pending {
-		if err := b.table.runAfterWrite(b.tx, write.Change); err != nil {
+		if err := runRules(b.tx, write.Change, b.table.afterWrite); err != nil {
 			return err
 		}
 	}

@@ -23,11 +23,11 @@ type OwnerChange struct {
 	OwnerID  uuid.UUID
 	// Record is a pointer to the model.
 	Record any
-	IsBulk bool
 }
 
-// AfterOwnerChange adds a rule that runs for every owned entity. It is called during start-up.
-func (s *Store) AfterOwnerChange(rule func(tx *Tx, change OwnerChange) error) {
+// AfterOwnerChange adds a rule that runs before commit, with the transaction's owner changes of all
+// entities. It is called during start-up.
+func (s *Store) AfterOwnerChange(rule func(tx *Tx, changes []OwnerChange) error) {
 	s.ownerChangeRules = append(s.ownerChangeRules, rule)
 }
 
@@ -156,21 +156,24 @@ func RequireActiveUser(tx *Tx, jsonName string, userID uuid.UUID) error {
 	return nil
 }
 
-func (t *table[T]) runOwnerChangeRules(tx *Tx, change Change[T]) error {
-	ownerID := findNewOwner(change)
-	if ownerID == nil {
+func (t *table[T]) logOwnerChange(tx *Tx, change Change[T]) {
+	if ownerID := findNewOwner(change); ownerID != nil {
+		tx.state.ownerChanges = append(tx.state.ownerChanges, OwnerChange{
+			Entity:   t.Name,
+			Noun:     t.Noun,
+			RecordID: GetBase(change.Current).ID,
+			OwnerID:  *ownerID,
+			Record:   change.Current,
+		})
+	}
+}
+
+func (tx *Tx) runOwnerChangeRules() error {
+	if len(tx.state.ownerChanges) == 0 {
 		return nil
 	}
-	ownerChange := OwnerChange{
-		Entity:   t.Name,
-		Noun:     t.Noun,
-		RecordID: GetBase(change.Current).ID,
-		OwnerID:  *ownerID,
-		Record:   change.Current,
-		IsBulk:   change.IsBulk,
-	}
 	for _, rule := range tx.store.ownerChangeRules {
-		if err := rule(tx, ownerChange); err != nil {
+		if err := rule(tx, tx.state.ownerChanges); err != nil {
 			return err
 		}
 	}

@@ -20,7 +20,7 @@ type Store struct {
 	publish          PublishFunc
 	tables           map[reflect.Type]any
 	resources        map[string]Resource
-	ownerChangeRules []func(tx *Tx, change OwnerChange) error
+	ownerChangeRules []func(tx *Tx, changes []OwnerChange) error
 }
 
 // NewStore returns a store without entities. publish may be nil where no client can be connected.
@@ -84,6 +84,9 @@ func (s *Store) runTransaction(ctx context.Context, prepare func(db *gorm.DB) er
 			return err
 		}
 		if err := write(tx); err != nil {
+			return err
+		}
+		if err := tx.runOwnerChangeRules(); err != nil {
 			return err
 		}
 		return tx.flushHistory()

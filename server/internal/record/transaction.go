@@ -34,6 +34,7 @@ type transactionState struct {
 	writtenKeys    []recordKey
 	writes         map[recordKey]writeLog
 	history        []historyEntry
+	ownerChanges   []OwnerChange
 	announcedNames []string
 	afterCommit    []func()
 	// isLive caches reference checks, which stay valid because the clock excludes other writers.

@@ -106,7 +106,7 @@ func (t *table[T]) write(tx *Tx, change Change[T]) error {
 		return fmt.Errorf("%s %s %s: %w", change.Action, t.Name, GetBase(change.Current).ID, err)
 	}
 	t.logWrite(tx, pending)
-	return t.runAfterWrite(tx, change)
+	return runRules(tx, change, t.afterWrite)
 }
 
 // prepare runs the rules that precede a write and sets the timestamps. It returns nil for an update
@@ -156,13 +156,6 @@ func (t *table[T]) runBeforeWrite(tx *Tx, change Change[T]) error {
 	return runRules(tx, change, t.beforeWrite)
 }
 
-func (t *table[T]) runAfterWrite(tx *Tx, change Change[T]) error {
-	if err := runRules(tx, change, t.afterWrite); err != nil {
-		return err
-	}
-	return t.runOwnerChangeRules(tx, change)
-}
-
 func runRules[T Model](tx *Tx, change Change[T], rules []Rule[T]) error {
 	for _, rule := range rules {
 		if err := rule(tx, change); err != nil {
@@ -193,6 +186,7 @@ func (t *table[T]) logWrite(tx *Tx, pending *pendingWrite[T]) {
 		previousUpdatedAt = new(GetBase(pending.Previous).UpdatedAt)
 	}
 	tx.logWrite(recordKey{t.Name, base.ID}, previousUpdatedAt, base.DeletedAt == nil)
+	t.logOwnerChange(tx, pending.Change)
 	if t.hasHistory() && (pending.Action != ActionUpdate || pending.hasEditedField()) {
 		tx.state.history = append(tx.state.history, newHistoryEntry(t.Name, pending))
 	}

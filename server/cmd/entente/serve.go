@@ -1,0 +1,78 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+
+	"entente/server/internal/app"
+	"entente/server/internal/config"
+	"entente/server/internal/database"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// transferTimeout allows a document of 25 MB over a slow mobile connection.
+	transferTimeout = 10 * time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+)
+
+func runServe(ctx context.Context, arguments []string) (err error) {
+	if err := rejectArguments(arguments); err != nil {
+		return err
+	}
+	settings, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))
+
+	if err := database.Migrate(ctx, settings.Database.URL); err != nil {
+		return err
+	}
+	application, err := app.New(ctx, settings)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, application.Close()) }()
+	return serveUntilDone(ctx, settings.ListenAddress, application.Handler)
+}
+
+// serveUntilDone lets the requests in progress finish once ctx is done.
+func serveUntilDone(ctx context.Context, address string, handler http.Handler) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	server := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout,
+		IdleTimeout:       idleTimeout,
+	}
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- server.Serve(listener) }()
+	slog.Info("listening", "address", listener.Addr().String())
+
+	select {
+	case err := <-serveResult:
+		return fmt.Errorf("serve HTTP: %w", err)
+	case <-ctx.Done():
+	}
+	slog.Info("shutting down")
+	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(shutdownContext); err != nil {
+		return errors.Join(fmt.Errorf("wait for requests to finish: %w", err), server.Close())
+	}
+	return nil
+}

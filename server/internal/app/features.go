@@ -1,0 +1,17 @@
+package app
+
+// handlers implements api.StrictServerInterface with the methods of every feature's handlers.
+type handlers struct {
+	statusHandler
+	accountHandlers
+	relationHandlers
+}
+
+// wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
+func (a *App) wireFeatures() (*handlers, error) {
+	all := &handlers{}
+	all.statusHandler = a.wireStatus()
+	all.accountHandlers = a.wireAccounts()
+	all.relationHandlers = a.wireRelations()
+	return all, nil
+}

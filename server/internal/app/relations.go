@@ -1,0 +1,40 @@
+package app
+
+import (
+	"entente/server/internal/activity"
+	"entente/server/internal/contact"
+	"entente/server/internal/employment"
+	"entente/server/internal/label"
+	"entente/server/internal/organization"
+	"entente/server/internal/search"
+)
+
+type (
+	contactHandler      = contact.Handler
+	employmentHandler   = employment.Handler
+	organizationHandler = organization.Handler
+	searchHandler       = search.Handler
+)
+
+type relationHandlers struct {
+	*contactHandler
+	*employmentHandler
+	*organizationHandler
+	*searchHandler
+}
+
+func (a *App) wireRelations() relationHandlers {
+	a.LastActivity = &contact.LastActivity{}
+	label.Register(a.Store)
+	organization.Register(a.Store)
+	contact.Register(a.Store)
+	employment.Register(a.Store)
+	activity.Register(a.Store, a.LastActivity)
+
+	return relationHandlers{
+		contactHandler:      contact.NewHandler(a.Store),
+		employmentHandler:   employment.NewHandler(a.Store),
+		organizationHandler: organization.NewHandler(a.Store),
+		searchHandler:       search.NewHandler(a.Store),
+	}
+}
