@@ -1,0 +1,116 @@
+import { selectRecords } from '../../database';
+import { defineLocalPagedQuery, defineLocalQuery } from '../../sync';
+import {
+  ACTIVITY_ENTITIES,
+  combineConditions,
+  OPEN_CONDITION,
+  selectActivities,
+  selectActivityPage,
+} from './selectActivities';
+
+const BRIEF_ROW_COUNT = 3;
+
+/**
+ * Matches the activities of a sale, else of a contact (as attendee too), else of an organization.
+ * Selecting row ids first keeps SQLite on the link's index, whatever the order.
+ */
+function createLinkCondition({ saleId, contactId, organizationId }) {
+  if (saleId) {
+    return { where: 'activity.sale_id = ?', parameters: [saleId] };
+  }
+  if (contactId) {
+    return {
+      where: `activity.id IN (
+        SELECT id FROM activities WHERE contact_id = ?
+        UNION SELECT activity_id FROM activity_attendees WHERE contact_id = ?)`,
+      parameters: [contactId, contactId],
+    };
+  }
+  return { where: 'activity.organization_id = ?', parameters: [organizationId] };
+}
+
+function excludeActivity(id) {
+  return { where: 'activity.id <> ?', parameters: [id] };
+}
+
+export const useActivity = defineLocalQuery({
+  entities: ACTIVITY_ENTITIES,
+  async run(database, id) {
+    const [activity] = await selectActivities(database, {
+      where: 'activity.id = ?',
+      parameters: [id],
+      limit: 1,
+    });
+    return activity;
+  },
+});
+
+/** Lists a record's open activities, soonest first, then its done ones, latest first. */
+export const useTimeline = defineLocalPagedQuery({
+  entities: ACTIVITY_ENTITIES,
+  run: (database, links, cursor) =>
+    selectActivityPage(
+      database,
+      {
+        ...createLinkCondition(links),
+        orderBy: `activity.done, CASE WHEN activity.done = 0 THEN activity.start_at END,
+          activity.start_at DESC`,
+      },
+      cursor,
+    ),
+});
+
+/** Tells whether something else is planned for the sale, contact or organization of `activity`. */
+export async function hasNextStep(database, activity) {
+  const activities = await selectActivities(database, {
+    ...combineConditions(createLinkCondition(activity), excludeActivity(activity.id), OPEN_CONDITION, {
+      where: 'activity.start_at > ?',
+      parameters: [new Date().toISOString()],
+    }),
+    limit: 1,
+  });
+  return activities.length > 0;
+}
+
+function selectEmployments(database, contactId) {
+  return selectRecords(
+    database,
+    `SELECT employment.data, organization.name AS organizationName
+     FROM employments AS employment
+     JOIN organizations AS organization ON organization.id = employment.organization_id
+     WHERE employment.contact_id = ?
+     ORDER BY employment.is_primary DESC, employment.start_date DESC`,
+    [contactId],
+  );
+}
+
+/** Returns the id of the organization where a contact works on `today`, or null. */
+export async function selectEmployerId(database, contactId, today) {
+  const employments = await selectEmployments(database, contactId);
+  return employments.find(({ endDate }) => !endDate || endDate > today)?.organizationId ?? null;
+}
+
+export const useEmployments = defineLocalQuery({
+  entities: ['employments', 'organizations'],
+  run: selectEmployments,
+});
+
+/** Returns the latest done activities and the other open ones with a contact or organization. */
+export const useBriefActivities = defineLocalQuery({
+  entities: ACTIVITY_ENTITIES,
+  async run(database, { activityId, ...links }) {
+    const related = combineConditions(createLinkCondition(links), excludeActivity(activityId));
+    const [conversations, openActivities] = await Promise.all([
+      selectActivities(database, {
+        ...combineConditions(related, { where: `activity.done = 1 AND activity.type <> 'task'` }),
+        orderBy: 'activity.start_at DESC',
+        limit: BRIEF_ROW_COUNT,
+      }),
+      selectActivities(database, {
+        ...combineConditions(related, OPEN_CONDITION),
+        limit: BRIEF_ROW_COUNT,
+      }),
+    ]);
+    return { conversations, openActivities };
+  },
+});
