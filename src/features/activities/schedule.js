@@ -1,6 +1,6 @@
-import { addDays, addMinutes, isWeekend, nextMonday, set, startOfDay } from 'date-fns';
+import { addDays, addMinutes, differenceInCalendarDays, isWeekend, nextMonday, set, startOfDay } from 'date-fns';
 
-import { formatTime, parseDate } from '../../utils/format';
+import { formatAge, formatCount, formatTime, parseDate } from '../../utils/format';
 
 const FOLLOW_UP_HOUR = 9;
 const DEFAULT_START_STEP_MIN = 30;
@@ -41,6 +41,12 @@ export function getEndDate(activity) {
 /** An open activity is overdue from the day after it was planned. */
 export function isOverdue(activity, now = new Date()) {
   return !activity.done && parseDate(activity.startAt) < startOfDay(now);
+}
+
+/** "3 days late", or "5 w late" from two weeks on. */
+export function formatLateness(activity, now = new Date()) {
+  const dayCount = differenceInCalendarDays(now, parseDate(activity.startAt));
+  return `${dayCount < 14 ? formatCount(dayCount, 'day') : formatAge(activity.startAt, now)} late`;
 }
 
 /** Returns the next half hour after `now`. */

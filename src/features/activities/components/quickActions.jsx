@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ActionRow, QuickAction } from '../../../design-system';
+import { useIsReadOnly } from '../../../sync';
+import { useActivityActions } from '../useActivityActions';
+import { CallAction } from './CallAction';
+
+function getLinks({ contact, organization }) {
+  return contact ? { contactId: contact.id } : { organizationId: organization.id };
+}
+
+export function CallQuickAction(props) {
+  const { startCall } = useActivityActions();
+  return (
+    <CallAction
+      relation={props.contact ?? props.organization}
+      onCall={(phoneNumber) => startCall({ phoneNumber, ...getLinks(props) })}
+    />
+  );
+}
+
+export function PlanQuickAction(props) {
+  const navigation = useNavigation();
+  const openEditor = () => navigation.navigate('ActivityEditor', { initialValues: getLinks(props) });
+
+  return useIsReadOnly() ? null : (
+    <QuickAction icon="calendar-plus-outline" label="Plan" onPress={openEditor} />
+  );
+}
+
+export function LogQuickAction(props) {
+  const navigation = useNavigation();
+  const openEditor = () =>
+    navigation.navigate('ActivityEditor', { initialValues: { ...getLinks(props), done: true } });
+
+  return useIsReadOnly() ? null : (
+    <QuickAction icon="note-edit-outline" label="Log" onPress={openEditor} />
+  );
+}
+
+/** The two rows that activities add to Home's add menu. */
+export function ActivityCreateActions({ onClose }) {
+  const navigation = useNavigation();
+
+  function openEditor(initialValues) {
+    onClose();
+    navigation.navigate('ActivityEditor', { initialValues });
+  }
+
+  return (
+    <>
+      <ActionRow
+        icon="calendar-plus-outline"
+        label="Plan an activity"
+        description="A call, meeting or task"
+        onPress={() => openEditor({})}
+      />
+      <ActionRow
+        icon="note-edit-outline"
+        label="Log an activity"
+        description="Something that has already happened"
+        onPress={() => openEditor({ done: true })}
+      />
+    </>
+  );
+}

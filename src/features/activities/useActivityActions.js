@@ -1,0 +1,133 @@
+import { getErrorMessage } from '../../api';
+import { selectRecord } from '../../database';
+import { showToast } from '../../design-system';
+import { usePlatform } from '../../platform';
+import { useAccount, useIsReadOnly, useRecordWriter } from '../../sync';
+import { formatDateTime, getToday } from '../../utils/format';
+import { ACTIVITY_TYPES } from './activityTypes';
+import { hasNextStep, selectEmployerId } from './queries';
+import { useActivityPrompt } from './useActivityPrompt';
+
+export const NOT_DONE = { done: false, doneAt: null };
+
+/** Returns `action` as a function that shows its failure in a toast instead of rejecting. */
+export function withErrorToast(action) {
+  return async (...args) => {
+    try {
+      await action(...args);
+    } catch (error) {
+      showToast({ tone: 'danger', message: getErrorMessage(error) });
+    }
+  };
+}
+
+export function pickLinks({ contactId, organizationId, saleId }) {
+  return {
+    contactId: contactId ?? null,
+    organizationId: organizationId ?? null,
+    saleId: saleId ?? null,
+  };
+}
+
+async function selectRelationName(database, { contactId, organizationId }) {
+  const contact = contactId && (await selectRecord(database, 'contacts', contactId));
+  if (contact) {
+    return `${contact.firstName} ${contact.lastName}`.trim();
+  }
+  const organization =
+    organizationId && (await selectRecord(database, 'organizations', organizationId));
+  return organization?.name ?? null;
+}
+
+/** Returns what any screen can do with an activity. All of it works offline. */
+export function useActivityActions() {
+  const { createUuid, haptics, openUrl } = usePlatform();
+  const { database } = useAccount();
+  const { updateRecord } = useRecordWriter();
+  const { setPrompt } = useActivityPrompt();
+  const isReadOnly = useIsReadOnly();
+
+  const revertActivity = withErrorToast((activity, values) =>
+    updateRecord('activities', activity, values),
+  );
+
+  async function toggleDone(activity) {
+    if (activity.done) {
+      await updateRecord('activities', activity, NOT_DONE);
+      return;
+    }
+    const doneActivity = await updateRecord('activities', activity, {
+      done: true,
+      doneAt: new Date().toISOString(),
+    });
+    haptics.trigger('success');
+    const isLinked = Object.values(pickLinks(activity)).some(Boolean);
+    if (isLinked && !(await hasNextStep(database, activity))) {
+      await setPrompt({ kind: 'nextStep', id: activity.id });
+    } else {
+      showToast({ message: 'Marked as done', onUndo: () => revertActivity(doneActivity, NOT_DONE) });
+    }
+  }
+
+  async function reschedule(activity, start) {
+    const movedActivity = await updateRecord('activities', activity, {
+      startAt: start.toISOString(),
+    });
+    showToast({
+      message: `Moved: ${formatDateTime(start)}`,
+      onUndo: () => revertActivity(movedActivity, { startAt: activity.startAt }),
+    });
+  }
+
+  /** Offers to log something that the user has just started in another app. */
+  async function offerLog({ type, subject, notes = '', ...record }) {
+    if (isReadOnly) {
+      return;
+    }
+    const links = pickLinks(record);
+    if (links.contactId && !links.organizationId) {
+      links.organizationId = await selectEmployerId(database, links.contactId, getToday());
+    }
+    const relationName = await selectRelationName(database, links);
+    const { label, durationMin } = ACTIVITY_TYPES[type];
+    await setPrompt({
+      kind: 'log',
+      id: createUuid(),
+      relationName,
+      values: {
+        ...links,
+        type,
+        subject: subject ?? (relationName ? `${label} with ${relationName}` : label),
+        notes,
+        durationMin,
+        startAt: new Date().toISOString(),
+      },
+    });
+  }
+
+  /** Resolves to whether the phone has started the call. */
+  async function dialNumber(phoneNumber) {
+    try {
+      // "(0)" is a trunk prefix, which is not dialled after a country code.
+      await openUrl(`tel:${phoneNumber.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`);
+      return true;
+    } catch {
+      showToast({ tone: 'warning', message: `The call to ${phoneNumber} didn’t start.` });
+      return false;
+    }
+  }
+
+  async function startCall({ phoneNumber, ...links }) {
+    if (await dialNumber(phoneNumber)) {
+      await offerLog({ type: 'call', ...links });
+    }
+  }
+
+  return {
+    toggleDone: withErrorToast(toggleDone),
+    reschedule: withErrorToast(reschedule),
+    offerLog: withErrorToast(offerLog),
+    startCall: withErrorToast(startCall),
+    dialNumber,
+  };
+}
