@@ -1,3 +1,4 @@
+import { attachPositions } from '../../components';
 import { selectRecords } from '../../database';
 import { defineLocalPagedQuery, defineLocalQuery } from '../../sync';
 import {
@@ -84,11 +85,16 @@ function selectEmployments(database, contactId) {
   );
 }
 
-/** Returns the id of the organization where a contact works on `today`, or null. */
-export async function selectEmployerId(database, contactId, today) {
-  const employments = await selectEmployments(database, contactId);
-  return employments.find(({ endDate }) => !endDate || endDate > today)?.organizationId ?? null;
+/** Returns the id of the organization where a contact works now, or null. */
+export async function selectEmployerId(database, contactId) {
+  const [{ position }] = await attachPositions(database, [{ id: contactId }]);
+  return position?.organizationId ?? null;
 }
+
+export const useEmployerId = defineLocalQuery({
+  entities: ['employments', 'organizations'],
+  run: selectEmployerId,
+});
 
 export const useEmployments = defineLocalQuery({
   entities: ['employments', 'organizations'],

@@ -1,9 +1,9 @@
-import { getErrorMessage } from '../../api';
+import { getContactName, showErrorToast } from '../../components';
 import { selectRecord } from '../../database';
 import { showToast } from '../../design-system';
 import { usePlatform } from '../../platform';
 import { useAccount, useIsReadOnly, useRecordWriter } from '../../sync';
-import { formatDateTime, getToday } from '../../utils/format';
+import { formatDateTime } from '../../utils/format';
 import { ACTIVITY_TYPES } from './activityTypes';
 import { hasNextStep, selectEmployerId } from './queries';
 import { useActivityPrompt } from './useActivityPrompt';
@@ -16,7 +16,7 @@ export function withErrorToast(action) {
     try {
       await action(...args);
     } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 }
@@ -32,7 +32,7 @@ export function pickLinks({ contactId, organizationId, saleId }) {
 async function selectRelationName(database, { contactId, organizationId }) {
   const contact = contactId && (await selectRecord(database, 'contacts', contactId));
   if (contact) {
-    return `${contact.firstName} ${contact.lastName}`.trim();
+    return getContactName(contact);
   }
   const organization =
     organizationId && (await selectRecord(database, 'organizations', organizationId));
@@ -51,6 +51,16 @@ export function useActivityActions() {
     updateRecord('activities', activity, values),
   );
 
+  /** Offers a next step when nothing else is planned, and resolves to whether it did. */
+  async function offerNextStep(activity) {
+    const isLinked = Object.values(pickLinks(activity)).some(Boolean);
+    const needsNextStep = isLinked && !(await hasNextStep(database, activity));
+    if (needsNextStep) {
+      await setPrompt({ kind: 'nextStep', id: activity.id });
+    }
+    return needsNextStep;
+  }
+
   async function toggleDone(activity) {
     if (activity.done) {
       await updateRecord('activities', activity, NOT_DONE);
@@ -61,10 +71,7 @@ export function useActivityActions() {
       doneAt: new Date().toISOString(),
     });
     haptics.trigger('success');
-    const isLinked = Object.values(pickLinks(activity)).some(Boolean);
-    if (isLinked && !(await hasNextStep(database, activity))) {
-      await setPrompt({ kind: 'nextStep', id: activity.id });
-    } else {
+    if (!(await offerNextStep(activity))) {
       showToast({ message: 'Marked as done', onUndo: () => revertActivity(doneActivity, NOT_DONE) });
     }
   }
@@ -86,7 +93,7 @@ export function useActivityActions() {
     }
     const links = pickLinks(record);
     if (links.contactId && !links.organizationId) {
-      links.organizationId = await selectEmployerId(database, links.contactId, getToday());
+      links.organizationId = await selectEmployerId(database, links.contactId);
     }
     const relationName = await selectRelationName(database, links);
     const { label, durationMin } = ACTIVITY_TYPES[type];
@@ -128,6 +135,7 @@ export function useActivityActions() {
     reschedule: withErrorToast(reschedule),
     offerLog: withErrorToast(offerLog),
     startCall: withErrorToast(startCall),
+    offerNextStep,
     dialNumber,
   };
 }

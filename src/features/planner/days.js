@@ -1,18 +1,10 @@
 import { addDays, startOfWeek } from 'date-fns';
 
-import { formatTime, parseDate, toDateString } from '../../utils/format';
+import { parseDate, toDateString } from '../../utils/format';
 
 const MONDAY = 1;
 
 export const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-
-const hourLabels = [];
-
-/** "14:00", or "2 PM" where the clock has 12 hours. */
-export function formatHour(hour) {
-  hourLabels[hour] ??= formatTime(new Date(2000, 0, 1, hour)).replace(/:00(?=\s\D)/, '');
-  return hourLabels[hour];
-}
 
 export function shiftDay(day, dayCount) {
   return toDateString(addDays(parseDate(day), dayCount));

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Avatar, createThemedStyles, Icon, Inline, ListRow, RowGroup, Stack, Text } from '../../../design-system';
+import { ContactRow, getContactName } from '../../../components';
+import { createThemedStyles, Icon, IconButton, Inline, RowGroup, Stack, Text } from '../../../design-system';
 import { formatRelativeDay, getToday } from '../../../utils/format';
 import { joinDetails } from '../formatActivity';
 import { useEmployments } from '../queries';
+import { useActivityActions } from '../useActivityActions';
 
 const PAST_EMPLOYMENT_COUNT = 3;
 
@@ -23,20 +25,30 @@ function describePastEmployment(employment) {
 export function BriefPerson({ contact }) {
   const navigation = useNavigation();
   const styles = useStyles();
+  const { dialNumber } = useActivityActions();
   const { data: employments = [] } = useEmployments(contact.id);
   const today = getToday();
   const isPast = ({ endDate }) => Boolean(endDate) && endDate <= today;
   const [mainEmployment, ...otherEmployments] = employments.filter((item) => !isPast(item));
-  const name = `${contact.firstName} ${contact.lastName}`.trim();
+  const phoneNumber = contact.mobilePhone || contact.phone;
 
   return (
     <RowGroup>
-      <ListRow
-        title={name}
+      <ContactRow
+        contact={contact}
         subtitle={joinDetails(mainEmployment?.roleTitle, mainEmployment?.organizationName)}
         subtitleLines={2}
-        leading={<Avatar id={contact.id} name={name} />}
-        showChevron
+        action={
+          phoneNumber ? (
+            <IconButton
+              variant="plain"
+              icon="phone-outline"
+              color="primary"
+              label={`Call ${getContactName(contact)}`}
+              onPress={() => dialNumber(phoneNumber)}
+            />
+          ) : null
+        }
         onPress={() => navigation.push('ContactDetail', { id: contact.id })}
       />
       <Stack gap="sm" style={styles.facts}>

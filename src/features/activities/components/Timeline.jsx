@@ -26,6 +26,7 @@ export function Timeline(props) {
   return (
     <DetailList
       query={query}
+      entity="activities"
       getSectionTitle={getSectionTitle}
       renderRow={(activity) => (
         <ActivityRow

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns';
 
-import { Avatar, IconButton, ListRow } from '../../../design-system';
+import { ContactRow, getContactName } from '../../../components';
+import { IconButton } from '../../../design-system';
 import { formatCount, formatRelativeDay, parseDate } from '../../../utils/format';
 import { useActivityActions } from '../../activities';
 
@@ -20,21 +21,19 @@ function describeLastContact({ lastActivityAt }) {
 export function OutOfTouchRow({ contact }) {
   const navigation = useNavigation();
   const { startCall } = useActivityActions();
-  const name = `${contact.firstName} ${contact.lastName}`.trim();
   const phoneNumber = contact.mobilePhone || contact.phone;
 
   return (
-    <ListRow
-      title={name}
+    <ContactRow
+      contact={contact}
       subtitle={describeLastContact(contact)}
-      leading={<Avatar id={contact.id} name={name} />}
       action={
         phoneNumber ? (
           <IconButton
             variant="plain"
             icon="phone-outline"
             color="primary"
-            label={`Call ${name}`}
+            label={`Call ${getContactName(contact)}`}
             onPress={() => startCall({ phoneNumber, contactId: contact.id })}
           />
         ) : null

@@ -1,4 +1,4 @@
-import { PagedList } from '../../../components';
+import { OfflineBanner, PagedList } from '../../../components';
 import { EmptyState, Header, Screen } from '../../../design-system';
 import { OutOfTouchRow } from '../components/OutOfTouchRow';
 import { useOutOfTouchContacts } from '../queries';
@@ -16,6 +16,8 @@ export function OutOfTouchContactsScreen({ route }) {
       />
       <PagedList
         query={query}
+        entity="contacts"
+        header={<OfflineBanner />}
         renderRow={(contact) => <OutOfTouchRow contact={contact} />}
         emptyState={
           <EmptyState

@@ -1,4 +1,4 @@
-import { PagedList } from '../../../components';
+import { OfflineBanner, PagedList } from '../../../components';
 import { EmptyState, Header, Screen } from '../../../design-system';
 import { ActivityRow } from '../../activities';
 import { useOverdueActivities } from '../queries';
@@ -13,6 +13,8 @@ export function OverdueActivitiesScreen({ route }) {
       <Header title="Overdue" subtitle={ownerId ? 'Your activities' : 'Everyone’s activities'} />
       <PagedList
         query={query}
+        entity="activities"
+        header={<OfflineBanner />}
         renderRow={(activity) => <ActivityRow activity={activity} />}
         emptyState={
           <EmptyState

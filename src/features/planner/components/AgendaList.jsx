@@ -11,7 +11,8 @@ export function AgendaList({ firstDay, ownerIds, onPlan }) {
 
   return (
     <PagedList
-      key={firstDay}
+      entity="activities"
+      resetKey={firstDay}
       query={query}
       hasFloatingButton
       getSectionTitle={(activity) => formatDay(activity.startAt)}

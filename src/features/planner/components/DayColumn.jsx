@@ -3,7 +3,8 @@ import { Pressable, View } from 'react-native';
 import { Badge, createThemedStyles } from '../../../design-system';
 import { formatWeekdayDate } from '../../../utils/format';
 import { combineDayAndMinute } from '../../activities';
-import { formatHour, HOURS } from '../days';
+import { HOURS } from '../days';
+import { formatHour } from '../formatCalendar';
 import { convertMinutesToPoints, HOUR_HEIGHT } from '../gridGeometry';
 import { ActivityBlock } from './ActivityBlock';
 

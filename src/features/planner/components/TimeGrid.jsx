@@ -7,7 +7,8 @@ import { createThemedStyles, Text, useTheme } from '../../../design-system';
 import { useIsReadOnly } from '../../../sync';
 import { toDateString } from '../../../utils/format';
 import { getMinuteOfDay, useActivityActions, useNow } from '../../activities';
-import { formatHour, HOURS } from '../days';
+import { HOURS } from '../days';
+import { formatHour } from '../formatCalendar';
 import {
   clamp,
   GRID_PADDING,

@@ -3,8 +3,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { createThemedStyles, Text } from '../../../design-system';
-import { formatLongDate, formatWeekdayInitial, parseDate } from '../../../utils/format';
+import { formatLongDate, parseDate } from '../../../utils/format';
 import { listWeekDays } from '../days';
+import { formatWeekdayInitial } from '../formatCalendar';
 import { GUTTER_WIDTH } from '../gridGeometry';
 import { useBusyDays } from '../queries';
 import { usePageSwipe } from '../usePageSwipe';

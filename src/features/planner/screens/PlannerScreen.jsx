@@ -1,4 +1,3 @@
-import { isSameYear } from 'date-fns';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { OfflineBanner } from '../../../components';
@@ -13,13 +12,14 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useAllRecords, useIsReadOnly, useSession } from '../../../sync';
-import { formatLongMonth, formatMonthYear, parseDate, toDateString } from '../../../utils/format';
+import { parseDate, toDateString } from '../../../utils/format';
 import { combineDayAndMinute, getDefaultStart, useNow } from '../../activities';
 import { AgendaList } from '../components/AgendaList';
 import { Calendar } from '../components/Calendar';
 import { describePeople, PeopleSheet } from '../components/PeopleSheet';
 import { WeekStrip } from '../components/WeekStrip';
 import { listWeekDays, shiftDay } from '../days';
+import { formatMonthTitle } from '../formatCalendar';
 import { usePlannerSettings } from '../usePlannerSettings';
 
 const VIEW_OPTIONS = [
@@ -67,13 +67,11 @@ export function PlannerScreen({ navigation, route }) {
     setView(nextView);
   }
 
-  const formatTitle = isSameYear(parseDate(day), parseDate(today)) ? formatLongMonth : formatMonthYear;
-
   return (
     <Screen>
       <LargeHeader
         eyebrow={describePeople(ownerIds, users, user.id)}
-        title={formatTitle(day)}
+        title={formatMonthTitle(day, today)}
         actions={
           <>
             {day === today ? null : (
