@@ -1,6 +1,10 @@
-import { pendingChangesFeature } from '../features/pendingChanges';
+import { activitiesFeature } from '../features/activities';
 import { authFeature } from '../features/auth';
+import { homeFeature } from '../features/home';
 import { moreFeature } from '../features/more';
+import { pendingChangesFeature } from '../features/pendingChanges';
+import { plannerFeature } from '../features/planner';
+import { remindersFeature } from '../features/reminders';
 import { settingsFeature } from '../features/settings';
 
 /**
@@ -21,4 +25,8 @@ export const features = [
   moreFeature,
   settingsFeature,
   pendingChangesFeature,
+  homeFeature,
+  activitiesFeature,
+  plannerFeature,
+  remindersFeature,
 ];

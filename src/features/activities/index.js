@@ -12,7 +12,13 @@ import { ActivityEditorScreen } from './screens/ActivityEditorScreen';
 export { getActivityType } from './activityTypes';
 export { ActivityRow } from './components/ActivityRow';
 export { Timeline } from './components/Timeline';
-export { formatRelationNames, formatReminder, getColleagueName, getFirstName, joinDetails } from './formatActivity';
+export {
+  formatRelationNames,
+  formatReminder,
+  getColleagueName,
+  getFirstName,
+  joinDetails,
+} from './formatActivity';
 export {
   combineDayAndMinute,
   formatTimeRange,

@@ -64,10 +64,15 @@ export const useTimeline = defineLocalPagedQuery({
 /** Tells whether something else is planned for the sale, contact or organization of `activity`. */
 export async function hasNextStep(database, activity) {
   const activities = await selectActivities(database, {
-    ...combineConditions(createLinkCondition(activity), excludeActivity(activity.id), OPEN_CONDITION, {
-      where: 'activity.start_at > ?',
-      parameters: [new Date().toISOString()],
-    }),
+    ...combineConditions(
+      createLinkCondition(activity),
+      excludeActivity(activity.id),
+      OPEN_CONDITION,
+      {
+        where: 'activity.start_at > ?',
+        parameters: [new Date().toISOString()],
+      },
+    ),
     limit: 1,
   });
   return activities.length > 0;

@@ -1,4 +1,12 @@
-import { addDays, addMinutes, differenceInCalendarDays, isWeekend, nextMonday, set, startOfDay } from 'date-fns';
+import {
+  addDays,
+  addMinutes,
+  differenceInCalendarDays,
+  isWeekend,
+  nextMonday,
+  set,
+  startOfDay,
+} from 'date-fns';
 
 import { formatAge, formatCount, formatTime, parseDate } from '../../utils/format';
 
@@ -65,5 +73,7 @@ export function getFollowUpStart(dayCount, now = new Date()) {
 /** "14:30 – 15:30", or "14:30" without a duration. */
 export function formatTimeRange(activity) {
   const startTime = formatTime(activity.startAt);
-  return activity.durationMin > 0 ? `${startTime} – ${formatTime(getEndDate(activity))}` : startTime;
+  return activity.durationMin > 0
+    ? `${startTime} – ${formatTime(getEndDate(activity))}`
+    : startTime;
 }

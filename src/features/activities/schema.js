@@ -13,7 +13,10 @@ export const activitySchema = object({
   notes: createTextSchema(MAXIMUM_NOTES_LENGTH),
   startAt: string().required(),
   durationMin: number().required(),
-  attendeeIds: array().max(MAXIMUM_ATTENDEE_COUNT, `Add at most ${MAXIMUM_ATTENDEE_COUNT} attendees.`),
+  attendeeIds: array().max(
+    MAXIMUM_ATTENDEE_COUNT,
+    `Add at most ${MAXIMUM_ATTENDEE_COUNT} attendees.`,
+  ),
   done: boolean(),
 });
 

@@ -72,7 +72,10 @@ export function useActivityActions() {
     });
     haptics.trigger('success');
     if (!(await offerNextStep(activity))) {
-      showToast({ message: 'Marked as done', onUndo: () => revertActivity(doneActivity, NOT_DONE) });
+      showToast({
+        message: 'Marked as done',
+        onUndo: () => revertActivity(doneActivity, NOT_DONE),
+      });
     }
   }
 

@@ -24,7 +24,11 @@ const PAGE_SIZE = 50;
 const LATEST_FIRST = 'activity.start_at DESC';
 
 function createOpenCondition(ownerId, timeCondition) {
-  return combineConditions(createOwnerCondition(ownerId && [ownerId]), OPEN_CONDITION, timeCondition);
+  return combineConditions(
+    createOwnerCondition(ownerId && [ownerId]),
+    OPEN_CONDITION,
+    timeCondition,
+  );
 }
 
 function createOverdueCondition({ ownerId, today }) {
@@ -81,7 +85,11 @@ export const useOverdueSummary = defineLocalQuery({
 export const useOverdueActivities = defineLocalPagedQuery({
   entities: ACTIVITY_ENTITIES,
   run: (database, scope, cursor) =>
-    selectActivityPage(database, { ...createOverdueCondition(scope), orderBy: LATEST_FIRST }, cursor),
+    selectActivityPage(
+      database,
+      { ...createOverdueCondition(scope), orderBy: LATEST_FIRST },
+      cursor,
+    ),
 });
 
 /**

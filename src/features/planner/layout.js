@@ -60,7 +60,9 @@ function assignColumns(group, maximumColumnCount) {
 export function layOutDay(activities, day, maximumColumnCount) {
   const spans = activities
     .map((activity) => clipToDay(activity, day))
-    .sort((left, right) => left.startMinute - right.startMinute || right.endMinute - left.endMinute);
+    .sort(
+      (left, right) => left.startMinute - right.startMinute || right.endMinute - left.endMinute,
+    );
   const placedSpans = groupOverlappingSpans(spans).flatMap((group) =>
     assignColumns(group, maximumColumnCount),
   );

@@ -66,7 +66,10 @@ export function useActivityDrag({
 
   function updateSlot(tracking) {
     const slot = findDropSlot(locate(tracking.point), tracking.grabOffsetMin, dayCount);
-    if (slot.dayIndex !== tracking.slot.dayIndex || slot.startMinute !== tracking.slot.startMinute) {
+    if (
+      slot.dayIndex !== tracking.slot.dayIndex ||
+      slot.startMinute !== tracking.slot.startMinute
+    ) {
       tracking.slot = slot;
       haptics.trigger('selection');
       setDrag({ activity: tracking.activity, ...slot });

@@ -68,11 +68,19 @@ export function ActivityForm({ activity, initialValues }) {
         clearable
         onSelect={fillOrganization}
       />
-      <FormRecordField name="organizationId" entity="organizations" label="Organization" clearable />
+      <FormRecordField
+        name="organizationId"
+        entity="organizations"
+        label="Organization"
+        clearable
+      />
       <Extensions name="activityFormFields" control={form.control} setValue={form.setValue} />
       <FormTextField name="notes" label="Notes" multiline />
       <FormSwitchField name="done" label="Done" description="It has already taken place" />
-      <MoreDetails fieldNames={['attendeeIds']} initiallyOpen={defaultValues.attendeeIds.length > 0}>
+      <MoreDetails
+        fieldNames={['attendeeIds']}
+        initiallyOpen={defaultValues.attendeeIds.length > 0}
+      >
         <AttendeesField />
         {!activity || canChangeOwner(user, activity) ? <FormOwnerField /> : null}
       </MoreDetails>

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ContactRow, getContactName } from '../../../components';
-import { createThemedStyles, Icon, IconButton, Inline, RowGroup, Stack, Text } from '../../../design-system';
+import {
+  createThemedStyles,
+  Icon,
+  IconButton,
+  Inline,
+  RowGroup,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { formatRelativeDay, getToday } from '../../../utils/format';
 import { joinDetails } from '../formatActivity';
 import { useEmployments } from '../queries';

@@ -21,7 +21,8 @@ export function CallQuickAction(props) {
 
 export function PlanQuickAction(props) {
   const navigation = useNavigation();
-  const openEditor = () => navigation.navigate('ActivityEditor', { initialValues: getLinks(props) });
+  const openEditor = () =>
+    navigation.navigate('ActivityEditor', { initialValues: getLinks(props) });
 
   return useIsReadOnly() ? null : (
     <QuickAction icon="calendar-plus-outline" label="Plan" onPress={openEditor} />

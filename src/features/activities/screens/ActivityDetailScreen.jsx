@@ -1,6 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { canDeleteRecord, OfflineBanner, RecordFallback, useDeleteRecord } from '../../../components';
+import {
+  canDeleteRecord,
+  OfflineBanner,
+  RecordFallback,
+  useDeleteRecord,
+} from '../../../components';
 import {
   ActionSheet,
   Button,
@@ -86,7 +91,9 @@ function ActivityFooter({ activity, navigation }) {
           title={activity.done ? 'Follow up' : 'Mark done'}
           icon={activity.done ? 'plus' : 'check'}
           style={styles.button}
-          onPress={() => (activity.done ? planFollowUp(navigation, activity) : toggleDone(activity))}
+          onPress={() =>
+            activity.done ? planFollowUp(navigation, activity) : toggleDone(activity)
+          }
         />
       </Inline>
       <RescheduleSheet

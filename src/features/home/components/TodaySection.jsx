@@ -14,7 +14,8 @@ export function TodaySection({ ownerId }) {
   const scope = useActivityScope(ownerId);
   const query = useTodayActivities(scope);
   const { items = [], count = 0, doneCount = 0 } = query.data ?? {};
-  const openPlanner = () => navigation.navigate('Planner', { day: scope.today, showsTeam: !ownerId });
+  const openPlanner = () =>
+    navigation.navigate('Planner', { day: scope.today, showsTeam: !ownerId });
 
   return (
     <Section

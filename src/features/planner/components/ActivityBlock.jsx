@@ -18,7 +18,11 @@ import { convertMinutesToPoints, STEP_MIN } from '../gridGeometry';
 
 /** What a screen reader offers instead of dragging. */
 const MOVES = [
-  { name: 'earlier', label: 'Move 15 minutes earlier', move: (date) => addMinutes(date, -STEP_MIN) },
+  {
+    name: 'earlier',
+    label: 'Move 15 minutes earlier',
+    move: (date) => addMinutes(date, -STEP_MIN),
+  },
   { name: 'later', label: 'Move 15 minutes later', move: (date) => addMinutes(date, STEP_MIN) },
   { name: 'previousDay', label: 'Move to the previous day', move: (date) => addDays(date, -1) },
   { name: 'nextDay', label: 'Move to the next day', move: (date) => addDays(date, 1) },
@@ -75,7 +79,11 @@ export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
         <View style={[styles.block, styles.placeholder]} />
       ) : (
         <View
-          style={[styles.block, isNarrow && styles.narrow, { backgroundColor: tones[tone].container }]}
+          style={[
+            styles.block,
+            isNarrow && styles.narrow,
+            { backgroundColor: tones[tone].container },
+          ]}
         >
           {isNarrow ? (
             <>

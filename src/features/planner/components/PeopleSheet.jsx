@@ -24,7 +24,10 @@ export function describePeople(ownerIds, users, userId) {
 /** Chooses whose activities the planner shows. `ownerIds` is null for the whole team. */
 export function PeopleSheet({ visible, onClose, users, ownerIds, onChange }) {
   const { user: currentUser } = useSession();
-  const people = [currentUser, ...users.filter(({ id, active }) => active && id !== currentUser.id)];
+  const people = [
+    currentUser,
+    ...users.filter(({ id, active }) => active && id !== currentUser.id),
+  ];
   const checkedIds = ownerIds ?? people.map(({ id }) => id);
 
   function togglePerson(id) {

@@ -9,12 +9,7 @@ import { toDateString } from '../../../utils/format';
 import { getMinuteOfDay, useActivityActions, useNow } from '../../activities';
 import { HOURS } from '../days';
 import { formatHour } from '../formatCalendar';
-import {
-  clamp,
-  GRID_PADDING,
-  GUTTER_WIDTH,
-  HOUR_HEIGHT,
-} from '../gridGeometry';
+import { clamp, GRID_PADDING, GUTTER_WIDTH, HOUR_HEIGHT } from '../gridGeometry';
 import { useActivityDrag } from '../useActivityDrag';
 import { usePageSwipe } from '../usePageSwipe';
 import { usePressGuard } from '../usePressGuard';
@@ -45,7 +40,11 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
   function scrollBy(distance) {
     const viewport = viewportRef.current;
     const contentHeight = GRID_PADDING + DAY_HEIGHT + sizes.floatingButtonClearance;
-    viewport.scrollOffset = clamp(viewport.scrollOffset + distance, 0, contentHeight - viewport.height);
+    viewport.scrollOffset = clamp(
+      viewport.scrollOffset + distance,
+      0,
+      contentHeight - viewport.height,
+    );
     scrollViewRef.current.scrollTo({ y: viewport.scrollOffset, animated: false });
   }
 
@@ -114,7 +113,12 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  viewport: { flex: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  viewport: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   content: {
     flexDirection: 'row',
     paddingTop: GRID_PADDING,

@@ -53,7 +53,9 @@ function DayButton({ day, isToday, isSelected, isBusy, ...pressProps }) {
       {...pressProps}
     >
       {({ pressed }) => (
-        <View style={[styles.day, (isToday || pressed) && styles.today, isSelected && styles.selected]}>
+        <View
+          style={[styles.day, (isToday || pressed) && styles.today, isSelected && styles.selected]}
+        >
           <Text variant="caption" color={color || 'textSecondary'}>
             {formatWeekdayInitial(day)}
           </Text>

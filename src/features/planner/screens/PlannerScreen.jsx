@@ -59,7 +59,9 @@ export function PlannerScreen({ navigation, route }) {
   }
 
   function planOnSelectedDay() {
-    planActivity(day === today ? getDefaultStart() : combineDayAndMinute(day, START_OF_WORK_MINUTE));
+    planActivity(
+      day === today ? getDefaultStart() : combineDayAndMinute(day, START_OF_WORK_MINUTE),
+    );
   }
 
   function openDay(nextDay, nextView) {
@@ -75,10 +77,22 @@ export function PlannerScreen({ navigation, route }) {
         actions={
           <>
             {day === today ? null : (
-              <IconButton icon="calendar-today-outline" label="Go to today" onPress={() => selectDay(today)} />
+              <IconButton
+                icon="calendar-today-outline"
+                label="Go to today"
+                onPress={() => selectDay(today)}
+              />
             )}
-            <IconButton icon="account-multiple-outline" label="Choose people" onPress={peopleSheet.open} />
-            <IconButton icon="calendar-month-outline" label="Go to a date" onPress={datePicker.open} />
+            <IconButton
+              icon="account-multiple-outline"
+              label="Choose people"
+              onPress={peopleSheet.open}
+            />
+            <IconButton
+              icon="calendar-month-outline"
+              label="Go to a date"
+              onPress={datePicker.open}
+            />
           </>
         }
       />
@@ -100,7 +114,9 @@ export function PlannerScreen({ navigation, route }) {
         <Calendar
           days={view === 'week' ? listWeekDays(day) : [day]}
           ownerIds={ownerIds}
-          onTurnPage={(direction) => selectDay(shiftDay(day, direction * (view === 'week' ? 7 : 1)))}
+          onTurnPage={(direction) =>
+            selectDay(shiftDay(day, direction * (view === 'week' ? 7 : 1)))
+          }
           onPlan={planActivity}
           onShowMore={(nextDay) => openDay(nextDay, view === 'week' ? 'day' : 'list')}
         />

@@ -12,7 +12,8 @@ export function RemindersSection() {
   const { notifications } = usePlatform();
   const { status, canScheduleExactAlarms, requestPermission } = useReminderPermission();
   const { upcoming = [], due = [] } = useOwnReminders() ?? {};
-  const isReminderNear = upcoming.length > 0 && getReminderDate(upcoming[0]) < addDays(new Date(), 1);
+  const isReminderNear =
+    upcoming.length > 0 && getReminderDate(upcoming[0]) < addDays(new Date(), 1);
 
   if (!status || (!isReminderNear && due.length === 0)) {
     return null;
