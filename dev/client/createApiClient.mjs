@@ -8,9 +8,10 @@ export class ApiError extends Error {
   }
 }
 
-function readBody(response) {
+async function readBody(response) {
+  const text = await response.text();
   const isJson = response.headers.get('content-type')?.includes('json');
-  return isJson ? response.json() : response.text();
+  return isJson && text !== '' ? JSON.parse(text) : text;
 }
 
 /** A client for scripts and tests. Each call returns the response body or throws an ApiError. */
