@@ -6,21 +6,20 @@ const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'src/testing/**', 'jest.setup.js'];
-const SHARED_LAYERS = ['extensions', 'platform', 'utils'];
+const UI_LAYERS = ['app', 'navigation', 'features', 'components'];
 
 // Each directory under src/, with the directories that it must not import.
-const UI_LAYERS = ['app', 'navigation', 'features', 'components'];
 const FORBIDDEN_IMPORTS = {
   navigation: ['app'],
   features: ['app', 'navigation'],
   components: ['app', 'navigation', 'features'],
-  'design-system': [...UI_LAYERS, 'sync', 'database', 'api', ...SHARED_LAYERS],
+  'design-system': [...UI_LAYERS, 'sync', 'database', 'api', 'extensions', 'platform'],
   sync: [...UI_LAYERS, 'design-system'],
   database: [...UI_LAYERS, 'design-system', 'sync'],
   api: [...UI_LAYERS, 'design-system', 'sync'],
   extensions: [...UI_LAYERS, 'sync', 'database', 'api'],
   platform: [...UI_LAYERS, 'sync', 'database', 'api'],
-  utils: [...UI_LAYERS, 'sync', 'database', 'api'],
+  utils: [...UI_LAYERS, 'design-system', 'sync', 'database', 'api'],
 };
 
 function listFeatures() {
