@@ -52,3 +52,6 @@ export { useDeleteRecord } from './useDeleteRecord';
 export { useOpenUrl } from './useOpenUrl';
 export { OfflineBanner } from './OfflineBanner';
 export { UnsyncedMarker } from './UnsyncedMarker';
+export { buildMailtoUrl, buildMapsUrl, formatAddress } from './relations/address';
+export { NotesSection, OwnershipSection, ValueRow } from './relations/RelationDetailRows';
+export { useAttentionThreshold } from './relations/useAttentionThreshold';

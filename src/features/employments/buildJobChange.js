@@ -1,0 +1,89 @@
+import { getContactName } from '../../components';
+
+const CALL_DURATION_MIN = 15;
+
+function buildEmailFields(contact, { moveEmailToOther, newEmail }) {
+  const movesEmail = moveEmailToOther && contact.email !== '' && contact.email !== newEmail;
+  return {
+    ...(movesEmail && {
+      email: '',
+      otherEmails: [...new Set([...contact.otherEmails, contact.email])],
+    }),
+    ...(newEmail && { email: newEmail }),
+  };
+}
+
+/**
+ * Turns the values of the Changed jobs form into the request for the server, and the effects that
+ * show its result on this device until it has been sent.
+ *
+ * @returns {{title: string, path: string, body: object, effects: object[]}} For `runAction`.
+ */
+export function buildJobChange({ contact, employments, values, createUuid }) {
+  const name = getContactName(contact);
+  const endedEmployment = employments.find(({ id }) => id === values.endedEmploymentId);
+  const body = {
+    moveEmailToOther: values.moveEmailToOther,
+    ...(values.newEmail && { newEmail: values.newEmail }),
+  };
+  const effects = [
+    {
+      entity: 'contacts',
+      id: contact.id,
+      type: 'update',
+      fields: buildEmailFields(contact, values),
+    },
+  ];
+
+  function addEffect(entity, type, { id, ...fields }, isSideEffect = false) {
+    effects.push({ entity, id, type, fields, isSideEffect });
+  }
+
+  if (endedEmployment) {
+    body.endedEmployment = { id: endedEmployment.id, endDate: values.endDate };
+    addEffect('employments', 'update', body.endedEmployment);
+  }
+
+  if (values.organizationId) {
+    const { organizationId, roleTitle, startDate } = values;
+    body.newEmployment = { id: createUuid(), organizationId, roleTitle, startDate };
+    employments
+      .filter((employment) => employment.isPrimary)
+      .forEach(({ id }) => addEffect('employments', 'update', { id, isPrimary: false }, true));
+    addEffect('employments', 'create', {
+      ...body.newEmployment,
+      contactId: contact.id,
+      isPrimary: true,
+    });
+  }
+
+  if (endedEmployment && values.successorId) {
+    const { organizationId, roleTitle } = endedEmployment;
+    const successor = { contactId: values.successorId, roleTitle, startDate: values.endDate };
+    body.successor = { ...successor, employmentId: createUuid() };
+    addEffect('employments', 'create', {
+      ...successor,
+      id: body.successor.employmentId,
+      organizationId,
+    });
+  }
+
+  if (values.plansCall) {
+    const subject = `Call ${name} about the job change`;
+    body.call = { id: createUuid(), subject, startAt: values.callStartAt };
+    addEffect('activities', 'create', {
+      ...body.call,
+      type: 'call',
+      durationMin: CALL_DURATION_MIN,
+      contactId: contact.id,
+      organizationId: values.organizationId,
+    });
+  }
+
+  return {
+    title: `${name} changed jobs`,
+    path: `/contacts/${contact.id}/change-job`,
+    body,
+    effects,
+  };
+}

@@ -1,0 +1,13 @@
+import { RelationsScreen } from './screens/RelationsScreen';
+
+export const relationsFeature = {
+  tabs: [
+    {
+      key: 'Relations',
+      title: 'Relations',
+      icon: 'account-multiple-outline',
+      order: 20,
+      Component: RelationsScreen,
+    },
+  ],
+};
