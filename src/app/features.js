@@ -1,10 +1,15 @@
 import { activitiesFeature } from '../features/activities';
 import { authFeature } from '../features/auth';
+import { contactsFeature } from '../features/contacts';
+import { employmentsFeature } from '../features/employments';
 import { homeFeature } from '../features/home';
 import { moreFeature } from '../features/more';
+import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
+import { relationsFeature } from '../features/relations';
 import { remindersFeature } from '../features/reminders';
+import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 
 /**
@@ -26,6 +31,11 @@ export const features = [
   settingsFeature,
   pendingChangesFeature,
   homeFeature,
+  relationsFeature,
+  contactsFeature,
+  organizationsFeature,
+  employmentsFeature,
+  searchFeature,
   activitiesFeature,
   plannerFeature,
   remindersFeature,

@@ -2,14 +2,14 @@ import { ListRow, RowGroup, Section, Card, showToast, Text } from '../../design-
 import { usePlatform } from '../../platform';
 import { useRecord } from '../../sync';
 import { formatDate } from '../../utils/format';
+import { showErrorToast } from '../showErrorToast';
 
 /** A value with its label. A long press copies it; it renders nothing without a value. */
 export function ValueRow({ icon, label, value, onPress }) {
   const { clipboard } = usePlatform();
 
   function copyValue() {
-    clipboard.setText(value);
-    showToast({ message: `${label} copied` });
+    clipboard.setText(value).then(() => showToast({ message: `${label} copied` }), showErrorToast);
   }
 
   return value ? (

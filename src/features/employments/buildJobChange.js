@@ -1,4 +1,5 @@
 import { getContactName } from '../../components';
+import { getEmploymentStatus } from './period';
 
 const CALL_DURATION_MIN = 15;
 
@@ -35,25 +36,31 @@ export function buildJobChange({ contact, employments, values, createUuid }) {
     },
   ];
 
-  function addEffect(entity, type, { id, ...fields }, isSideEffect = false) {
-    effects.push({ entity, id, type, fields, isSideEffect });
+  function addEffect(entity, type, { id, ...fields }) {
+    effects.push({ entity, id, type, fields });
   }
 
   if (endedEmployment) {
     body.endedEmployment = { id: endedEmployment.id, endDate: values.endDate };
-    addEffect('employments', 'update', body.endedEmployment);
+    addEffect('employments', 'update', {
+      ...body.endedEmployment,
+      ...(values.organizationId && { isPrimary: false }),
+    });
   }
 
   if (values.organizationId) {
     const { organizationId, roleTitle, startDate } = values;
     body.newEmployment = { id: createUuid(), organizationId, roleTitle, startDate };
-    employments
-      .filter((employment) => employment.isPrimary)
-      .forEach(({ id }) => addEffect('employments', 'update', { id, isPrimary: false }, true));
+    const keepsPrimary = employments.some(
+      (employment) =>
+        employment !== endedEmployment &&
+        employment.isPrimary &&
+        getEmploymentStatus(employment, startDate) !== 'past',
+    );
     addEffect('employments', 'create', {
       ...body.newEmployment,
       contactId: contact.id,
-      isPrimary: true,
+      isPrimary: !keepsPrimary,
     });
   }
 
