@@ -1,9 +1,12 @@
 import { activitiesFeature } from '../features/activities';
 import { authFeature } from '../features/auth';
 import { contactsFeature } from '../features/contacts';
+import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
 import { homeFeature } from '../features/home';
+import { jobsFeature } from '../features/jobs';
 import { moreFeature } from '../features/more';
+import { notificationsFeature } from '../features/notifications';
 import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
@@ -39,4 +42,7 @@ export const features = [
   activitiesFeature,
   plannerFeature,
   remindersFeature,
+  notificationsFeature,
+  jobsFeature,
+  documentsFeature,
 ];

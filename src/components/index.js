@@ -1,6 +1,10 @@
 export { useAppearance } from './AppearanceProvider';
 export { DetailLayout } from './detail/DetailLayout';
 export { DetailList, DetailScrollView } from './detail/DetailScrollView';
+export { FileButtons } from './files/FileButtons';
+export { JobProgress } from './files/JobProgress';
+export { useFileActions } from './files/useFileActions';
+export { isJobFinished, useJob } from './files/useJob';
 export {
   ChipsField,
   FormChipsField,
@@ -55,3 +59,4 @@ export { UnsyncedMarker } from './UnsyncedMarker';
 export { buildMailtoUrl, buildMapsUrl, formatAddress } from './relations/address';
 export { NotesSection, OwnershipSection, ValueRow } from './relations/RelationDetailRows';
 export { useAttentionThreshold } from './relations/useAttentionThreshold';
+export { WorkspaceLogo } from './WorkspaceLogo';

@@ -133,6 +133,7 @@ export { isTransferCancelled } from './transferErrors';
  *   `fields`, then the part `file`. Resolves for every HTTP status.
  * @property {(options: TransferOptions & {name: string, mimeType: string}) => Promise<LocalFile>}
  *   download Stores the response in the cache. Rejects with `error.status` outside 200-299.
+ * @property {(file: LocalFile) => Promise<boolean>} exists The system may empty the cache.
  * @property {(file: LocalFile) => Promise<void>} open Shows the file in the system viewer.
  *   Rejects when no app can show it.
  * @property {(options: {name: string, mimeType: string, text: string}) => Promise<LocalFile>}

@@ -118,6 +118,7 @@ function createFakeFiles() {
   return {
     upload: jest.fn(async () => ({ status: 201, body: '{}' })),
     download: jest.fn(async ({ name, mimeType }) => createFakeFile({ name, mimeType })),
+    exists: jest.fn(async () => true),
     open: jest.fn(async () => {}),
     writeText: jest.fn(async ({ name, mimeType, text }) => {
       const file = createFakeFile({ name, mimeType, sizeBytes: text.length });

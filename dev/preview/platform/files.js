@@ -71,6 +71,7 @@ export const files = {
     }
     return storeBlob(request.response, name, mimeType);
   },
+  exists: async (file) => blobsByUri.has(file.uri),
   open: saveFile,
   writeText: async ({ name, mimeType, text }) => storeBlob(new Blob([text]), name, mimeType),
   readText: async (file) => getBlob(file).text(),

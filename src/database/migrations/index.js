@@ -1,5 +1,6 @@
 import { syncMigration } from './001-sync';
 import { relationsMigration } from './002-relations';
+import { documentsMigration } from './003-documents';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -9,4 +10,5 @@ export const migrations = [
   // Storage of the sync layer, then one migration per group of entities.
   syncMigration,
   relationsMigration,
+  documentsMigration,
 ];

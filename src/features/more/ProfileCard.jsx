@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { WorkspaceLogo } from '../../components/WorkspaceLogo';
+import { WorkspaceLogo } from '../../components';
 import {
   Avatar,
   Badge,

@@ -89,6 +89,7 @@ async function download({
 export const files = {
   upload,
   download,
+  exists: (file) => fs.exists(convertUriToPath(file.uri)),
   async open(file) {
     const path = convertUriToPath(file.uri);
     await (Platform.OS === 'ios'

@@ -1,0 +1,6 @@
+import { JobScreen } from './JobScreen';
+
+export const jobsFeature = {
+  screens: { Job: JobScreen },
+  notificationRoutes: [{ key: 'jobs', route: 'Job' }],
+};
