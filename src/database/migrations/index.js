@@ -1,5 +1,6 @@
 import { syncMigration } from './001-sync';
 import { relationsMigration } from './002-relations';
+import { salesMigration } from './003-sales';
 import { documentsMigration } from './003-documents';
 
 /**
@@ -10,5 +11,6 @@ export const migrations = [
   // Storage of the sync layer, then one migration per group of entities.
   syncMigration,
   relationsMigration,
+  salesMigration,
   documentsMigration,
 ];
