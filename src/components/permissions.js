@@ -1,7 +1,7 @@
 // These mirror the server's rules, so that screens hide what the server would refuse.
 
 export function canDeleteRecord(user, record) {
-  return user.role === 'admin' || record.ownerId === user.id;
+  return user.role === 'admin' || (record.ownerId ?? record.createdBy) === user.id;
 }
 
 export function canChangeOwner(user, record) {

@@ -9,14 +9,22 @@ const LETTER_REPLACEMENTS = {
   ð: 'd',
   þ: 'th',
   ı: 'i',
+  ĳ: 'ij',
+  ς: 'σ',
+  '’': "'",
 };
 
-/** Returns `text` trimmed, in lower case and without accents, for matching and sorting. */
+/**
+ * Returns `text` in lower case, without accents and with collapsed white space. It must agree with
+ * the server's textnorm.Fold, because pending records are sorted among pulled ones.
+ */
 export function foldText(text) {
   return text
     .trim()
+    .replace(/\s+/g, ' ')
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđðþı]/g, (letter) => LETTER_REPLACEMENTS[letter]);
+    .replace(/[ßæœøłđðþıĳς’]/g, (letter) => LETTER_REPLACEMENTS[letter])
+    .normalize('NFC');
 }

@@ -4,6 +4,9 @@ import { useRecord } from '../../sync';
 import { formatDate } from '../../utils/format';
 import { showErrorToast } from '../showErrorToast';
 
+// A longer e-mail address gets a zero-width space, so that it wraps before its domain.
+const MAX_SINGLE_LINE_LENGTH = 28;
+
 /** A value with its label. A long press copies it; it renders nothing without a value. */
 export function ValueRow({ icon, label, value, onPress }) {
   const { clipboard } = usePlatform();
@@ -15,7 +18,7 @@ export function ValueRow({ icon, label, value, onPress }) {
   return value ? (
     <ListRow
       icon={icon}
-      title={value}
+      title={value.length > MAX_SINGLE_LINE_LENGTH ? value.replace('@', '\u200b@') : value}
       titleLines={4}
       subtitle={label}
       onPress={onPress ?? copyValue}

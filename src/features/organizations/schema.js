@@ -10,7 +10,7 @@ import {
 import { isWebsite } from './website';
 
 export const organizationSchema = object({
-  name: createTextSchema(200).required('Enter a name.'),
+  name: createTextSchema(300).required('Enter a name.'),
   website: createTextSchema(2000).test(
     'website',
     'Enter a web address like example.com.',
@@ -20,7 +20,7 @@ export const organizationSchema = object({
   email: createEmailSchema(),
   ...addressShape,
   labels: array(string()),
-  regNo: createTextSchema(100),
+  regNo: createTextSchema(50),
   notes: createTextSchema(20000),
   ownerId: string().required('Choose an owner.'),
 });

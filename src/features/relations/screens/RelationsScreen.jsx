@@ -80,7 +80,8 @@ function RelationsPage({ entity, view, onChangeView, onChangeEntity, onAdd }) {
               <IconButton
                 icon="tune-variant"
                 label="Filter and sort"
-                badgeCount={countActiveCriteria(view.filter)}
+                badgeCount={list.searchText ? 0 : countActiveCriteria(view.filter)}
+                disabled={Boolean(list.searchText)}
                 onPress={filterSheet.open}
               />
             </>
