@@ -108,7 +108,9 @@ func PluckStrings(objects []Object, name string) []string {
 // validateResponse keeps the models, which are serialized directly, in agreement with their schemas.
 func (s *Server) validateResponse(request *http.Request, response *Response) error {
 	route, _, routeErr := s.router.FindRoute(request)
-	if routeErr != nil || !strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") {
+	isPlainJSON := strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") &&
+		response.Header.Get("Content-Encoding") == ""
+	if routeErr != nil || !isPlainJSON {
 		return nil //nolint:nilerr // A test may call a path that the document lacks.
 	}
 	declared := route.Operation.Responses.Status(response.Status)
