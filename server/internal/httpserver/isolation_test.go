@@ -37,24 +37,20 @@ func TestEveryRouteRefusesIDsOfAnotherTenant(t *testing.T) {
 	t.Parallel()
 	foreign, own := createFixtures(t, confidentialMarker), createFixtures(t, "Own")
 	changeCount := foreign.countChanges(t)
-
-	for _, each := range listOperations(t) {
-		if each.isPublic() {
-			continue
+	runOnEveryRoute := func(name string, try func(isolationCheck)) {
+		for _, each := range listOperations(t) {
+			if !each.isPublic() {
+				t.Run(name+" "+each.String(), func(t *testing.T) {
+					try(isolationCheck{t: t, operation: each, own: own, foreign: foreign, client: own.Admin.ForTest(t)})
+				})
+			}
 		}
-		t.Run(each.String(), func(t *testing.T) {
-			check := isolationCheck{t: t, operation: each, own: own, foreign: foreign, client: own.Admin.ForTest(t)}
-			switch {
-			case pathParameterPattern.MatchString(each.path):
-				check.tryForeignPathID()
-			case each.method == http.MethodGet:
-				check.tryList()
-			}
-			if each.getBodySchema() != nil {
-				check.tryForeignFieldIDs()
-			}
-		})
 	}
+
+	runOnEveryRoute("path", isolationCheck.tryForeignPathID)
+	runOnEveryRoute("list", isolationCheck.tryList)
+	// Fields come last, because an action may take a foreign id as that of a new row of its own.
+	runOnEveryRoute("fields", isolationCheck.tryForeignFieldIDs)
 
 	assert.Equal(t, changeCount, foreign.countChanges(t), "changes in the other tenant")
 }
@@ -79,6 +75,9 @@ type isolationCheck struct {
 }
 
 func (c isolationCheck) tryForeignPathID() {
+	if !pathParameterPattern.MatchString(c.operation.path) {
+		return
+	}
 	path := c.buildPath(c.foreign)
 	var response *testutil.Response
 	switch schema := c.operation.getBodySchema(); {
@@ -99,6 +98,9 @@ func (c isolationCheck) tryForeignPathID() {
 }
 
 func (c isolationCheck) tryList() {
+	if c.operation.method != http.MethodGet || pathParameterPattern.MatchString(c.operation.path) {
+		return
+	}
 	response := c.client.Get(c.buildPath(c.foreign))
 	c.assertNoDisclosure(response)
 	if c.operation.getEntityOperation() == "list" {
@@ -107,8 +109,15 @@ func (c isolationCheck) tryList() {
 }
 
 func (c isolationCheck) tryForeignFieldIDs() {
+	if c.operation.getBodySchema() == nil {
+		return
+	}
 	collection, entityOperation := c.operation.getCollection(), c.operation.getEntityOperation()
 	bodies := c.own.buildBodiesWithForeignID("", c.operation.getBodySchema(), c.foreign, c.foreign.getID(collection))
+	if entityOperation == "create" {
+		// The id of a new record refers to nothing.
+		delete(bodies, "id")
+	}
 	for fieldPath, body := range bodies {
 		if entityOperation == "update" && c.own.records[collection] != nil {
 			body.(object)["updatedAt"] = c.client.GetRecord(collection, c.own.getID(collection))["updatedAt"]
