@@ -1653,6 +1653,58 @@ paths:
                 $ref: "#/components/schemas/Preferences"
         default:
           $ref: "#/components/responses/Error"
+  /users/{id}/deactivate:
+    post:
+      operationId: deactivateUser
+      summary: Ends a user's access at once, and starts a job that hands over their records.
+      description: For a user who is already inactive, it only hands over what they still own.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - successorId
+              properties:
+                successorId:
+                  type: string
+                  format: uuid
+      responses:
+        "202":
+          description: The inactive user and the job.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - user
+                  - job
+                properties:
+                  user:
+                    $ref: "#/components/schemas/User"
+                  job:
+                    $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}/reactivate:
+    post:
+      operationId: reactivateUser
+      summary: Lets a user sign in again. Records that were handed over stay with the successor.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The active user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
   /workspaces:
     get:
       operationId: listWorkspaces
@@ -1708,6 +1760,42 @@ paths:
       responses:
         "200":
           description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspace-logo:
+    put:
+      operationId: setWorkspaceLogo
+      summary: Scales a PNG, JPEG or WebP image of at most 5 MiB down and stores it as the logo.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: The workspace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteWorkspaceLogo
+      responses:
+        "200":
+          description: The workspace.
           content:
             application/json:
               schema:

@@ -28,3 +28,44 @@ components:
     UserRole:
       type: string
       enum: [admin, manager, sales, marketing]
+paths:
+  /users/{id}/deactivate:
+    post:
+      operationId: deactivateUser
+      summary: Ends a user's access at once, and starts a job that hands over their records.
+      description: For a user who is already inactive, it only hands over what they still own.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [successorId]
+              properties:
+                successorId: { type: string, format: uuid }
+      responses:
+        '202':
+          description: The inactive user and the job.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [user, job]
+                properties:
+                  user: { $ref: '#/components/schemas/User' }
+                  job: { $ref: '#/components/schemas/Job' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/reactivate:
+    post:
+      operationId: reactivateUser
+      summary: Lets a user sign in again. Records that were handed over stay with the successor.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The active user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }

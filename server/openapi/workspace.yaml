@@ -14,3 +14,27 @@ x-entities:
       currency: { type: string, maxLength: 3, description: An ISO 4217 code. }
       timeZone: { type: string, maxLength: 100, description: An IANA time zone name. }
       logo: { type: string, readOnly: true, description: Empty or a PNG data URI. }
+paths:
+  /workspace-logo:
+    put:
+      operationId: setWorkspaceLogo
+      summary: Scales a PNG, JPEG or WebP image of at most 5 MiB down and stores it as the logo.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+      responses: &workspaceResponses
+        '200':
+          description: The workspace.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Workspace' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteWorkspaceLogo
+      responses: *workspaceResponses

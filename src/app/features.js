@@ -1,4 +1,5 @@
 import { activitiesFeature } from '../features/activities';
+import { adminFeature } from '../features/admin';
 import { authFeature } from '../features/auth';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
@@ -45,4 +46,5 @@ export const features = [
   notificationsFeature,
   jobsFeature,
   documentsFeature,
+  adminFeature,
 ];

@@ -2,8 +2,10 @@ package app
 
 import (
 	"entente/server/internal/auth"
+	"entente/server/internal/digest"
 	"entente/server/internal/document"
 	"entente/server/internal/download"
+	"entente/server/internal/handover"
 	"entente/server/internal/invitation"
 	"entente/server/internal/job"
 	"entente/server/internal/notification"
@@ -16,18 +18,22 @@ type (
 	authHandler         = auth.Handler
 	documentHandler     = document.Handler
 	downloadHandler     = download.Service
+	handoverHandler     = handover.Handler
 	invitationHandler   = invitation.Handler
 	jobHandler          = job.Handler
 	notificationHandler = notification.Handler
+	workspaceHandler    = tenant.Handler
 )
 
 type accountHandlers struct {
 	*authHandler
 	*documentHandler
 	*downloadHandler
+	*handoverHandler
 	*invitationHandler
 	*jobHandler
 	*notificationHandler
+	*workspaceHandler
 }
 
 func (a *App) wireAccounts() accountHandlers {
@@ -43,14 +49,17 @@ func (a *App) wireAccounts() accountHandlers {
 	a.Jobs.Schedule("delete-ended-sessions", "23 3 * * *", a.Auth.DeleteEndedSessions)
 	a.Downloads = download.NewService(a.Config, a.Files, a.Auth)
 	a.Documents = document.NewService(a.Store, a.Files)
+	a.Digests = digest.NewService(a.DB, a.Store, a.Jobs, a.Mailer)
 	invitations := invitation.NewService(a.DB, a.Store, a.Mailer, a.Config.PublicURL)
 
 	return accountHandlers{
 		authHandler:         auth.NewHandler(a.Auth),
 		documentHandler:     document.NewHandler(a.Documents, a.Downloads),
 		downloadHandler:     a.Downloads,
+		handoverHandler:     handover.NewHandler(a.Store, a.Jobs),
 		invitationHandler:   invitation.NewHandler(invitations, a.Auth),
 		jobHandler:          job.NewHandler(a.Store, a.Downloads),
 		notificationHandler: notification.NewHandler(a.Store),
+		workspaceHandler:    tenant.NewHandler(a.Store),
 	}
 }

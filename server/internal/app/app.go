@@ -15,6 +15,7 @@ import (
 	"entente/server/internal/config"
 	"entente/server/internal/contact"
 	"entente/server/internal/database"
+	"entente/server/internal/digest"
 	"entente/server/internal/document"
 	"entente/server/internal/download"
 	"entente/server/internal/httpserver"
@@ -40,6 +41,7 @@ type App struct {
 
 	// The services that several features use.
 	Auth         *auth.Service
+	Digests      *digest.Service
 	Downloads    *download.Service
 	Documents    *document.Service
 	LastActivity *contact.LastActivity

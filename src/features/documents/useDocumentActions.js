@@ -14,7 +14,7 @@ export function useDocumentActions() {
   return {
     openDocument: (record, version) => openFile(getDownloadLinkPath(record, version)),
     shareDocument: (record, version) => shareFile(getDownloadLinkPath(record, version)),
-    canDeleteDocument: (record) => canDeleteRecord(user, { ownerId: record.createdBy }),
+    canDeleteDocument: (record) => canDeleteRecord(user, record),
     deleteDocument: (record) => deleteWithUndo(record, 'Document deleted'),
     downloadProgress: download?.progress ?? null,
   };

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { Inline, StatCard } from '../../../design-system';
+import { formatNumber } from '../../../utils/format';
+import { useOwnedCounts } from '../queries';
+
+const FIGURES = [
+  { key: 'contactCount', label: 'Contacts', icon: 'account-outline', tone: 'primary' },
+  { key: 'organizationCount', label: 'Organizations', icon: 'domain', tone: 'info' },
+  { key: 'plannedCount', label: 'Planned', icon: 'calendar-check-outline', tone: 'success' },
+];
+
+export function OwnedCounts({ userId }) {
+  const { data: counts } = useOwnedCounts(userId);
+
+  return (
+    <Inline gap="sm" align="stretch">
+      {FIGURES.map(({ key, ...figure }) => (
+        <StatCard
+          key={key}
+          {...figure}
+          value={counts ? formatNumber(counts[key]) : '–'}
+          style={styles.card}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' } });
