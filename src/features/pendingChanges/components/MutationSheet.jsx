@@ -39,9 +39,9 @@ export function MutationSheet({ mutation, onClose }) {
     }
   }
 
-  function openEditor() {
+  function openRoute({ name, params }) {
     onClose();
-    navigation.navigate(editorRoute.name, editorRoute.params);
+    navigation.navigate(name, params);
   }
 
   if (confirmation.isOpen) {
@@ -60,7 +60,18 @@ export function MutationSheet({ mutation, onClose }) {
 
   const actions = (
     <>
-      {editorRoute ? <Button title="Fix" icon="pencil-outline" onPress={openEditor} /> : null}
+      {editorRoute ? (
+        <Button title="Fix" icon="pencil-outline" onPress={() => openRoute(editorRoute)} />
+      ) : null}
+      {mutation.error?.code === 'duplicate_email' ? (
+        <Button
+          title="Open the existing contact"
+          variant="secondary"
+          onPress={() =>
+            openRoute({ name: 'ContactDetail', params: { id: mutation.error.existingRecordId } })
+          }
+        />
+      ) : null}
       {isRejected ? (
         <Button
           title="Try again"
