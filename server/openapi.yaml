@@ -1095,6 +1095,326 @@ paths:
                 $ref: "#/components/schemas/ChangeSet"
         default:
           $ref: "#/components/responses/Error"
+  /products:
+    get:
+      operationId: listProducts
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createProduct
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProductCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /products/{id}:
+    get:
+      operationId: getProduct
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProduct
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProductPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteProduct
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /products/{id}/restore:
+    post:
+      operationId: restoreProduct
+      tags:
+        - records
+      x-entity: products
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Product"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals:
+    get:
+      operationId: listProposals
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProposalPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createProposal
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProposalCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}:
+    get:
+      operationId: getProposal
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProposal
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProposalPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteProposal
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}/restore:
+    post:
+      operationId: restoreProposal
+      tags:
+        - records
+      x-entity: proposals
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Proposal"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}/mark-sent:
+    post:
+      operationId: markProposalSent
+      summary: Freezes a draft, starts the job that stores its PDF, and plans the follow-up.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                sentAt:
+                  type: string
+                  format: date-time
+                  description: The present when omitted.
+                validUntil:
+                  type: string
+                  format: date
+                followUpDate:
+                  type: string
+                  format: date
+                  description: Seven days after sentAt when omitted.
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}/accept:
+    post:
+      operationId: acceptProposal
+      summary: Marks the sent version accepted and its sale won.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                closedAt:
+                  type: string
+                  format: date-time
+                  description: The present when omitted.
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}/render:
+    post:
+      operationId: renderProposal
+      summary: Starts a job whose file is the PDF of a proposal, without changing the proposal.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposals/{id}/store:
+    post:
+      operationId: storeProposal
+      summary: Starts a job that stores the PDF on the sale; its result holds the documentId.
+      description: Sending the document of a draft by e-mail marks the draft as sent.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
   /contacts:
     get:
       operationId: listContacts
@@ -1475,6 +1795,795 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales:
+    get:
+      operationId: listSales
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSale
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SaleCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sale"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales/{id}:
+    get:
+      operationId: getSale
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sale"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSale
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sale"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSale
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /sales/{id}/restore:
+    post:
+      operationId: restoreSale
+      tags:
+        - records
+      x-entity: sales
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sale"
+        default:
+          $ref: "#/components/responses/Error"
+  /sale-participants:
+    get:
+      operationId: listSaleParticipants
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SaleParticipantPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSaleParticipant
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SaleParticipantCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SaleParticipant"
+        default:
+          $ref: "#/components/responses/Error"
+  /sale-participants/{id}:
+    get:
+      operationId: getSaleParticipant
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SaleParticipant"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSaleParticipant
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SaleParticipantPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SaleParticipant"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSaleParticipant
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /sale-participants/{id}/restore:
+    post:
+      operationId: restoreSaleParticipant
+      tags:
+        - records
+      x-entity: sale-participants
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SaleParticipant"
+        default:
+          $ref: "#/components/responses/Error"
+  /lost-reasons:
+    get:
+      operationId: listLostReasons
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LostReasonPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createLostReason
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LostReasonCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LostReason"
+        default:
+          $ref: "#/components/responses/Error"
+  /lost-reasons/{id}:
+    get:
+      operationId: getLostReason
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LostReason"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateLostReason
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LostReasonPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LostReason"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteLostReason
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /lost-reasons/{id}/restore:
+    post:
+      operationId: restoreLostReason
+      tags:
+        - records
+      x-entity: lost-reasons
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LostReason"
+        default:
+          $ref: "#/components/responses/Error"
+  /exchange-rates:
+    get:
+      operationId: listExchangeRates
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExchangeRatePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createExchangeRate
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ExchangeRateCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExchangeRate"
+        default:
+          $ref: "#/components/responses/Error"
+  /exchange-rates/{id}:
+    get:
+      operationId: getExchangeRate
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExchangeRate"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateExchangeRate
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ExchangeRatePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExchangeRate"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteExchangeRate
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /exchange-rates/{id}/restore:
+    post:
+      operationId: restoreExchangeRate
+      tags:
+        - records
+      x-entity: exchange-rates
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExchangeRate"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales-targets:
+    get:
+      operationId: listSalesTargets
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesTargetPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSalesTarget
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesTargetCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesTarget"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales-targets/{id}:
+    get:
+      operationId: getSalesTarget
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesTarget"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSalesTarget
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesTargetPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesTarget"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteSalesTarget
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /sales-targets/{id}/restore:
+    post:
+      operationId: restoreSalesTarget
+      tags:
+        - records
+      x-entity: sales-targets
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesTarget"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales/reassign:
+    post:
+      operationId: reassignSales
+      summary: Hands sales and their owner's open activities to another user, all or none.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - ids
+                - ownerId
+              properties:
+                ids:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  items:
+                    type: string
+                    format: uuid
+                ownerId:
+                  type: string
+                  format: uuid
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/sales-cockpit:
+    get:
+      operationId: getSalesCockpit
+      summary: The forecast, pipeline, results and targets of a period.
+      parameters:
+        - name: from
+          in: query
+          description: The first day, in the workspace's time zone. Defaults to the first of this month.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day. Defaults to the last of this month.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps the sales of this organization and its descendants.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The cockpit.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesCockpit"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/sales-movement:
+    get:
+      operationId: getSalesMovement
+      summary: How the open pipeline went from its opening to its closing total.
+      parameters:
+        - name: from
+          in: query
+          description: The first day, in the workspace's time zone. Defaults to the first of this month.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day. Defaults to the last of this month.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps the sales of this organization and its descendants.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The movement in the base currency, then one per currency without a rate.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - movements
+                properties:
+                  movements:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/SalesMovement"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/sales-statistics:
+    get:
+      operationId: getSalesStatistics
+      summary: Results, conversion and rankings of a period.
+      parameters:
+        - name: from
+          in: query
+          description: The first day, in the workspace's time zone. Defaults to the first of this month.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day. Defaults to the last of this month.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps the sales of this organization and its descendants.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The statistics.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesStatistics"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/sales-breakdown:
+    get:
+      operationId: getSalesBreakdown
+      summary: The sales behind one figure of a sales report, largest first.
+      parameters:
+        - name: figure
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SalesFigure"
+        - name: from
+          in: query
+          description: The first day, in the workspace's time zone. Defaults to the first of this month.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          description: The last day. Defaults to the last of this month.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps the sales of this organization and its descendants.
+          schema:
+            type: string
+            format: uuid
+        - name: organizationId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: stage
+          in: query
+          description: The present stage; for the figure `reached`, the stage that was reached.
+          schema:
+            $ref: "#/components/schemas/SaleStage"
+        - name: lostReason
+          in: query
+          description: Keeps the sales lost for this reason.
+          schema:
+            type: string
+            maxLength: 200
+        - name: currency
+          in: query
+          description: Keeps the sales that are reported in this currency.
+          schema:
+            type: string
+            pattern: ^[A-Z]{3}$
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page, and the totals of all pages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesBreakdown"
         default:
           $ref: "#/components/responses/Error"
   /search:
@@ -2953,6 +4062,389 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Product:
+      type: object
+      description: An item of the price list. Its price is before tax, in the base currency.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - description
+        - unit
+        - unitPrice
+        - taxRate
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 500
+        unit:
+          type: string
+          maxLength: 20
+        unitPrice:
+          $ref: "#/components/schemas/SaleDecimal"
+        taxRate:
+          type: string
+          pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+    ProductPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Product"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ProductCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - unitPrice
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 500
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+          nullable: true
+        unitPrice:
+          $ref: "#/components/schemas/SaleDecimal"
+        taxRate:
+          type: string
+          pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+    ProductPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 500
+          nullable: true
+        unit:
+          type: string
+          maxLength: 20
+          nullable: true
+        unitPrice:
+          $ref: "#/components/schemas/SaleDecimal"
+        taxRate:
+          type: string
+          pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+    Proposal:
+      type: object
+      description: One version of the proposal for a sale. Saving a draft makes its subtotal the sale's
+        amount. Any other status is frozen.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - saleId
+        - currency
+        - introduction
+        - terms
+        - validUntil
+        - lines
+        - number
+        - version
+        - status
+        - subtotal
+        - total
+        - sentAt
+        - documentId
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The sale's when omitted.
+        introduction:
+          type: string
+          maxLength: 5000
+        terms:
+          type: string
+          maxLength: 20000
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: Null in a draft means 30 days after it is sent.
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            type: object
+            additionalProperties: false
+            required:
+              - name
+              - quantity
+              - unitPrice
+            properties:
+              name:
+                type: string
+                maxLength: 200
+              description:
+                type: string
+                maxLength: 500
+              unit:
+                type: string
+                maxLength: 20
+              quantity:
+                $ref: "#/components/schemas/SaleDecimal"
+              unitPrice:
+                $ref: "#/components/schemas/SaleDecimal"
+              discountPercent:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+              taxRate:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+        number:
+          type: string
+          readOnly: true
+          description: Shared by all versions for one sale.
+        version:
+          type: integer
+          readOnly: true
+        status:
+          type: string
+          readOnly: true
+          enum:
+            - draft
+            - sent
+            - superseded
+            - accepted
+        subtotal:
+          type: string
+          readOnly: true
+        total:
+          type: string
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The PDF that is stored on the sale. Editing a draft deletes it.
+    ProposalPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Proposal"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ProposalCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - saleId
+        - lines
+      properties:
+        id:
+          type: string
+          format: uuid
+        saleId:
+          type: string
+          format: uuid
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The sale's when omitted.
+        introduction:
+          type: string
+          maxLength: 5000
+          nullable: true
+        terms:
+          type: string
+          maxLength: 20000
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: Null in a draft means 30 days after it is sent.
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            type: object
+            additionalProperties: false
+            required:
+              - name
+              - quantity
+              - unitPrice
+            properties:
+              name:
+                type: string
+                maxLength: 200
+              description:
+                type: string
+                maxLength: 500
+              unit:
+                type: string
+                maxLength: 20
+              quantity:
+                $ref: "#/components/schemas/SaleDecimal"
+              unitPrice:
+                $ref: "#/components/schemas/SaleDecimal"
+              discountPercent:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+              taxRate:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+    ProposalPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The sale's when omitted.
+        introduction:
+          type: string
+          maxLength: 5000
+          nullable: true
+        terms:
+          type: string
+          maxLength: 20000
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: Null in a draft means 30 days after it is sent.
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            type: object
+            additionalProperties: false
+            required:
+              - name
+              - quantity
+              - unitPrice
+            properties:
+              name:
+                type: string
+                maxLength: 200
+              description:
+                type: string
+                maxLength: 500
+              unit:
+                type: string
+                maxLength: 20
+              quantity:
+                $ref: "#/components/schemas/SaleDecimal"
+              unitPrice:
+                $ref: "#/components/schemas/SaleDecimal"
+              discountPercent:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+              taxRate:
+                type: string
+                pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
     Contact:
       type: object
       x-go-type: record.JSON
@@ -3752,6 +5244,1059 @@ components:
         ownerId:
           type: string
           format: uuid
+    Sale:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - title
+        - organizationId
+        - contactId
+        - ownerId
+        - amount
+        - currency
+        - probability
+        - stage
+        - expectedClose
+        - followUpDate
+        - proposalSentAt
+        - validUntil
+        - openedAt
+        - stageChangedAt
+        - closedAt
+        - lostReason
+        - notes
+        - openProbability
+        - exchangeRate
+        - stageHistory
+        - sortKey
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 200
+        organizationId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The workspace's when omitted.
+        probability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: Always 100 for a won sale and 0 for a lost one.
+        stage:
+          $ref: "#/components/schemas/SaleStage"
+        expectedClose:
+          type: string
+          format: date
+          description: In 30 days when omitted.
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        proposalSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: 30 days after a new proposalSentAt, unless the same write sets it.
+        openedAt:
+          type: string
+          format: date-time
+          description: The present when omitted.
+        stageChangedAt:
+          type: string
+          format: date-time
+          description: When the sale entered its stage. A write that changes the stage may set it.
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for an open sale, and stageChangedAt when a closing write omits it.
+        lostReason:
+          type: string
+          maxLength: 200
+        notes:
+          type: string
+          maxLength: 20000
+        openProbability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: The probability before the sale closed, which reopening restores.
+        exchangeRate:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The rate to the base currency, frozen when the sale closed.
+        stageHistory:
+          type: array
+          readOnly: true
+          items:
+            type: object
+            required:
+              - stage
+              - enteredAt
+            properties:
+              stage:
+                $ref: "#/components/schemas/SaleStage"
+              enteredAt:
+                type: string
+                format: date-time
+        sortKey:
+          type: string
+          readOnly: true
+    SalePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Sale"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    SaleCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - organizationId
+        - amount
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        organizationId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The workspace's when omitted.
+        probability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: Always 100 for a won sale and 0 for a lost one.
+        stage:
+          $ref: "#/components/schemas/SaleStage"
+        expectedClose:
+          type: string
+          format: date
+          description: In 30 days when omitted.
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        proposalSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: 30 days after a new proposalSentAt, unless the same write sets it.
+        openedAt:
+          type: string
+          format: date-time
+          description: The present when omitted.
+        stageChangedAt:
+          type: string
+          format: date-time
+          description: When the sale entered its stage. A write that changes the stage may set it.
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for an open sale, and stageChangedAt when a closing write omits it.
+        lostReason:
+          type: string
+          maxLength: 200
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        openProbability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: The probability before the sale closed, which reopening restores.
+    SalePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        organizationId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: The workspace's when omitted.
+        probability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: Always 100 for a won sale and 0 for a lost one.
+        stage:
+          $ref: "#/components/schemas/SaleStage"
+        expectedClose:
+          type: string
+          format: date
+          description: In 30 days when omitted.
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        proposalSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+          description: 30 days after a new proposalSentAt, unless the same write sets it.
+        stageChangedAt:
+          type: string
+          format: date-time
+          description: When the sale entered its stage. A write that changes the stage may set it.
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for an open sale, and stageChangedAt when a closing write omits it.
+        lostReason:
+          type: string
+          maxLength: 200
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+          nullable: true
+        openProbability:
+          type: integer
+          minimum: 0
+          maximum: 100
+          description: The probability before the sale closed, which reopening restores.
+    SaleParticipant:
+      type: object
+      description: A contact's part in the decision on a sale.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - saleId
+        - contactId
+        - role
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        role:
+          type: string
+          enum:
+            - decision_maker
+            - budget_holder
+            - champion
+            - influencer
+            - user
+            - blocker
+    SaleParticipantPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/SaleParticipant"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    SaleParticipantCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - saleId
+        - contactId
+        - role
+      properties:
+        id:
+          type: string
+          format: uuid
+        saleId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        role:
+          type: string
+          enum:
+            - decision_maker
+            - budget_holder
+            - champion
+            - influencer
+            - user
+            - blocker
+    SaleParticipantPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        role:
+          type: string
+          enum:
+            - decision_maker
+            - budget_holder
+            - champion
+            - influencer
+            - user
+            - blocker
+    LostReason:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+    LostReasonPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/LostReason"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    LostReasonCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+    LostReasonPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+    ExchangeRate:
+      type: object
+      description: The value of one unit of a currency in the base currency.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - currency
+        - rate
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+        rate:
+          type: string
+          pattern: ^\d{1,6}(\.\d{1,10})?$
+    ExchangeRatePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/ExchangeRate"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ExchangeRateCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - currency
+        - rate
+      properties:
+        id:
+          type: string
+          format: uuid
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+        rate:
+          type: string
+          pattern: ^\d{1,6}(\.\d{1,10})?$
+    ExchangeRatePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        rate:
+          type: string
+          pattern: ^\d{1,6}(\.\d{1,10})?$
+    SalesTarget:
+      type: object
+      description: The revenue to win in one month, in the base currency.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - month
+        - userId
+        - amount
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the team.
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+    SalesTargetPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/SalesTarget"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    SalesTargetCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - month
+        - amount
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          format: date
+          description: The first day of the month.
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the team.
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+    SalesTargetPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        amount:
+          $ref: "#/components/schemas/SaleDecimal"
+    SaleStage:
+      type: string
+      enum:
+        - lead
+        - proposal
+        - negotiation
+        - won
+        - lost
+    SaleDecimal:
+      type: string
+      description: An exact decimal of zero or more.
+      pattern: ^\d{1,12}(\.\d{1,4})?$
+    SalesFigure:
+      type: string
+      description: docs/reference/sales.md defines each.
+      enum:
+        - forecast
+        - projected
+        - pipeline
+        - overdue
+        - won
+        - lost
+        - unexplained
+        - closed
+        - reached
+        - opening
+        - new
+        - changed
+        - closing
+    SalesTotal:
+      type: object
+      description: The count covers every sale; the amount leaves out currencies without a rate.
+      required:
+        - count
+        - amount
+      properties:
+        count:
+          type: integer
+        amount:
+          type: string
+    SalesCockpit:
+      type: object
+      required:
+        - currency
+        - weightedForecast
+        - won
+        - lost
+        - winRate
+        - target
+        - pipeline
+        - overdue
+        - months
+        - stages
+        - owners
+        - unconverted
+      properties:
+        currency:
+          type: string
+        weightedForecast:
+          type: string
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        lost:
+          $ref: "#/components/schemas/SalesTotal"
+        winRate:
+          type: number
+          nullable: true
+          description: Won divided by won and lost, by count, from 0 to 1. Null when nothing closed.
+        target:
+          type: string
+          nullable: true
+        pipeline:
+          $ref: "#/components/schemas/SalesTotal"
+        overdue:
+          $ref: "#/components/schemas/SalesTotal"
+        months:
+          type: array
+          description: The months of the period, and the months after it up to six in all.
+          items:
+            $ref: "#/components/schemas/SalesCockpitMonth"
+        stages:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesCockpitStage"
+        owners:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesCockpitOwner"
+        unconverted:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesCockpitCurrency"
+    SalesCockpitMonth:
+      type: object
+      required:
+        - from
+        - to
+        - isInPeriod
+        - weightedForecast
+        - won
+        - target
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        isInPeriod:
+          type: boolean
+        weightedForecast:
+          type: string
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        target:
+          type: string
+          nullable: true
+    SalesCockpitStage:
+      type: object
+      required:
+        - stage
+        - total
+      properties:
+        stage:
+          $ref: "#/components/schemas/SaleStage"
+        total:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesCockpitOwner:
+      type: object
+      required:
+        - ownerId
+        - weightedForecast
+        - won
+        - target
+      properties:
+        ownerId:
+          type: string
+          format: uuid
+        weightedForecast:
+          type: string
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        target:
+          type: string
+          nullable: true
+    SalesCockpitCurrency:
+      type: object
+      description: The figures of one currency without a rate, in that currency.
+      required:
+        - currency
+        - weightedForecast
+        - pipeline
+        - won
+        - lost
+      properties:
+        currency:
+          type: string
+        weightedForecast:
+          type: string
+        pipeline:
+          $ref: "#/components/schemas/SalesTotal"
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        lost:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesMovement:
+      type: object
+      description: opening + new + changed - won - lost = closing.
+      required:
+        - currency
+        - opening
+        - new
+        - changed
+        - won
+        - lost
+        - closing
+      properties:
+        currency:
+          type: string
+        opening:
+          $ref: "#/components/schemas/SalesTotal"
+        new:
+          $ref: "#/components/schemas/SalesTotal"
+        changed:
+          $ref: "#/components/schemas/SalesTotal"
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        lost:
+          $ref: "#/components/schemas/SalesTotal"
+        closing:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesResult:
+      type: object
+      required:
+        - won
+        - lost
+        - winRate
+        - averageAmount
+        - averageCycleDays
+      properties:
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+        lost:
+          $ref: "#/components/schemas/SalesTotal"
+        winRate:
+          type: number
+          nullable: true
+          description: Won divided by won and lost, by count, from 0 to 1. Null when nothing closed.
+        averageAmount:
+          type: string
+          nullable: true
+          description: Of won sales.
+        averageCycleDays:
+          type: number
+          nullable: true
+          description: From opening to winning.
+    SalesStatistics:
+      type: object
+      required:
+        - currency
+        - result
+        - months
+        - funnel
+        - lostReasons
+        - topCustomers
+        - owners
+        - unconverted
+      properties:
+        currency:
+          type: string
+        result:
+          $ref: "#/components/schemas/SalesResult"
+        months:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesStatisticsMonth"
+        funnel:
+          type: array
+          description: How far the sales that opened in the period have come.
+          items:
+            $ref: "#/components/schemas/SalesFunnelStep"
+        lostReasons:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesLostReasonTotal"
+        topCustomers:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesCustomerTotal"
+        owners:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesOwnerResult"
+        unconverted:
+          type: array
+          description: Won sales in currencies without a rate.
+          items:
+            $ref: "#/components/schemas/SalesCurrencyTotal"
+    SalesStatisticsMonth:
+      type: object
+      required:
+        - from
+        - to
+        - won
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesFunnelStep:
+      type: object
+      required:
+        - stage
+        - count
+      properties:
+        stage:
+          $ref: "#/components/schemas/SaleStage"
+        count:
+          type: integer
+    SalesLostReasonTotal:
+      type: object
+      required:
+        - lostReason
+        - lost
+      properties:
+        lostReason:
+          type: string
+        lost:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesCustomerTotal:
+      type: object
+      required:
+        - organizationId
+        - name
+        - won
+      properties:
+        organizationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        won:
+          $ref: "#/components/schemas/SalesTotal"
+    SalesOwnerResult:
+      type: object
+      required:
+        - ownerId
+        - result
+      properties:
+        ownerId:
+          type: string
+          format: uuid
+        result:
+          $ref: "#/components/schemas/SalesResult"
+    SalesCurrencyTotal:
+      type: object
+      required:
+        - currency
+        - count
+        - amount
+      properties:
+        currency:
+          type: string
+        count:
+          type: integer
+        amount:
+          type: string
+    SalesBreakdown:
+      type: object
+      required:
+        - totals
+        - items
+        - nextCursor
+      properties:
+        totals:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesCurrencyTotal"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesBreakdownItem"
+        nextCursor:
+          type: string
+          nullable: true
+    SalesBreakdownItem:
+      type: object
+      required:
+        - sale
+        - organizationName
+        - value
+        - currency
+      properties:
+        sale:
+          $ref: "#/components/schemas/Sale"
+        organizationName:
+          type: string
+        value:
+          type: string
+          description: What this sale adds to the figure.
+        currency:
+          type: string
     SearchResults:
       type: object
       x-go-type: map[string][]any

@@ -10,6 +10,7 @@ import (
 	"entente/server/internal/config"
 	"entente/server/internal/database"
 	"entente/server/internal/record"
+	"entente/server/internal/sale"
 	"entente/server/internal/tenant"
 	"entente/server/internal/user"
 )
@@ -46,6 +47,7 @@ func runCreateTenant(ctx context.Context, arguments []string) error {
 	return runWithStore(ctx, func(store *record.Store) error {
 		user.Register(store)
 		tenant.Register(store)
+		sale.Register(store)
 		admin, err := tenant.Create(ctx, store, input)
 		if err != nil {
 			return err

@@ -5,6 +5,7 @@ type handlers struct {
 	statusHandler
 	accountHandlers
 	relationHandlers
+	salesHandlers
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
@@ -13,5 +14,6 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.statusHandler = a.wireStatus()
 	all.accountHandlers = a.wireAccounts()
 	all.relationHandlers = a.wireRelations()
+	all.salesHandlers = a.wireSales()
 	return all, nil
 }

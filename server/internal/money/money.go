@@ -24,6 +24,11 @@ func IsCurrency(currencyCode string) bool {
 	return err == nil && unit != currency.XXX && unit.String() == currencyCode
 }
 
+// IsStorable reports whether amount is zero or more and has at most the API's twelve integer digits.
+func IsStorable(amount decimal.Decimal) bool {
+	return !amount.IsNegative() && amount.LessThan(decimal.New(1, 12))
+}
+
 // GetFractionDigits returns the number of decimals in the minor unit of currencyCode.
 func GetFractionDigits(currencyCode string) int32 {
 	if fractionDigits, ok := fractionDigitsByCurrency[currencyCode]; ok {
