@@ -18,7 +18,7 @@ async function scrollDown(page) {
 
 test('contact detail', async ({ page, api, capture }) => {
   await openRecord(page, api, 'contacts', 'Mira Okafor');
-  await expect(page.getByText('Ended')).toBeVisible();
+  await expect(page.getByText('Ended', { exact: true })).toBeVisible();
   await capture('contact');
   await scrollDown(page);
   await capture('contact-scrolled');
@@ -29,8 +29,9 @@ test('contact detail', async ({ page, api, capture }) => {
   await page.getByRole('button', { name: /Changed jobs/ }).click();
   await capture('changed-jobs');
   await page.getByRole('button', { name: /^Organization,/ }).click();
-  await page.getByRole('searchbox').fill('Nov');
   await capture('organization-picker');
+  await page.getByRole('searchbox').fill('Nov');
+  await capture('organization-picker-narrowed');
 });
 
 test('employment editor', async ({ page, api, capture }) => {

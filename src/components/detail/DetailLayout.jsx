@@ -108,7 +108,7 @@ function DetailSummary({ avatar, title, subtitle, badges, quickActions, banner, 
     <View onLayout={onLayout} style={styles.summary}>
       <View style={styles.identity}>
         {avatar}
-        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+        <Text role="heading" variant="heading" align="center" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

@@ -11,11 +11,12 @@ import {
   ScreenScrollView,
   SearchField,
   SkeletonList,
+  Text,
 } from '../../../design-system';
 import { Extensions } from '../../../extensions';
 import { useIsOnline } from '../../../sync';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
-import { useGlobalSearch } from '../queries';
+import { MATCHES_PER_ENTITY, useGlobalSearch } from '../queries';
 
 export function SearchScreen({ navigation }) {
   const styles = useStyles();
@@ -69,7 +70,16 @@ function SearchResults({ searchText }) {
   if (Object.values(results).every((records) => records.length === 0)) {
     return <NoResults searchText={searchText} />;
   }
-  return <Extensions name="searchSections" query={searchText} results={results} />;
+  return (
+    <>
+      <Extensions name="searchSections" query={searchText} results={results} />
+      {Object.values(results).some((records) => records.length >= MATCHES_PER_ENTITY) ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          These are the first matches. Type more to narrow them down.
+        </Text>
+      ) : null}
+    </>
+  );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
