@@ -14,7 +14,7 @@ test('logs a call and plans a follow-up in three taps while offline', async ({ p
 
   await page.getByRole('button', { name: 'Call', exact: true }).click();
   await expect(getOpenedUrl(page)).toHaveText('tel:+31655500142');
-  await page.getByRole('radio', { name: 'Next week' }).click();
+  await page.getByRole('radio', { name: '1 week' }).click();
   await page.getByRole('button', { name: 'Log call and plan follow-up' }).click();
 
   await expect(page.getByText('Call logged and follow-up planned')).toBeVisible();

@@ -14,7 +14,10 @@ async function createContactLastTouched(api, lastName, dayCount) {
   });
 }
 
-test('lists a contact last touched 100 days ago under a 90-day threshold', async ({ page, api }) => {
+test('lists a contact last touched 100 days ago under a 90-day threshold', async ({
+  page,
+  api,
+}) => {
   await createContactLastTouched(api, 'Lapsed', 100);
   await createContactLastTouched(api, 'Recent', 80);
 

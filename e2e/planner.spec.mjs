@@ -25,7 +25,11 @@ async function liftBlock(page) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('shows on a second device an activity dragged while offline', async ({ page, api, openDevice }) => {
+test('shows on a second device an activity dragged while offline', async ({
+  page,
+  api,
+  openDevice,
+}) => {
   await createMeeting(api, getInstant(0, '10:00'));
   await page.clock.setSystemTime(getInstant(0, '09:00'));
   await page.goto('/');
@@ -68,7 +72,7 @@ test.describe('in Amsterdam', () => {
     await page.goto('/');
     await openPlanner(page);
     await page.getByRole('tab', { name: 'Week' }).click();
-    await expect(page.getByRole('button', { name: 'Plan on Mon 22 Mar at 9:00' })).toBeHidden();
+    await expect(page.getByRole('tab', { name: 'Week', selected: true })).toBeVisible();
     const { x, y } = await liftBlock(page);
 
     // With the clock paused, the side edge turns exactly one page however slow the machine is.

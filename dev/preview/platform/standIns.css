@@ -72,6 +72,10 @@
   pointer-events: none;
 }
 
+.simulated-phone .stand-in-banners {
+  top: 52px;
+}
+
 .stand-in-banner {
   display: flex;
   flex-direction: column;

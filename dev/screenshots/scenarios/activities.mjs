@@ -21,6 +21,7 @@ test('detail, brief and editor', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Reschedule' }).click();
   await capture('reschedule');
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 100 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await capture('editor');
@@ -40,14 +41,20 @@ test('timeline', async ({ page, capture }) => {
 test('logging a call', async ({ page, capture }) => {
   await openHomeOffline(page);
   await page.getByRole('tab', { name: 'Everyone' }).click();
-  await page.getByRole('button', { name: /^Call [A-Z]/ }).last().click();
-  await page.getByRole('radio', { name: 'Next week' }).click();
+  await page
+    .getByRole('button', { name: /^Call [A-Z]/ })
+    .last()
+    .click();
+  await page.getByRole('radio', { name: '1 week' }).click();
   await capture('log-call');
 });
 
 test('next step', async ({ page, capture }) => {
   await openHomeOffline(page);
-  await page.getByRole('button', { name: /^.?\s*[A-Z]{2}.*Last contact/ }).first().click();
+  await page
+    .getByRole('button', { name: /Last contact \d+ days/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Log', exact: true }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await capture('editor-invalid');

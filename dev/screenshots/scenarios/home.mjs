@@ -9,7 +9,7 @@ test('Home and its lists', async ({ page, capture }) => {
   await capture('home');
 
   await page.getByRole('tab', { name: 'Everyone' }).click();
-  await page.getByText(/^Last contact/).last().scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 2000);
   await capture('everyone-scrolled');
 
   await page.getByRole('button', { name: 'See all contacts who are out of touch' }).click();

@@ -15,9 +15,9 @@ const DEFAULT_START_STEP_MIN = 30;
 
 export const FOLLOW_UP_OPTIONS = [
   { label: 'Tomorrow', dayCount: 1 },
-  { label: 'In 3 days', dayCount: 3 },
-  { label: 'Next week', dayCount: 7 },
-  { label: 'In a month', dayCount: 30 },
+  { label: '3 days', dayCount: 3 },
+  { label: '1 week', dayCount: 7 },
+  { label: '1 month', dayCount: 30 },
 ];
 
 /**

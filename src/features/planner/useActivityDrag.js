@@ -31,7 +31,8 @@ export function useActivityDrag({
   dayLayouts,
   viewportRef,
   scrollBy,
-  onStart,
+  onGestureStart,
+  onGestureEnd,
   onTurnPage,
   onDrop,
 }) {
@@ -44,7 +45,7 @@ export function useActivityDrag({
   const locate = (point) => locatePoint(point, { ...viewportRef.current, dayCount });
 
   function startDrag({ x, y }) {
-    onStart();
+    onGestureStart();
     const location = locate({ x, y });
     const block = findBlock(dayLayouts, location);
     const dayIndex = Math.floor(location.dayPosition);
@@ -92,6 +93,7 @@ export function useActivityDrag({
     const tracking = trackingRef.current;
     trackingRef.current = null;
     setDrag(null);
+    onGestureEnd();
     if (canceled || !tracking?.point) {
       return;
     }

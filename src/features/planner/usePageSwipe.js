@@ -15,7 +15,7 @@ const TURN_DISTANCE = 56;
 const FOLLOW_RATIO = 0.4;
 
 /** Calls `onTurnPage(1)` after a swipe to the left and `onTurnPage(-1)` after one to the right. */
-export function usePageSwipe({ onStart, onTurnPage }) {
+export function usePageSwipe({ onGestureStart, onGestureEnd, onTurnPage }) {
   const { motion } = useTheme();
   const duration = motion.durations.normal;
   const offset = useSharedValue(0);
@@ -25,7 +25,7 @@ export function usePageSwipe({ onStart, onTurnPage }) {
     failOffsetY: [-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE],
     onActivate: () => {
       'worklet';
-      scheduleOnRN(onStart);
+      scheduleOnRN(onGestureStart);
     },
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -33,6 +33,7 @@ export function usePageSwipe({ onStart, onTurnPage }) {
     },
     onDeactivate: ({ translationX, canceled }) => {
       'worklet';
+      scheduleOnRN(onGestureEnd);
       if (canceled || Math.abs(translationX) < TURN_DISTANCE) {
         offset.set(withTiming(0, { duration }));
         return;

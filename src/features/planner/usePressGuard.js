@@ -6,16 +6,16 @@ export function usePressGuard() {
 
   return useMemo(
     () => ({
-      /** Call this when a gesture starts. */
-      blockPress() {
+      onGestureStart() {
         isBlockedRef.current = true;
       },
-      getPressProps: (onPress) => ({
-        onPressIn() {
+      onGestureEnd() {
+        // The press, if there is one, follows the end of the gesture in the same task.
+        setTimeout(() => {
           isBlockedRef.current = false;
-        },
-        onPress: () => isBlockedRef.current || onPress(),
-      }),
+        }, 0);
+      },
+      guardPress: (onPress) => () => isBlockedRef.current || onPress(),
     }),
     [],
   );

@@ -1,9 +1,12 @@
 import { ReminderField } from './components/ReminderField';
 import { ReminderService } from './components/ReminderService';
-import { RemindersSection } from './components/RemindersSection';
+import { DueRemindersSection, ReminderPermissionBanner } from './components/homeSections';
 
 export const remindersFeature = {
   services: [{ key: 'reminders', Component: ReminderService }],
-  homeSections: [{ key: 'reminders', order: 5, Component: RemindersSection }],
+  homeSections: [
+    { key: 'dueReminders', order: 5, Component: DueRemindersSection },
+    { key: 'reminderPermission', order: 15, Component: ReminderPermissionBanner },
+  ],
   activityFormFields: [{ key: 'reminder', order: 90, Component: ReminderField }],
 };

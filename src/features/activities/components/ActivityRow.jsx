@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { UnsyncedMarker } from '../../../components';
-import { Badge, IconButton, Inline, ListRow } from '../../../design-system';
+import { IconButton, ListRow, Text } from '../../../design-system';
 import { useIsReadOnly, useSession } from '../../../sync';
 import { formatDateTime, formatTime } from '../../../utils/format';
 import { getActivityType } from '../activityTypes';
@@ -20,27 +20,31 @@ export function ActivityRow({ activity, showsDate = true, showsRelation = true, 
   const navigation = useNavigation();
   const { user } = useSession();
   const { icon, tone } = getActivityType(activity);
-  const showsLateness = showsDate && isOverdue(activity);
   const formatStart = showsDate ? formatDateTime : formatTime;
-  const relationNames = showsRelation && formatRelationNames(activity);
+  const details = joinDetails(
+    getColleagueName(activity, user.id),
+    showsRelation && formatRelationNames(activity),
+  );
 
   return (
     <ListRow
       title={activity.subject}
-      subtitle={joinDetails(
-        !(showsLateness && relationNames) && formatStart(activity.startAt),
-        getColleagueName(activity, user.id),
-        relationNames,
-      )}
+      subtitle={
+        showsDate && isOverdue(activity) ? (
+          <>
+            <Text variant="captionStrong" color="danger">
+              {formatLateness(activity)}
+            </Text>
+            {` · ${details || formatStart(activity.startAt)}`}
+          </>
+        ) : (
+          joinDetails(formatStart(activity.startAt), details)
+        )
+      }
       detail={showsNotes ? activity.notes : null}
       icon={icon}
       tone={tone}
-      trailing={
-        <Inline gap="xs">
-          <UnsyncedMarker id={activity.id} />
-          {showsLateness ? <Badge tone="danger" label={formatLateness(activity)} /> : null}
-        </Inline>
-      }
+      trailing={<UnsyncedMarker id={activity.id} />}
       action={<DoneCheckbox activity={activity} />}
       onPress={() => navigation.push('ActivityDetail', { id: activity.id })}
     />

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ActionSheet } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { formatDateTime, parseDate } from '../../../utils/format';
+import { joinDetails } from '../formatActivity';
 import { combineDayAndMinute, getMinuteOfDay, isOverdue } from '../schedule';
 import { useActivityActions } from '../useActivityActions';
 
@@ -43,7 +44,7 @@ export function RescheduleSheet({ activity, visible, onClose }) {
         visible={visible}
         onClose={onClose}
         title="Reschedule"
-        subtitle={`Now: ${formatDateTime(activity.startAt)}`}
+        subtitle={joinDetails(activity.subject, formatDateTime(activity.startAt))}
         actions={[
           ...listPresets(activity).map(({ start, ...preset }) => ({
             ...preset,

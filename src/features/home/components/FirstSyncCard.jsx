@@ -16,7 +16,7 @@ export function FirstSyncCard() {
         </Inline>
         <ProgressBar progress={progress.fraction} label="First sync" />
         <Text variant="caption" color="textSecondary">
-          You can start now. Once this ends, everything works offline.
+          You can start while this runs.
         </Text>
       </Stack>
     </Card>

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, addMinutes } from 'date-fns';
 import { Pressable, View } from 'react-native';
 
-import { UnsyncedMarker } from '../../../components';
-import { createThemedStyles, Icon, Inline, Text, useTheme } from '../../../design-system';
+import { createThemedStyles, useTheme } from '../../../design-system';
 import { useSession } from '../../../sync';
 import { formatWeekdayDate, parseDate } from '../../../utils/format';
 import {
@@ -15,6 +14,7 @@ import {
   useActivityActions,
 } from '../../activities';
 import { convertMinutesToPoints, STEP_MIN } from '../gridGeometry';
+import { NarrowContent, WideContent } from './blockContents';
 
 /** What a screen reader offers instead of dragging. */
 const MOVES = [
@@ -28,10 +28,9 @@ const MOVES = [
   { name: 'nextDay', label: 'Move to the next day', move: (date) => addDays(date, 1) },
 ];
 const ACCESSIBILITY_ACTIONS = MOVES.map(({ name, label }) => ({ name, label }));
-const TWO_LINE_TITLE_HEIGHT = 64;
 
 /** @param {{block: import('../layout').Block}} props */
-export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
+export function ActivityBlock({ block, isNarrow, isDragged, guardPress }) {
   const { activity, startMinute, endMinute, columnIndex, columnCount } = block;
   const navigation = useNavigation();
   const styles = useStyles();
@@ -55,7 +54,7 @@ export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
     reschedule(activity, move(parseDate(activity.startAt)));
   }
 
-  const icon = <Icon name={activity.done ? 'check-circle' : type.icon} size={14} color={tone} />;
+  const icon = activity.done ? 'check-circle' : type.icon;
 
   return (
     <Pressable
@@ -73,7 +72,7 @@ export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
       style={({ pressed }) => [styles.frame, frame, pressed && styles.pressed]}
-      {...getPressProps(() => navigation.navigate('ActivityDetail', { id: activity.id }))}
+      onPress={guardPress(() => navigation.navigate('ActivityDetail', { id: activity.id }))}
     >
       {isDragged ? (
         <View style={[styles.block, styles.placeholder]} />
@@ -86,32 +85,20 @@ export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
           ]}
         >
           {isNarrow ? (
-            <>
-              {icon}
-              {columnCount === 1 ? (
-                <Text variant="micro" color={tone} numberOfLines={Math.floor((height - 20) / 14)}>
-                  {activity.subject}
-                </Text>
-              ) : null}
-            </>
+            <NarrowContent
+              icon={icon}
+              tone={tone}
+              subject={columnCount === 1 ? activity.subject : ''}
+              height={height}
+            />
           ) : (
-            <>
-              <Inline gap="xs" align="flex-start">
-                <View style={styles.icon}>{icon}</View>
-                <Text
-                  variant="captionStrong"
-                  color={tone}
-                  numberOfLines={height > TWO_LINE_TITLE_HEIGHT ? 2 : 1}
-                  style={[styles.title, activity.done && styles.doneTitle]}
-                >
-                  {activity.subject}
-                </Text>
-                <UnsyncedMarker id={activity.id} />
-              </Inline>
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {details || formatTimeRange(activity)}
-              </Text>
-            </>
+            <WideContent
+              icon={icon}
+              tone={tone}
+              activity={activity}
+              details={details || formatTimeRange(activity)}
+              height={height}
+            />
           )}
         </View>
       )}
@@ -120,7 +107,7 @@ export function ActivityBlock({ block, isNarrow, isDragged, getPressProps }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  frame: { position: 'absolute', padding: 1.5 },
+  frame: { position: 'absolute', padding: 1 },
   pressed: { opacity: 0.7 },
   block: {
     flex: 1,
@@ -129,9 +116,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
-  narrow: { paddingHorizontal: 3, paddingVertical: 3, borderRadius: 6 },
+  narrow: { paddingHorizontal: 2, paddingVertical: 3, borderRadius: 6 },
   placeholder: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textTertiary },
-  icon: { paddingTop: spacing.xxs },
-  title: { flex: 1 },
-  doneTitle: { textDecorationLine: 'line-through' },
 }));

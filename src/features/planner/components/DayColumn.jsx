@@ -16,7 +16,7 @@ export function DayColumn({
   isNarrow,
   draggedId,
   currentMinute,
-  getPressProps,
+  guardPress,
   onPlan,
   onShowMore,
 }) {
@@ -35,7 +35,7 @@ export function DayColumn({
           tabIndex={isNarrow ? -1 : 0}
           disabled={!onPlan}
           style={({ pressed }) => [styles.slot, pressed && styles.pressedSlot]}
-          {...getPressProps(() => onPlan(combineDayAndMinute(day, hour * 60)))}
+          onPress={guardPress(() => onPlan(combineDayAndMinute(day, hour * 60)))}
         />
       ))}
       <View style={[styles.blocks, !isNarrow && styles.wideBlocks]}>
@@ -45,7 +45,7 @@ export function DayColumn({
             block={block}
             isNarrow={isNarrow}
             isDragged={block.activity.id === draggedId}
-            getPressProps={getPressProps}
+            guardPress={guardPress}
           />
         ))}
         {overflows.map(({ hour, count }) => (
@@ -54,7 +54,7 @@ export function DayColumn({
             role="button"
             aria-label={`${count} more on ${dayLabel} from ${formatHour(hour)}`}
             style={[styles.overflow, { top: hour * HOUR_HEIGHT }]}
-            {...getPressProps(() => onShowMore(day))}
+            onPress={guardPress(() => onShowMore(day))}
           >
             <View style={styles.overflowBadge}>
               <Badge tone="primary" label={`+${count}`} />

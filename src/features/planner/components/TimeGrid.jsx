@@ -33,7 +33,7 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
   const now = useNow();
   const isReadOnly = useIsReadOnly();
   const { reschedule } = useActivityActions();
-  const { blockPress, getPressProps } = usePressGuard();
+  const { guardPress, ...gestureCallbacks } = usePressGuard();
   const scrollViewRef = useRef(null);
   const viewportRef = useRef({ width: 0, height: 0, scrollOffset: 0 });
 
@@ -57,13 +57,13 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
     }
   }
 
-  const swipe = usePageSwipe({ onStart: blockPress, onTurnPage });
+  const swipe = usePageSwipe({ ...gestureCallbacks, onTurnPage });
   const { gesture: dragGesture, drag } = useActivityDrag({
     enabled: !isReadOnly,
     dayLayouts,
     viewportRef,
     scrollBy,
-    onStart: blockPress,
+    ...gestureCallbacks,
     onTurnPage,
     onDrop: reschedule,
   });
@@ -99,7 +99,7 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
                 isNarrow={dayLayouts.length > 1}
                 draggedId={drag?.activity.id}
                 currentMinute={dayLayout.day === toDateString(now) ? getMinuteOfDay(now) : null}
-                getPressProps={getPressProps}
+                guardPress={guardPress}
                 onPlan={isReadOnly ? null : onPlan}
                 onShowMore={onShowMore}
               />

@@ -16,8 +16,8 @@ export function WeekStrip({ day, today, ownerIds, isColumnHeader, onSelectDay, o
   const styles = useStyles();
   const days = listWeekDays(day);
   const { data: busyDays = [] } = useBusyDays({ days, ownerIds }, { skip: isColumnHeader });
-  const { blockPress, getPressProps } = usePressGuard();
-  const swipe = usePageSwipe({ onStart: blockPress, onTurnPage });
+  const { guardPress, ...gestureCallbacks } = usePressGuard();
+  const swipe = usePageSwipe({ ...gestureCallbacks, onTurnPage });
   const highlightedDay = isColumnHeader ? today : day;
 
   return (
@@ -30,7 +30,7 @@ export function WeekStrip({ day, today, ownerIds, isColumnHeader, onSelectDay, o
             isToday={weekDay === today}
             isSelected={weekDay === highlightedDay}
             isBusy={busyDays.includes(weekDay)}
-            {...getPressProps(() => onSelectDay(weekDay))}
+            onPress={guardPress(() => onSelectDay(weekDay))}
           />
         ))}
       </Animated.View>
@@ -38,7 +38,7 @@ export function WeekStrip({ day, today, ownerIds, isColumnHeader, onSelectDay, o
   );
 }
 
-function DayButton({ day, isToday, isSelected, isBusy, ...pressProps }) {
+function DayButton({ day, isToday, isSelected, isBusy, onPress }) {
   const styles = useStyles();
   const color = (isSelected && 'onPrimary') || (isToday && 'primary');
 
@@ -50,7 +50,7 @@ function DayButton({ day, isToday, isSelected, isBusy, ...pressProps }) {
         .join(', ')}
       aria-pressed={isSelected}
       style={styles.target}
-      {...pressProps}
+      onPress={onPress}
     >
       {({ pressed }) => (
         <View

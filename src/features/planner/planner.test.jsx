@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildActivity, getInstant, setCurrentTime } from '../../testing/activities';
+import { TEST_COLLEAGUE } from '../../testing/records';
+import { renderApp } from '../../testing/renderApp';
+
+const BLOCK_NAME = /^Contract review, /;
+
+function openPlanner(activities) {
+  return renderApp({ records: { activities }, route: ['Main', { screen: 'Planner' }] });
+}
+
+async function press(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+// A Monday.
+beforeEach(() => setCurrentTime('2027-03-08T09:05'));
+afterEach(() => jest.useRealTimers());
+
+test("shows a colleague's activity once the colleague is chosen", async () => {
+  await openPlanner([buildActivity({ ownerId: TEST_COLLEAGUE.id })]);
+  await press('Choose people');
+  expect(screen.queryByLabelText(BLOCK_NAME)).toBeNull();
+
+  await press(/Daan Mulder/, 'checkbox');
+
+  expect(await screen.findByLabelText(BLOCK_NAME)).toBeOnTheScreen();
+});
+
+test('shows Sunday in the week view', async () => {
+  await openPlanner([buildActivity({ startAt: getInstant(6) })]);
+
+  await press('Week', 'tab');
+
+  expect(await screen.findByLabelText(BLOCK_NAME)).toBeOnTheScreen();
+});
+
+test('shows an activity of several days on its last day', async () => {
+  await openPlanner([buildActivity({ startAt: getInstant(-4), durationMin: 4 * 24 * 60 })]);
+
+  expect(await screen.findByLabelText(BLOCK_NAME)).toBeOnTheScreen();
+});
+
+test('lists the coming activities by day', async () => {
+  await openPlanner([buildActivity({ startAt: getInstant(1) })]);
+
+  await press('List', 'tab');
+
+  expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+});
+
+test('plans an activity in a pressed slot', async () => {
+  const { network } = await openPlanner([]);
+
+  await press(/^Plan on .* at (14:00|2\sPM)$/);
+  await fireEvent.changeText(await screen.findByLabelText('Subject'), 'Demo');
+  await press('Save');
+
+  await waitFor(() =>
+    expect(network.listRecords('activities')).toMatchObject([{ startAt: getInstant(0, '14:00') }]),
+  );
+});
+
+describe('moving with a screen reader', () => {
+  async function moveLater() {
+    const { network } = await openPlanner([buildActivity()]);
+    await fireEvent(await screen.findByLabelText(BLOCK_NAME), 'accessibilityAction', {
+      nativeEvent: { actionName: 'later' },
+    });
+    return () => network.listRecords('activities')[0].startAt;
+  }
+
+  test('takes a step of 15 minutes', async () => {
+    const getStartAt = await moveLater();
+
+    await waitFor(() => expect(getStartAt()).toBe(getInstant(0, '10:15')));
+  });
+
+  test('can be undone', async () => {
+    const getStartAt = await moveLater();
+    await waitFor(() => expect(getStartAt()).toBe(getInstant(0, '10:15')));
+
+    await press('Undo');
+
+    await waitFor(() => expect(getStartAt()).toBe(getInstant(0, '10:00')));
+  });
+});
