@@ -16,6 +16,9 @@ const DEVELOPMENT_STRINGS = [
 /** Fails when the file contains a test login, the development key or seed data. */
 export function assertNoDevelopmentData(filePath) {
   const content = readFileSync(filePath);
-  const matches = DEVELOPMENT_STRINGS.filter((text) => content.includes(text));
+  // Hermes stores a string as UTF-16 when it has a character outside ASCII.
+  const matches = DEVELOPMENT_STRINGS.filter(
+    (text) => content.includes(text) || content.includes(Buffer.from(text, 'utf16le')),
+  );
   assert.deepEqual(matches, [], `${filePath} contains development data`);
 }

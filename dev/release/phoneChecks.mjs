@@ -44,11 +44,12 @@ export function checkBundle(platform) {
     .map((sourcePath) => path.relative(ROOT_DIRECTORY, sourcePath))
     .filter((sourcePath) => DEVELOPMENT_MODULE_PATTERN.test(sourcePath));
   assert.deepEqual(developmentModules, [], `The ${platform} bundle contains development modules`);
-  assertNoDevelopmentData(bundlePath);
 
   // The source map option moves the debug information out of the bytecode, as the native builds do.
   const compilerOptions = ['-O', '-w', '-emit-binary', '-output-source-map'];
   runCommand(HERMES_COMPILER_PATH, [...compilerOptions, '-out', bytecodePath, bundlePath]);
+  assertNoDevelopmentData(bytecodePath);
+
   const megabytes = statSync(bytecodePath).size / 1_000_000;
   console.log(`${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode`);
 }
