@@ -105,3 +105,8 @@ func findInlineImage(attachments []Attachment, reference string) *Attachment {
 func (message *Message) IsInline(attachment Attachment) bool {
 	return attachment.ContentID != "" && strings.Contains(message.HTML, "cid:"+attachment.ContentID)
 }
+
+// RestoreRemoteImages undoes the renaming of PrepareDisplayHTML, for quoting in outgoing mail.
+func RestoreRemoteImages(source string) string {
+	return strings.ReplaceAll(source, " "+remoteSourceAttribute+`="`, ` src="`)
+}
