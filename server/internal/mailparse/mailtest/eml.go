@@ -48,3 +48,9 @@ func BuildMixedMessage() []byte {
 		"--part--",
 	)
 }
+
+// BuildPlainMessage returns a dated text mail with further header lines.
+func BuildPlainMessage(from, to, messageID string, headerLines ...string) []byte {
+	lines := []string{"From: " + from, "To: " + to, "Message-ID: <" + messageID + ">", "Subject: Plan", "Date: Tue, 3 Mar 2026 14:30:00 +0000"}
+	return BuildEML(append(append(headerLines, lines...), "", "Hello")...)
+}
