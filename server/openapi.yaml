@@ -489,6 +489,310 @@ paths:
           description: The session is revoked, or already was.
         default:
           $ref: "#/components/responses/Error"
+  /correspondence:
+    get:
+      operationId: listCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrespondencePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorrespondenceCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/{id}:
+    get:
+      operationId: getCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorrespondencePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/{id}/restore:
+    post:
+      operationId: restoreCorrespondence
+      tags:
+        - records
+      x-entity: correspondence
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+  /bounces:
+    get:
+      operationId: listBounces
+      tags:
+        - records
+      x-entity: bounces
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BouncePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /bounces/{id}:
+    get:
+      operationId: getBounce
+      tags:
+        - records
+      x-entity: bounces
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Bounce"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateBounce
+      tags:
+        - records
+      x-entity: bounces
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BouncePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Bounce"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteBounce
+      tags:
+        - records
+      x-entity: bounces
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/archive:
+    post:
+      operationId: archiveCorrespondence
+      x-max-body-bytes: 37748736
+      summary: Archives an .eml or .msg file. The ids add links to those that matching finds.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                contactId:
+                  type: string
+                  format: uuid
+                organizationId:
+                  type: string
+                  format: uuid
+                saleId:
+                  type: string
+                  format: uuid
+                file:
+                  type: string
+                  format: binary
+                  description: At most 35 MiB; the last part.
+      responses:
+        "200":
+          description: The mail was archived before.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        "201":
+          description: The archived mail.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/search:
+    get:
+      operationId: searchCorrespondence
+      summary: Lists up to 100 matches without their bodies, newest first.
+      parameters:
+        - name: query
+          in: query
+          description: Words that must all occur in the subject, addresses, file names or text.
+          schema:
+            type: string
+            maxLength: 200
+        - name: contactId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: isBulk
+          in: query
+          description: Lists a contact's bulk mail instead of one-to-one correspondence.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: The matches.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Correspondence"
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/{id}/content:
+    get:
+      operationId: getCorrespondenceContent
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: attachmentId
+          in: query
+          description: The documentId of an attached message, to read that one instead.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The readable content.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorrespondenceContent"
+        default:
+          $ref: "#/components/responses/Error"
+  /correspondence/{id}/eml:
+    get:
+      operationId: downloadCorrespondence
+      summary: Returns any mail or letter as an .eml file.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The file.
+          content:
+            message/rfc822:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /documents:
     get:
       operationId: listDocuments
@@ -996,6 +1300,106 @@ paths:
                 $ref: "#/components/schemas/DownloadLink"
         default:
           $ref: "#/components/responses/Error"
+  /mailboxes:
+    get:
+      operationId: getMailboxSettings
+      responses:
+        "200":
+          description: The caller's mailbox settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailboxSettings"
+        default:
+          $ref: "#/components/responses/Error"
+  /mailboxes/sync:
+    post:
+      operationId: syncMailboxes
+      summary: Polls the caller's mailbox and the archive mailbox in the background.
+      responses:
+        "202":
+          description: The live update "mailboxes" follows.
+        default:
+          $ref: "#/components/responses/Error"
+  /mailboxes/archive-address:
+    post:
+      operationId: replaceArchiveAddress
+      summary: Gives the caller a new personal archive address; the previous one stops working.
+      responses:
+        "200":
+          description: The caller's mailbox settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailboxSettings"
+        default:
+          $ref: "#/components/responses/Error"
+  /mailboxes/{kind}:
+    put:
+      operationId: connectMailbox
+      summary: Tests the account and stores it.
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          description: The caller's own mailbox, or the workspace's archive mailbox (admins only).
+          schema:
+            $ref: "#/components/schemas/MailboxKind"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailboxAccount"
+      responses:
+        "200":
+          description: The caller's mailbox settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailboxSettings"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: disconnectMailbox
+      summary: Deletes the credentials. Archived mail stays.
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          description: The caller's own mailbox, or the workspace's archive mailbox (admins only).
+          schema:
+            $ref: "#/components/schemas/MailboxKind"
+      responses:
+        "200":
+          description: The caller's mailbox settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailboxSettings"
+        default:
+          $ref: "#/components/responses/Error"
+  /mailboxes/{kind}/test:
+    post:
+      operationId: testMailbox
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          description: The caller's own mailbox, or the workspace's archive mailbox (admins only).
+          schema:
+            $ref: "#/components/schemas/MailboxKind"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailboxAccount"
+      responses:
+        "204":
+          description: Signing in succeeded.
+        default:
+          $ref: "#/components/responses/Error"
   /notifications:
     get:
       operationId: listNotifications
@@ -1093,6 +1497,187 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /outgoing-mails:
+    get:
+      operationId: listOutgoingMails
+      tags:
+        - records
+      x-entity: outgoing-mails
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutgoingMailPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createOutgoingMail
+      tags:
+        - records
+      x-entity: outgoing-mails
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OutgoingMailCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutgoingMail"
+        default:
+          $ref: "#/components/responses/Error"
+  /outgoing-mails/{id}:
+    get:
+      operationId: getOutgoingMail
+      tags:
+        - records
+      x-entity: outgoing-mails
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutgoingMail"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteOutgoingMail
+      tags:
+        - records
+      x-entity: outgoing-mails
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /mail-signatures:
+    get:
+      operationId: listMailSignatures
+      tags:
+        - records
+      x-entity: mail-signatures
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailSignaturePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createMailSignature
+      tags:
+        - records
+      x-entity: mail-signatures
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailSignatureCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailSignature"
+        default:
+          $ref: "#/components/responses/Error"
+  /mail-signatures/{id}:
+    get:
+      operationId: getMailSignature
+      tags:
+        - records
+      x-entity: mail-signatures
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailSignature"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateMailSignature
+      tags:
+        - records
+      x-entity: mail-signatures
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailSignaturePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MailSignature"
+        default:
+          $ref: "#/components/responses/Error"
+  /mail-uploads:
+    post:
+      operationId: uploadMailAttachment
+      summary: Keeps a file for 30 days, so that the caller can attach it to a mail.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+                  description: At most 25 MiB.
+      responses:
+        "201":
+          description: The attachment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutgoingMailAttachment"
         default:
           $ref: "#/components/responses/Error"
   /products:
@@ -2640,6 +3225,176 @@ paths:
           description: The connection is upgraded.
         default:
           $ref: "#/components/responses/Error"
+  /templates:
+    get:
+      operationId: listTemplates
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TemplatePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createTemplate
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TemplateCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Template"
+        default:
+          $ref: "#/components/responses/Error"
+  /templates/{id}:
+    get:
+      operationId: getTemplate
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Template"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateTemplate
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TemplatePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Template"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteTemplate
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /templates/{id}/restore:
+    post:
+      operationId: restoreTemplate
+      tags:
+        - records
+      x-entity: templates
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Template"
+        default:
+          $ref: "#/components/responses/Error"
+  /templates/merge:
+    post:
+      operationId: mergeTemplate
+      summary: Fills a subject and a body with the values of one record, and stores nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - kind
+                - subject
+                - body
+              properties:
+                kind:
+                  $ref: "#/components/schemas/TemplateKind"
+                subject:
+                  type: string
+                  maxLength: 500
+                body:
+                  type: string
+                  maxLength: 100000
+                contactId:
+                  type: string
+                  format: uuid
+                organizationId:
+                  type: string
+                  format: uuid
+                saleId:
+                  type: string
+                  format: uuid
+      responses:
+        "200":
+          description: The filled text. An e-mail's body is sanitized.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - subject
+                  - body
+                  - emptyFields
+                properties:
+                  subject:
+                    type: string
+                  body:
+                    type: string
+                  emptyFields:
+                    type: array
+                    description: The fields that had neither a value nor a fallback.
+                    items:
+                      type: string
+        default:
+          $ref: "#/components/responses/Error"
   /users:
     get:
       operationId: listUsers
@@ -3475,6 +4230,485 @@ components:
           format: date-time
         isCurrent:
           type: boolean
+    Correspondence:
+      type: object
+      description: An archived e-mail or a letter. POST registers a letter, or a mail that was sent from
+        another program. Of a mail that was archived or sent by the server, only the links and the
+        status can be changed.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - direction
+        - channel
+        - kind
+        - status
+        - source
+        - subject
+        - snippet
+        - from
+        - fromName
+        - to
+        - cc
+        - replyTo
+        - sentAt
+        - isDateMissing
+        - userId
+        - contactId
+        - contactIds
+        - organizationId
+        - saleId
+        - campaignId
+        - documentId
+        - threadId
+        - attachments
+        - deliveryStatuses
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        direction:
+          type: string
+          enum:
+            - in
+            - out
+        channel:
+          type: string
+          enum:
+            - email
+            - letter
+        kind:
+          type: string
+          enum:
+            - personal
+            - automatic
+            - bounce
+            - delay
+            - bulk
+          readOnly: true
+        status:
+          type: string
+          enum:
+            - archived
+            - review
+            - dismissed
+          description: A mail in review becomes archived when it is linked to a record.
+        source:
+          type: string
+          enum:
+            - manual
+            - server
+            - file
+            - archive_mailbox
+            - personal_mailbox
+          readOnly: true
+        subject:
+          type: string
+          maxLength: 998
+        body:
+          type: string
+          description: Plain text; left out of a pull.
+        snippet:
+          type: string
+          readOnly: true
+        from:
+          type: string
+          maxLength: 254
+        fromName:
+          type: string
+          readOnly: true
+        to:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            maxLength: 254
+        cc:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            maxLength: 254
+        replyTo:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            maxLength: 254
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+        isDateMissing:
+          type: boolean
+          readOnly: true
+          description: The mail has no date, so sentAt is the time of archiving.
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The colleague whose mail it is.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The first of contactIds.
+        contactIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        campaignId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The original file or the scan of a letter.
+        threadId:
+          type: string
+          format: uuid
+          readOnly: true
+        attachments:
+          type: array
+          readOnly: true
+          items:
+            $ref: "#/components/schemas/CorrespondenceAttachment"
+        deliveryStatuses:
+          type: array
+          readOnly: true
+          items:
+            type: object
+            required:
+              - recipient
+              - action
+              - status
+            properties:
+              recipient:
+                type: string
+              action:
+                type: string
+              status:
+                type: string
+        isDuplicate:
+          type: boolean
+          readOnly: true
+          description: Only in the answer to a file that had been archived before.
+    CorrespondencePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Correspondence"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    CorrespondenceCreate:
+      type: object
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+          format: uuid
+        direction:
+          type: string
+          enum:
+            - in
+            - out
+        channel:
+          type: string
+          enum:
+            - email
+            - letter
+        status:
+          type: string
+          enum:
+            - archived
+            - review
+            - dismissed
+          description: A mail in review becomes archived when it is linked to a record.
+        subject:
+          type: string
+          maxLength: 998
+          nullable: true
+        body:
+          type: string
+          description: Plain text; left out of a pull.
+          nullable: true
+        from:
+          type: string
+          maxLength: 254
+          nullable: true
+        to:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        cc:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The first of contactIds.
+        contactIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The original file or the scan of a letter.
+    CorrespondencePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        direction:
+          type: string
+          enum:
+            - in
+            - out
+        status:
+          type: string
+          enum:
+            - archived
+            - review
+            - dismissed
+          description: A mail in review becomes archived when it is linked to a record.
+        subject:
+          type: string
+          maxLength: 998
+          nullable: true
+        body:
+          type: string
+          description: Plain text; left out of a pull.
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The first of contactIds.
+        contactIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The original file or the scan of a letter.
+    Bounce:
+      type: object
+      description: An address of a contact that a mail server reported as unusable.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - email
+        - contactId
+        - bouncedAt
+        - isAnswered
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        email:
+          type: string
+          readOnly: true
+        contactId:
+          type: string
+          format: uuid
+          readOnly: true
+        bouncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        isAnswered:
+          type: boolean
+          description: A user has said whether the person has left.
+    BouncePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Bounce"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    BouncePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        isAnswered:
+          type: boolean
+          description: A user has said whether the person has left.
+    CorrespondenceAttachment:
+      type: object
+      required:
+        - documentId
+        - name
+        - mimeType
+        - sizeBytes
+        - isInline
+        - isMessage
+      properties:
+        documentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        mimeType:
+          type: string
+        sizeBytes:
+          type: integer
+        isInline:
+          type: boolean
+          description: An image that the HTML shows.
+        isMessage:
+          type: boolean
+    CorrespondenceContent:
+      type: object
+      required:
+        - subject
+        - from
+        - text
+        - quotedText
+        - html
+        - hasRemoteImages
+      properties:
+        subject:
+          type: string
+        from:
+          type: string
+        text:
+          type: string
+        quotedText:
+          type: string
+          description: The earlier messages that follow text.
+        html:
+          type: string
+          description: Sanitized. A remote image has data-remote-src in place of src.
+        hasRemoteImages:
+          type: boolean
     Document:
       type: object
       description: The file fields describe the newest version.
@@ -3976,6 +5210,103 @@ components:
           type: string
           format: date-time
           nullable: true
+    MailboxKind:
+      type: string
+      enum:
+        - personal
+        - archive
+    MailboxSecurity:
+      type: string
+      enum:
+        - tls
+        - starttls
+    MailboxAccount:
+      type: object
+      additionalProperties: false
+      required:
+        - address
+        - host
+        - port
+        - security
+        - username
+      properties:
+        address:
+          type: string
+          maxLength: 254
+        host:
+          type: string
+          maxLength: 253
+        port:
+          type: integer
+          minimum: 1
+          maximum: 65535
+        security:
+          $ref: "#/components/schemas/MailboxSecurity"
+        username:
+          type: string
+          maxLength: 254
+        archivesKnownContacts:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+          description: Also archives the inbox and sent mail that involves a contact.
+        password:
+          type: string
+          maxLength: 1000
+          x-go-type-skip-optional-pointer: true
+          description: May be omitted while host, port and username stay as stored.
+    Mailbox:
+      type: object
+      additionalProperties: false
+      required:
+        - address
+        - host
+        - port
+        - security
+        - username
+        - lastError
+        - skippedCount
+      properties:
+        address:
+          type: string
+          maxLength: 254
+        host:
+          type: string
+          maxLength: 253
+        port:
+          type: integer
+          minimum: 1
+          maximum: 65535
+        security:
+          $ref: "#/components/schemas/MailboxSecurity"
+        username:
+          type: string
+          maxLength: 254
+        archivesKnownContacts:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+          description: Also archives the inbox and sent mail that involves a contact.
+        lastSyncAt:
+          type: string
+          format: date-time
+        lastError:
+          type: string
+        skippedCount:
+          type: integer
+          description: Messages that were too large or unreadable.
+    MailboxSettings:
+      type: object
+      required:
+        - archiveAddress
+      properties:
+        personal:
+          $ref: "#/components/schemas/Mailbox"
+        archive:
+          $ref: "#/components/schemas/Mailbox"
+        archiveAddress:
+          type: string
+          description: The caller's secret address; empty until an archive mailbox is connected.
     Notification:
       type: object
       description: One entry in the caller's inbox.
@@ -4062,6 +5393,298 @@ components:
         nextCursor:
           type: string
           nullable: true
+    OutgoingMail:
+      type: object
+      description: Creating one sends it, once. It is private to its sender, and keeps its content until
+        it has been sent. The archived copy is the Correspondence with the same id.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - to
+        - cc
+        - bcc
+        - subject
+        - body
+        - attachments
+        - parentId
+        - isForward
+        - contactId
+        - organizationId
+        - saleId
+        - status
+        - failureReason
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        to:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+        cc:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+        bcc:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+        subject:
+          type: string
+          maxLength: 998
+        body:
+          type: string
+          maxLength: 200000
+          description: HTML; merge fields are filled in.
+        attachments:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/OutgoingMailAttachment"
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The correspondence that is answered and quoted.
+        isForward:
+          type: boolean
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          type: string
+          enum:
+            - queued
+            - sending
+            - sent
+            - failed
+          readOnly: true
+        failureReason:
+          type: string
+          readOnly: true
+    OutgoingMailPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/OutgoingMail"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    OutgoingMailCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - to
+      properties:
+        id:
+          type: string
+          format: uuid
+        to:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+        cc:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        bcc:
+          type: array
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 254
+          nullable: true
+        subject:
+          type: string
+          maxLength: 998
+          nullable: true
+        body:
+          type: string
+          maxLength: 200000
+          description: HTML; merge fields are filled in.
+          nullable: true
+        attachments:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/OutgoingMailAttachment"
+          nullable: true
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The correspondence that is answered and quoted.
+        isForward:
+          type: boolean
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        saleId:
+          type: string
+          format: uuid
+          nullable: true
+    MailSignature:
+      type: object
+      description: Private to its user, whose id it has.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+          maxLength: 10000
+          description: HTML.
+    MailSignaturePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/MailSignature"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    MailSignatureCreate:
+      type: object
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          maxLength: 10000
+          description: HTML.
+          nullable: true
+    MailSignaturePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        body:
+          type: string
+          maxLength: 10000
+          description: HTML.
+          nullable: true
+    OutgoingMailAttachment:
+      type: object
+      additionalProperties: false
+      description: The server sets name, mimeType and sizeBytes from the stored file.
+      required:
+        - id
+        - isUpload
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Of an upload or of a document.
+        isUpload:
+          type: boolean
+        name:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        mimeType:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        sizeBytes:
+          type: integer
+          format: int64
+          x-go-type-skip-optional-pointer: true
     Product:
       type: object
       description: An item of the price list. Its price is before tax, in the base currency.
@@ -6336,6 +7959,131 @@ components:
             type: string
             format: date-time
             nullable: true
+    Template:
+      type: object
+      description: Text with {{field}} or {{field|fallback}} tokens. An unknown field is refused.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - kind
+        - name
+        - subject
+        - body
+        - shared
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          $ref: "#/components/schemas/TemplateKind"
+        name:
+          type: string
+          maxLength: 200
+        subject:
+          type: string
+          maxLength: 500
+        body:
+          type: string
+          maxLength: 100000
+          description: HTML for an e-mail, and plain text for a letter or label.
+        shared:
+          type: boolean
+          description: When omitted, true for the roles that may share a template.
+    TemplatePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Template"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    TemplateCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/TemplateKind"
+        name:
+          type: string
+          maxLength: 200
+        subject:
+          type: string
+          maxLength: 500
+          nullable: true
+        body:
+          type: string
+          maxLength: 100000
+          description: HTML for an e-mail, and plain text for a letter or label.
+        shared:
+          type: boolean
+          description: When omitted, true for the roles that may share a template.
+    TemplatePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        subject:
+          type: string
+          maxLength: 500
+          nullable: true
+        body:
+          type: string
+          maxLength: 100000
+          description: HTML for an e-mail, and plain text for a letter or label.
+        shared:
+          type: boolean
+          description: When omitted, true for the roles that may share a template.
+    TemplateKind:
+      type: string
+      enum:
+        - email
+        - letter
+        - label
     User:
       type: object
       x-go-type: record.JSON

@@ -45,7 +45,7 @@ x-entities:
       organizationId: *optionalId
       saleId: *optionalId
       campaignId: { <<: *optionalId, readOnly: true }
-      documentId: { <<: *optionalId, description: The original file, or the scan of a letter. }
+      documentId: { <<: *optionalId, description: The original file or the scan of a letter. }
       threadId: { type: string, format: uuid, readOnly: true }
       attachments:
         type: array

@@ -6,14 +6,19 @@ type handlers struct {
 	accountHandlers
 	relationHandlers
 	salesHandlers
+	mailHandlers
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
 func (a *App) wireFeatures() (*handlers, error) {
 	all := &handlers{}
+	var err error
 	all.statusHandler = a.wireStatus()
 	all.accountHandlers = a.wireAccounts()
 	all.relationHandlers = a.wireRelations()
 	all.salesHandlers = a.wireSales()
+	if all.mailHandlers, err = a.wireMail(); err != nil {
+		return nil, err
+	}
 	return all, nil
 }

@@ -21,6 +21,7 @@ import (
 	"entente/server/internal/app"
 	"entente/server/internal/config"
 	"entente/server/internal/httpserver"
+	"entente/server/internal/imapconn/imaptest"
 	"entente/server/internal/mailer/mailertest"
 )
 
@@ -87,6 +88,7 @@ func startServer() (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
+	settings.IMAPCACertificates = imaptest.GetCertificatePEM()
 	application, err := app.New(ctx, settings)
 	if err != nil {
 		return nil, fmt.Errorf("the tests need PostgreSQL at DATABASE_URL and Redis at REDIS_URL: %w", err)
