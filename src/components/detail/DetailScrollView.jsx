@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
+import { useContext, useImperativeHandle, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
@@ -12,15 +12,15 @@ function HeaderScrollView({ ref, contentContainerStyle, onContentSizeChange, ...
   const { scrollOffset, headerHeight, collapseDistance, viewportHeight } =
     useContext(DetailContext);
   const scrollViewRef = useAnimatedRef();
-  const hasRestoredOffset = useRef(false);
+  const [hasRestoredOffset, setHasRestoredOffset] = useState(false);
   useImperativeHandle(ref, () => scrollViewRef.current, [scrollViewRef]);
-  useScrollOffset(scrollViewRef, scrollOffset);
+  useScrollOffset(hasRestoredOffset ? scrollViewRef : null, scrollOffset);
 
   // A newly opened tab scrolls to where the header already is, so that the header does not jump.
   function restoreOffset(width, height) {
     onContentSizeChange?.(width, height);
-    if (!hasRestoredOffset.current) {
-      hasRestoredOffset.current = true;
+    if (!hasRestoredOffset) {
+      setHasRestoredOffset(true);
       scrollViewRef.current?.scrollTo({ y: scrollOffset.get(), animated: false });
     }
   }

@@ -70,6 +70,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
+          aria-label={subtitle || detail || trailing ? undefined : title}
           onPress={() => onPress()}
           style={({ pressed }) => [
             contentStyle,
