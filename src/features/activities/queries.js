@@ -11,10 +11,7 @@ import {
 
 const BRIEF_ROW_COUNT = 3;
 
-/**
- * Matches the activities of a sale, else of a contact (as attendee too), else of an organization.
- * Selecting row ids first keeps SQLite on the link's index, whatever the order.
- */
+/** Matches the activities of a sale, else of a contact (as attendee too), else of an organization. */
 function createLinkCondition({ saleId, contactId, organizationId }) {
   if (saleId) {
     return { where: 'activity.sale_id = ?', parameters: [saleId] };

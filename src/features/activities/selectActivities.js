@@ -14,10 +14,11 @@ export const ACTIVITY_ENTITIES = [
 /**
  * Selects activities with the names that a row shows: contactName, organizationName, ownerName,
  * customTypeName and customTypeIcon. `where` and `orderBy` call the table `activity`.
+ * `indexName` selects a partial index that SQLite would pass over.
  */
 export function selectActivities(
   database,
-  { where, parameters, orderBy = 'activity.start_at', limit, offset = 0 },
+  { where, parameters, orderBy = 'activity.start_at', limit, offset = 0, indexName },
 ) {
   return selectRecords(
     database,
@@ -27,7 +28,7 @@ export function selectActivities(
        owner.name AS ownerName,
        custom_type.name AS customTypeName,
        json_extract(custom_type.data, '$.icon') AS customTypeIcon
-     FROM activities AS activity
+     FROM activities AS activity ${indexName ? `INDEXED BY ${indexName}` : ''}
      LEFT JOIN contacts AS contact ON contact.id = activity.contact_id
      LEFT JOIN organizations AS organization ON organization.id = activity.organization_id
      LEFT JOIN users AS owner ON owner.id = activity.owner_id

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildActivity, getInstant, setCurrentTime } from '../../testing/activities';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
+import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { renderApp } from '../../testing/renderApp';
 
 function buildContact(lastName, dayCount, fields) {
@@ -95,6 +96,24 @@ describe('out of touch', () => {
     await renderApp({ records: { contacts } });
 
     expect(await listOutOfTouchTexts()).toEqual(['Last contact 20 days ago']);
+  });
+
+  test('is found without scanning the contacts', async () => {
+    let listPlanSteps;
+    await renderApp({
+      prepare({ platform }) {
+        listPlanSteps = recordQueryPlans(platform);
+      },
+    });
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Everyone' }));
+    await screen.findByRole('tab', { name: 'Everyone', selected: true });
+
+    const steps = await listPlanSteps(/attention_threshold_days IS NULL/);
+
+    expect(steps).toContain(
+      'SEARCH contacts USING INDEX contacts_last_activity (last_activity_at<?)',
+    );
+    expect(steps.filter((step) => step.startsWith('SCAN contact'))).toEqual([]);
   });
 
   test('drops a contact once an activity with them is marked done offline', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildActivity, getInstant, setCurrentTime } from '../../testing/activities';
 import { TEST_COLLEAGUE } from '../../testing/records';
+import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { renderApp } from '../../testing/renderApp';
 
 const BLOCK_NAME = /^Contract review, /;
@@ -60,6 +61,27 @@ test('plans an activity in a pressed slot', async () => {
   await waitFor(() =>
     expect(network.listRecords('activities')).toMatchObject([{ startAt: getInstant(0, '14:00') }]),
   );
+});
+
+test('reads activities only by a range of start times', async () => {
+  let listPlanSteps;
+  await renderApp({
+    route: ['Main', { screen: 'Planner' }],
+    prepare({ platform }) {
+      listPlanSteps = recordQueryPlans(platform);
+    },
+  });
+  await press('List', 'tab');
+  await press('Choose people');
+  await press(/Whole team/, 'checkbox');
+  await press('Week', 'tab');
+  await screen.findByRole('tab', { name: 'Week', selected: true });
+
+  const steps = await listPlanSteps(/FROM activities AS activity/);
+
+  const activitySteps = steps.filter((step) => /^(SCAN|SEARCH) activity /.test(step));
+  expect(activitySteps).not.toHaveLength(0);
+  expect(activitySteps.filter((step) => !/start_at[<>]/.test(step))).toEqual([]);
 });
 
 describe('moving with a screen reader', () => {

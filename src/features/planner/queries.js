@@ -13,43 +13,35 @@ import { shiftDay } from './days';
 export const MAXIMUM_ACTIVITIES_PER_DAY = 100;
 export const AGENDA_DAY_COUNT = 30;
 const MAXIMUM_DURATION_DAYS = 31;
+const LONG_CONDITION = { where: 'activity.duration_min > 1440' };
 
-/** Selects the activities that start on `day`, after those that started earlier and reach into it. */
+/** Selects the activities that start on `day`, after earlier ones that reach into it. */
 async function selectDayActivities(database, day, ownerIds) {
-  const selectMatches = (...conditions) =>
+  const selectMatches = (conditions, indexName) =>
     selectActivities(database, {
-      ...combineConditions(...conditions),
+      ...combineConditions(createOwnerCondition(ownerIds), ...conditions),
       limit: MAXIMUM_ACTIVITIES_PER_DAY,
+      indexName,
     });
-  const ownerCondition = createOwnerCondition(ownerIds);
   const endCondition = {
     where: 'unixepoch(activity.start_at) + activity.duration_min * 60 > unixepoch(?)',
     parameters: [getDayRange(day).start],
   };
-  const earlierRange = getDayRange(
-    shiftDay(day, -MAXIMUM_DURATION_DAYS),
-    MAXIMUM_DURATION_DAYS - 1,
-  );
+  const previousDay = getDayRange(shiftDay(day, -1));
+  const earlierDays = {
+    start: getDayRange(shiftDay(day, -MAXIMUM_DURATION_DAYS)).start,
+    end: previousDay.start,
+  };
 
   const activityLists = await Promise.all([
-    selectMatches(ownerCondition, createLongActivityCondition(earlierRange), endCondition),
     selectMatches(
-      ownerCondition,
-      createStartCondition(getDayRange(shiftDay(day, -1))),
-      endCondition,
+      [createStartCondition(earlierDays), LONG_CONDITION, endCondition],
+      'activities_long',
     ),
-    selectMatches(ownerCondition, createStartCondition(getDayRange(day))),
+    selectMatches([createStartCondition(previousDay), endCondition]),
+    selectMatches([createStartCondition(getDayRange(day))]),
   ]);
   return activityLists.flat().slice(0, MAXIMUM_ACTIVITIES_PER_DAY);
-}
-
-/** The subquery keeps SQLite on the small partial index instead of a month of all activities. */
-function createLongActivityCondition({ start, end }) {
-  return {
-    where: `activity.row_id IN (SELECT row_id FROM activities INDEXED BY activities_long
-      WHERE duration_min > 1440 AND start_at >= ? AND start_at < ?)`,
-    parameters: [start, end],
-  };
 }
 
 /** Returns the activities of each of `days`, keyed by date. `ownerIds` is null for everyone. */

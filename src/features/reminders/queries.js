@@ -29,10 +29,12 @@ export const useReminders = defineLocalQuery({
         ...combineConditions(
           createOwnerCondition([userId]),
           OPEN_CONDITION,
+          { where: 'activity.reminder_min IS NOT NULL' },
           { where: 'activity.start_at > ?', parameters: [subDays(now, 1).toISOString()] },
           timeCondition,
         ),
         orderBy: REMINDER_TIME,
+        indexName: 'activities_reminder',
         limit: MAXIMUM_REMINDER_COUNT,
       });
     const nowSeconds = Math.floor(now / 1000);
