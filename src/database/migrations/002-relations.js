@@ -113,6 +113,8 @@ const activityTables = [
   'CREATE INDEX activities_open ON activities (start_at) WHERE done = 0',
   'CREATE INDEX activities_owner_open ON activities (owner_id, start_at) WHERE done = 0',
   'CREATE INDEX activities_long ON activities (start_at) WHERE duration_min > 1440',
+  `CREATE INDEX activities_reminder ON activities (owner_id, start_at)
+    WHERE done = 0 AND reminder_min IS NOT NULL`,
   `CREATE INDEX activities_contact ON activities (contact_id, start_at)
     WHERE contact_id IS NOT NULL`,
   `CREATE INDEX activities_organization ON activities (organization_id, start_at)
