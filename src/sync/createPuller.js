@@ -108,6 +108,7 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
       return listStaleEntities(status.entities);
     });
     if (staleEntities.some(({ name, isFirstPull }) => name === 'activities' && isFirstPull)) {
+      dispatch(syncActions.setFirstPullProgress({ recordCount: 0, fraction: 0 }));
       await enqueueTask(prefetchActivities);
     }
 
