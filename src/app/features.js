@@ -1,9 +1,11 @@
+import { aboutFeature } from '../features/about';
 import { activitiesFeature } from '../features/activities';
 import { adminFeature } from '../features/admin';
 import { authFeature } from '../features/auth';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
+import { gettingStartedFeature } from '../features/gettingStarted';
 import { homeFeature } from '../features/home';
 import { jobsFeature } from '../features/jobs';
 import { moreFeature } from '../features/more';
@@ -47,4 +49,6 @@ export const features = [
   jobsFeature,
   documentsFeature,
   adminFeature,
+  aboutFeature,
+  gettingStartedFeature,
 ];
