@@ -10,12 +10,17 @@ import (
 	ical "github.com/arran4/golang-ical"
 )
 
-var durationPattern = regexp.MustCompile(`^[-+]?P(?:(\d{1,4})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,5})H)?(?:(\d{1,7})M)?(?:(\d{1,9})S)?)?$`)
+var (
+	durationPattern = regexp.MustCompile(`^[-+]?P(?:(\d{1,4})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,5})H)?(?:(\d{1,7})M)?(?:(\d{1,9})S)?)?$`)
+	// lineEndPattern matches a line end, with its trailing spaces, that does not start a folded line.
+	lineEndPattern = regexp.MustCompile(`[ \t]*[\r\n]+([A-Za-z])`)
+)
 
 // Parse returns the events in text. A time without a zone, and a date, are in defaultLocation.
 // A time in a zone that cannot be resolved is an *UnknownTimeZoneError.
 func Parse(text string, defaultLocation *time.Location) ([]Event, error) {
-	calendar, err := ical.ParseCalendarWithOptions(strings.NewReader(strings.TrimSpace(text)),
+	text = lineEndPattern.ReplaceAllString(strings.TrimSpace(text), "\r\n$1")
+	calendar, err := ical.ParseCalendarWithOptions(strings.NewReader(text),
 		ical.WithUnknownPropertyHandler(ical.AcceptUnknownPropertyHandler))
 	if err != nil {
 		return nil, fmt.Errorf("parse calendar: %w", err)
