@@ -109,7 +109,7 @@ func TestMapperAsksForADateOrderThatTheColumnDoesNotSettle(t *testing.T) {
 }
 
 func TestMapperUsesTheChosenDateOrder(t *testing.T) {
-	_, rows := mapFile(t, importmap.EntitySale, "Title,Close Date\nA,03/04/2027", importmap.Options{DateOrder: spreadsheet.MonthFirst})
+	_, rows := mapFile(t, importmap.EntitySale, "Title,Close Date\nA,03/04/2027", importmap.Options{Choices: importmap.Choices{DateOrder: spreadsheet.MonthFirst}})
 	assert.Equal(t, "2027-03-04", rows[0].Values["expectedClose"])
 }
 

@@ -5,14 +5,26 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"entente/server/internal/spreadsheet"
 )
 
-// Options holds the answers of the user to a Question, and the workspace's currency.
+// Choices holds what the user has chosen for a file besides its Mapping.
+type Choices struct {
+	Encoding         string                       `json:"encoding,omitempty"`
+	SheetName        string                       `json:"sheetName,omitempty"`
+	DateOrder        spreadsheet.DateOrder        `json:"dateOrder,omitempty"`
+	DecimalSeparator spreadsheet.DecimalSeparator `json:"decimalSeparator,omitempty"`
+	// LabelID is added to every imported contact or organization.
+	LabelID *uuid.UUID `json:"labelId,omitempty"`
+}
+
+// Options controls a Mapper.
 type Options struct {
-	DateOrder        spreadsheet.DateOrder
-	DecimalSeparator spreadsheet.DecimalSeparator
-	BaseCurrency     string
+	Choices
+	// BaseCurrency decides which dollar a bare dollar sign is.
+	BaseCurrency string
 }
 
 // Question is an ambiguity that the file does not settle.

@@ -1,0 +1,160 @@
+package importer
+
+import (
+	"maps"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"entente/server/internal/database"
+	"entente/server/internal/importmap"
+	"entente/server/internal/label"
+	"entente/server/internal/principal"
+	"entente/server/internal/record"
+	"entente/server/internal/relation"
+	"entente/server/internal/textnorm"
+)
+
+const (
+	maxEmailLength = 254
+	maxLabelNameLength = 50
+	maxLabelCount      = 100
+	maxNotesLength     = 20000
+)
+
+// setFields copies each value that the row has to the field of that key.
+func setFields(row *rowResult, fields map[string]*string) {
+	for key, field := range fields {
+		if value := row.Values[key]; value != "" {
+			*field = value
+		}
+	}
+}
+
+// applyDetails sets the fields that contacts and organizations share, except for the e-mail address.
+// isExported tells that the row is an edited export of this record.
+func (b *batch) applyDetails(row *rowResult, details *relation.Details, isExported bool) error {
+	setFields(row, map[string]*string{
+		"phone": &details.Phone, "address": &details.Address, "postcode": &details.Postcode,
+		"city": &details.City, "region": &details.Region, "country": &details.Country,
+	})
+	// Notes from another system are added to the stored ones, which that system has never seen.
+	if notes := row.Values["notes"]; isExported && notes != "" {
+		details.Notes = notes
+	} else if !strings.Contains(details.Notes, notes) {
+		details.Notes = strings.TrimSpace(details.Notes + "\n\n" + notes)
+	}
+	if len([]rune(details.Notes)) > maxNotesLength {
+		return newRowError("Together with the stored notes, the notes are too long.")
+	}
+	applySocialURLs(row, details)
+	b.applyOwner(row, &details.OwnerID)
+	return b.applyLabels(row, details)
+}
+
+func applySocialURLs(row *rowResult, details *relation.Details) {
+	for _, text := range row.Lists["socialUrls"] {
+		address, isValid := textnorm.NormalizeURL(text)
+		if !isValid || !strings.Contains(address, ".") {
+			row.addWarning("“%s” isn't a web address, so it is left out.", text)
+			continue
+		}
+		if slices.Contains(slices.Collect(maps.Values(details.SocialURLs)), address) {
+			continue
+		}
+		socialURLs := database.Map[string]{}
+		maps.Copy(socialURLs, details.SocialURLs)
+		network, _ := identifyProfile(address)
+		socialURLs[network] = address
+		details.SocialURLs = socialURLs
+	}
+}
+
+// applyOwner leaves ownerID unchanged, with a warning, where the row's owner cannot be set. A zero
+// ownerID belongs to a new record.
+func (b *batch) applyOwner(row *rowResult, ownerID *uuid.UUID) {
+	name := row.Values["owner"]
+	owner := b.usersByName[textnorm.Fold(name)]
+	mayHandOver := *ownerID == uuid.Nil || *ownerID == b.caller.UserID || b.caller.HasRole(principal.RoleAdmin, principal.RoleManager)
+	switch {
+	case name == "" || owner != nil && owner.ID == *ownerID:
+	case owner == nil:
+		row.addWarning("“%s” isn't an active colleague, so that owner is left out.", name)
+	case !mayHandOver:
+		row.addWarning("Only the owner, a sales lead or an administrator can change an owner, so it stays as it is.")
+	case b.entity == importmap.EntitySale && owner.Role == principal.RoleMarketing:
+		row.addWarning("%s works in marketing and can't own sales, so that owner is left out.", owner.Name)
+	default:
+		*ownerID = owner.ID
+	}
+}
+
+func (b *batch) loadLabels() error {
+	labels, err := record.Find[label.Label](b.reader, "true")
+	if err != nil {
+		return err
+	}
+	b.labelIDsByName = map[string]uuid.UUID{}
+	for _, stored := range labels {
+		b.labelIDsByName[textnorm.Fold(stored.Name)] = stored.ID
+	}
+	return nil
+}
+
+func (b *batch) applyLabels(row *rowResult, details *relation.Details) error {
+	labelIDs := slices.Clone(details.Labels)
+	for _, name := range row.Lists["labels"] {
+		labelID, err := b.findOrCreateLabel(name)
+		if err != nil {
+			return err
+		}
+		if labelID == uuid.Nil {
+			row.addWarning("There is no label “%s”, so it is left out. An administrator can add it.", name)
+			continue
+		}
+		labelIDs = append(labelIDs, labelID)
+	}
+	if b.labelID != nil {
+		labelIDs = append(labelIDs, *b.labelID)
+	}
+	if details.Labels = database.Deduplicate(labelIDs); len(details.Labels) > maxLabelCount {
+		return newRowError("It would have more than %d labels.", maxLabelCount)
+	}
+	return nil
+}
+
+// findOrCreateLabel returns uuid.Nil for a label that is missing and that the caller cannot create.
+func (b *batch) findOrCreateLabel(name string) (uuid.UUID, error) {
+	key := textnorm.Fold(name)
+	labelID, exists := b.labelIDsByName[key]
+	if exists || !b.caller.HasRole(principal.RoleAdmin) || len([]rune(name)) > maxLabelNameLength {
+		return labelID, nil
+	}
+	created := label.Label{Base: record.Base{ID: uuid.New()}, Name: name, Color: "neutral"}
+	if b.tx != nil {
+		if err := record.Create(b.tx, &created); err != nil {
+			return uuid.Nil, err
+		}
+	}
+	b.labelIDsByName[key] = created.ID
+	return created.ID, nil
+}
+
+func checkEmails(row *rowResult) error {
+	for _, email := range append([]string{row.Values["email"]}, row.Lists["otherEmails"]...) {
+		if email != "" && (!textnorm.IsValidEmail(email) || len(email) > maxEmailLength) {
+			return newRowError("“%s” isn't a valid e-mail address.", email)
+		}
+	}
+	return nil
+}
+
+func parseDateValue(row *rowResult, key string) *database.Date {
+	date, err := database.ParseDate(row.Values[key])
+	if err != nil {
+		// The mapper has validated every date, so the row has none for key.
+		return nil
+	}
+	return &date
+}
