@@ -30,10 +30,10 @@ const (
 	maxFileEventCount = 100
 
 	// The limits of an activity's fields.
-	maxSubjectLength = 200
+	maxSubjectLength = 300
 	maxNotesLength   = 19000
 	maxAttendeeCount = 100
-	maxDurationMin   = 24 * 60
+	maxDurationMin   = 44640
 )
 
 // ReadCalendarFile serves POST /calendar-files/read.
