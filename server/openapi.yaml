@@ -489,6 +489,102 @@ paths:
           description: The session is revoked, or already was.
         default:
           $ref: "#/components/responses/Error"
+  /activities/{id}/invitation:
+    get:
+      operationId: getMeetingInvitation
+      summary: Reports who has been invited to a meeting.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeetingInvitation"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: sendMeetingInvitation
+      summary: Mails the meeting to the attendees who do not have its current version. From then on, a
+        change or a deletion of the meeting is mailed too.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                location:
+                  type: string
+                  maxLength: 500
+                  x-go-type-skip-optional-pointer: true
+                message:
+                  type: string
+                  maxLength: 5000
+                  x-go-type-skip-optional-pointer: true
+      responses:
+        "200":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeetingInvitation"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: cancelMeetingInvitation
+      summary: Mails a cancellation to those who were invited, and keeps the activity.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MeetingInvitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /calendar-files/read:
+    post:
+      operationId: readCalendarFile
+      summary: Returns the events of an .ics file as activity fields, and stores nothing.
+      x-max-body-bytes: 27262976
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: Up to 100 events by start time, upcoming ones by preference.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - totalCount
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/CalendarEvent"
+                  totalCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
   /correspondence:
     get:
       operationId: listCorrespondence
@@ -1131,6 +1227,224 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /exports:
+    post:
+      operationId: startExport
+      summary: Starts a job that writes a selection of records, or the table of a report, to a file.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ExportRequest"
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /live-links:
+    get:
+      operationId: listLiveLinks
+      summary: Lists the caller's calendar feed and spreadsheet links.
+      responses:
+        "200":
+          description: The links, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LiveLink"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createLiveLink
+      summary: Turns on the caller's link to a query, or without queryId to their calendar.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                queryId:
+                  type: string
+                  format: uuid
+      responses:
+        "201":
+          description: The new link, or the one that was already on.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LiveLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /live-links/{id}:
+    delete:
+      operationId: revokeLiveLink
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The link is revoked, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /live/{token}/{fileName}:
+    get:
+      operationId: getLiveFile
+      summary: Returns the current content of a link, as its user sees it.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+        - name: fileName
+          in: path
+          required: true
+          description: data.csv or data.xlsx for a query, and calendar.ics for a calendar.
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /imports:
+    get:
+      operationId: listImports
+      summary: Lists the latest 100 imports that were started; an admin sees everyone's.
+      responses:
+        "200":
+          description: The imports, newest first, without their errors.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ImportJob"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: uploadImport
+      summary: Stores a CSV, XLSX or vCard file and suggests a mapping. Nothing is imported yet.
+      x-max-body-bytes: 27262976
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                entity:
+                  $ref: "#/components/schemas/ImportEntity"
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The import.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportJob"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{id}:
+    get:
+      operationId: getImport
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The import.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportJob"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{id}/preview:
+    post:
+      operationId: previewImport
+      summary: Reports what the settings would import, and changes nothing.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ImportSettings"
+      responses:
+        "200":
+          description: The import.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportJob"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{id}/run:
+    post:
+      operationId: runImport
+      summary: Starts a pending import, or resumes a failed one with its earlier settings.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ImportSettings"
+      responses:
+        "202":
+          description: The import.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportJob"
+        default:
+          $ref: "#/components/responses/Error"
+  /imports/{id}/skipped-rows:
+    get:
+      operationId: getImportSkippedRows
+      summary: Returns the skipped rows and their reasons as an XLSX file that can be imported.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The workbook.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /invitations:
@@ -1998,6 +2312,159 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /queries:
+    get:
+      operationId: listQueries
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QueryPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createQuery
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QueryCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Query"
+        default:
+          $ref: "#/components/responses/Error"
+  /queries/{id}:
+    get:
+      operationId: getQuery
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Query"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateQuery
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QueryPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Query"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteQuery
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /queries/{id}/restore:
+    post:
+      operationId: restoreQuery
+      tags:
+        - records
+      x-entity: queries
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Query"
+        default:
+          $ref: "#/components/responses/Error"
+  /queries/{id}/run:
+    post:
+      operationId: runQuery
+      summary: Returns one page of the records that match a saved query, by name.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QueryResultPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /queries/preview:
+    post:
+      operationId: previewQuery
+      summary: Returns one page of a selection that need not be saved.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuerySelection"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QueryResultPage"
         default:
           $ref: "#/components/responses/Error"
   /contacts:
@@ -3569,6 +4036,216 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/Error"
+  /word-templates:
+    get:
+      operationId: listWordTemplates
+      tags:
+        - records
+      x-entity: word-templates
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplatePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/{id}:
+    get:
+      operationId: getWordTemplate
+      tags:
+        - records
+      x-entity: word-templates
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateWordTemplate
+      tags:
+        - records
+      x-entity: word-templates
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WordTemplatePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteWordTemplate
+      tags:
+        - records
+      x-entity: word-templates
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/{id}/restore:
+    post:
+      operationId: restoreWordTemplate
+      tags:
+        - records
+      x-entity: word-templates
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/upload:
+    post:
+      operationId: uploadWordTemplate
+      summary: Stores a .docx file as a template, and maps the fields whose names are known.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                  description: The template whose file to replace.
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/starter:
+    post:
+      operationId: createStarterWordTemplate
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - kind
+              properties:
+                kind:
+                  type: string
+                  enum:
+                    - letter
+                    - proposal
+      responses:
+        "201":
+          description: The template.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordTemplate"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/{id}/download-url:
+    get:
+      operationId: getWordTemplateDownloadUrl
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: version
+          in: query
+          description: Tells versions apart in a client's cache. The current file is always served.
+          schema:
+            type: integer
+      responses:
+        "200":
+          description: The link.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DownloadLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-templates/{id}/merge:
+    post:
+      operationId: startWordMerge
+      summary: Starts a job that stores a merged document on each selected record, archives it as a
+        letter, and offers all of them as one file.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WordMergeRequest"
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /word-fields:
+    get:
+      operationId: listWordFields
+      summary: Lists the merge fields that a Word template can use.
+      responses:
+        "200":
+          description: The fields.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/WordField"
+        default:
+          $ref: "#/components/responses/Error"
   /workspaces:
     get:
       operationId: listWorkspaces
@@ -4230,6 +4907,98 @@ components:
           format: date-time
         isCurrent:
           type: boolean
+    MeetingInvitation:
+      type: object
+      required:
+        - status
+        - location
+        - message
+        - attendees
+      properties:
+        status:
+          type: string
+          enum:
+            - notSent
+            - sent
+            - cancelled
+        location:
+          type: string
+        message:
+          type: string
+        attendees:
+          type: array
+          items:
+            $ref: "#/components/schemas/MeetingAttendee"
+    MeetingAttendee:
+      type: object
+      required:
+        - contactId
+        - name
+        - email
+        - status
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        status:
+          type: string
+          enum:
+            - noEmail
+            - notInvited
+            - pending
+            - invited
+            - failed
+    CalendarEvent:
+      type: object
+      required:
+        - subject
+        - notes
+        - location
+        - startAt
+        - durationMin
+        - contactIds
+        - unknownAttendees
+        - isAllDay
+        - isRecurring
+        - isCancelled
+      properties:
+        subject:
+          type: string
+        notes:
+          type: string
+        location:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        durationMin:
+          type: integer
+        reminderMin:
+          type: integer
+        contactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        unknownAttendees:
+          type: array
+          description: The participants who are neither contacts nor colleagues.
+          items:
+            type: string
+        isAllDay:
+          type: boolean
+        isRecurring:
+          type: boolean
+        isCancelled:
+          type: boolean
+        existingActivityId:
+          type: string
+          format: uuid
+          description: The caller's activity with the same subject and start.
     Correspondence:
       type: object
       description: An archived e-mail or a letter. POST registers a letter, or a mail that was sent from
@@ -5102,6 +5871,380 @@ components:
             startAt:
               type: string
               format: date-time
+    ExportRequest:
+      type: object
+      description: Has either `selection` or `table`. The format vcf needs a selection of contacts.
+      additionalProperties: false
+      required:
+        - format
+        - name
+      properties:
+        format:
+          type: string
+          enum:
+            - xlsx
+            - csv
+            - vcf
+        name:
+          type: string
+          minLength: 1
+          maxLength: 400
+          description: Names the file and its sheet.
+        selection:
+          $ref: "#/components/schemas/QuerySelection"
+        table:
+          $ref: "#/components/schemas/ExportTable"
+    ExportTable:
+      type: object
+      additionalProperties: false
+      required:
+        - columns
+        - rows
+      properties:
+        columns:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/ExportColumn"
+        rows:
+          type: array
+          maxItems: 5000
+          description: Numbers have a decimal point, a percent is 40 for 40%, dates are YYYY-MM-DD.
+          items:
+            type: array
+            items:
+              type: string
+              maxLength: 2000
+    ExportColumn:
+      type: object
+      additionalProperties: false
+      required:
+        - header
+        - type
+      properties:
+        header:
+          type: string
+          maxLength: 200
+        type:
+          type: string
+          enum:
+            - text
+            - number
+            - money
+            - percent
+            - date
+            - dateTime
+    LiveLink:
+      type: object
+      required:
+        - id
+        - queryId
+        - url
+        - createdAt
+        - lastUsedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for the calendar.
+        url:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+    ImportEntity:
+      type: string
+      enum:
+        - contact
+        - org
+        - sale
+    ImportMapping:
+      type: object
+      description: The field key of each imported column, by header.
+      maxProperties: 256
+      additionalProperties:
+        type: string
+        maxLength: 50
+    ImportOptions:
+      type: object
+      additionalProperties: false
+      x-go-type: importmap.Choices
+      x-go-type-import:
+        path: entente/server/internal/importmap
+      properties:
+        encoding:
+          type: string
+          enum:
+            - windows-1250
+            - windows-1251
+            - windows-1252
+            - windows-1253
+            - windows-1254
+            - windows-1257
+            - macintosh
+        sheetName:
+          type: string
+          maxLength: 100
+        dateOrder:
+          type: string
+          enum:
+            - dayFirst
+            - monthFirst
+        decimalSeparator:
+          type: string
+          enum:
+            - point
+            - comma
+        labelId:
+          type: string
+          format: uuid
+          description: Added to every imported record.
+    ImportSettings:
+      type: object
+      additionalProperties: false
+      properties:
+        entity:
+          $ref: "#/components/schemas/ImportEntity"
+        mapping:
+          $ref: "#/components/schemas/ImportMapping"
+        options:
+          $ref: "#/components/schemas/ImportOptions"
+    ImportRowError:
+      type: object
+      required:
+        - row
+        - reason
+      properties:
+        row:
+          type: integer
+          description: The row number or the position of a vCard.
+        reason:
+          type: string
+    ImportWarning:
+      type: object
+      description: A value that was left out of rows that were imported.
+      required:
+        - message
+        - firstRow
+        - rowCount
+      properties:
+        message:
+          type: string
+        firstRow:
+          type: integer
+        rowCount:
+          type: integer
+    ImportJob:
+      type: object
+      required:
+        - id
+        - userId
+        - entity
+        - fileName
+        - hasFile
+        - mapping
+        - options
+        - status
+        - message
+        - rowCount
+        - created
+        - updated
+        - skipped
+        - errors
+        - warnings
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        entity:
+          $ref: "#/components/schemas/ImportEntity"
+        fileName:
+          type: string
+        hasFile:
+          type: boolean
+          description: False once the uploaded file has expired.
+        mapping:
+          $ref: "#/components/schemas/ImportMapping"
+        options:
+          $ref: "#/components/schemas/ImportOptions"
+        status:
+          type: string
+          enum:
+            - pending
+            - running
+            - done
+            - failed
+        message:
+          type: string
+          description: Why a failed import stopped.
+        rowCount:
+          type: integer
+        created:
+          type: integer
+        updated:
+          type: integer
+        skipped:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportRowError"
+        warnings:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportWarning"
+        createdAt:
+          type: string
+          format: date-time
+        preview:
+          $ref: "#/components/schemas/ImportPreview"
+    ImportPreview:
+      type: object
+      description: Present in the responses of the upload and of the preview.
+      required:
+        - fields
+        - columns
+        - questions
+        - sheetNames
+        - sheetName
+        - encoding
+        - encodingSample
+        - footerRowCount
+        - rows
+        - created
+        - updated
+        - skipped
+        - newOrganizationCount
+        - errors
+        - warnings
+      properties:
+        fields:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportField"
+        columns:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportColumn"
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportQuestion"
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheetName:
+          type: string
+        encoding:
+          type: string
+        encodingSample:
+          type: string
+          description: A value that depends on an encoding that is not Unicode, or empty.
+        footerRowCount:
+          type: integer
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportPreviewRow"
+        created:
+          type: integer
+        updated:
+          type: integer
+        skipped:
+          type: integer
+        newOrganizationCount:
+          type: integer
+          description: Created for contacts or sales.
+        errors:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportRowError"
+        warnings:
+          type: array
+          items:
+            $ref: "#/components/schemas/ImportWarning"
+    ImportField:
+      type: object
+      required:
+        - key
+        - label
+        - kind
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        kind:
+          type: string
+    ImportColumn:
+      type: object
+      required:
+        - header
+        - sampleValues
+      properties:
+        header:
+          type: string
+        sampleValues:
+          type: array
+          items:
+            type: string
+    ImportQuestion:
+      type: object
+      description: An ambiguity that the option of this name must settle before the import runs.
+      x-go-type: importmap.Question
+      x-go-type-import:
+        path: entente/server/internal/importmap
+      required:
+        - option
+        - header
+        - value
+      properties:
+        option:
+          type: string
+          enum:
+            - dateOrder
+            - decimalSeparator
+        header:
+          type: string
+        value:
+          type: string
+    ImportPreviewRow:
+      type: object
+      required:
+        - row
+        - outcome
+        - reason
+        - values
+      properties:
+        row:
+          type: integer
+        outcome:
+          type: string
+          enum:
+            - created
+            - updated
+            - skipped
+        reason:
+          type: string
+        values:
+          type: object
+          description: The values as they are stored, by field key.
+          additionalProperties:
+            type: string
     Invitation:
       type: object
       required:
@@ -6068,6 +7211,211 @@ components:
               taxRate:
                 type: string
                 pattern: ^(100|\d{1,2}(\.\d{1,3})?)$
+    Query:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - entity
+        - criteria
+        - ownerId
+        - shared
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        entity:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+        criteria:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/QueryCriterion"
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        shared:
+          type: boolean
+          description: Whether colleagues see the query.
+    QueryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Query"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    QueryCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - entity
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        entity:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+        criteria:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/QueryCriterion"
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        shared:
+          type: boolean
+          description: Whether colleagues see the query.
+    QueryPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        criteria:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/QueryCriterion"
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        shared:
+          type: boolean
+          description: Whether colleagues see the query.
+    QueryCriterion:
+      type: object
+      description: docs/reference/queries.md lists the fields and their operators.
+      x-go-type: selection.Criterion
+      x-go-type-import:
+        path: entente/server/internal/selection
+      additionalProperties: false
+      required:
+        - field
+        - op
+      properties:
+        field:
+          type: string
+          maxLength: 50
+        op:
+          type: string
+          maxLength: 50
+        value:
+          nullable: true
+          description: A text, number or boolean, or a list of them.
+    QuerySelection:
+      type: object
+      description: The records of the saved query `queryId`, or else those of `entity`, narrowed by
+        `criteria` and by `ids` where these are given.
+      x-go-type: selection.Selection
+      x-go-type-import:
+        path: entente/server/internal/selection
+      additionalProperties: false
+      properties:
+        queryId:
+          type: string
+          format: uuid
+        entity:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+            - activity
+        criteria:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/QueryCriterion"
+        ids:
+          type: array
+          minItems: 1
+          maxItems: 10000
+          items:
+            type: string
+            format: uuid
+    QueryResultPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            x-go-type: record.JSON
+            x-go-type-import:
+              path: entente/server/internal/record
+            anyOf:
+              - $ref: "#/components/schemas/Contact"
+              - $ref: "#/components/schemas/Organization"
+              - $ref: "#/components/schemas/Sale"
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
     Contact:
       type: object
       x-go-type: record.JSON
@@ -8279,6 +9627,138 @@ components:
         - manager
         - sales
         - marketing
+    WordTemplate:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - shared
+        - mapping
+        - fieldNames
+        - fileName
+        - sizeBytes
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        shared:
+          type: boolean
+        mapping:
+          type: object
+          maxProperties: 200
+          description: "What fills each of fieldNames: the name of a merge field, `empty`, or `keep` for the
+            text as typed. A template can be merged once every field has an entry."
+          additionalProperties:
+            type: string
+            maxLength: 50
+        fieldNames:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+          description: Increases when the file is replaced.
+    WordTemplatePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/WordTemplate"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    WordTemplatePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        shared:
+          type: boolean
+        mapping:
+          type: object
+          maxProperties: 200
+          description: "What fills each of fieldNames: the name of a merge field, `empty`, or `keep` for the
+            text as typed. A template can be merged once every field has an entry."
+          additionalProperties:
+            type: string
+            maxLength: 50
+          nullable: true
+    WordMergeRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - selection
+      properties:
+        selection:
+          $ref: "#/components/schemas/QuerySelection"
+        isPreview:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Merges only the first record, and stores nothing on it.
+    WordField:
+      type: object
+      required:
+        - name
+        - label
+        - group
+      properties:
+        name:
+          type: string
+        label:
+          type: string
+        group:
+          type: string
     Workspace:
       type: object
       description: The one record that describes the caller's tenant.

@@ -80,7 +80,18 @@ components:
     CalendarEvent:
       type: object
       required:
-        [subject, notes, location, startAt, durationMin, contactIds, unknownAttendees, isAllDay, isRecurring, isCancelled]
+        [
+          subject,
+          notes,
+          location,
+          startAt,
+          durationMin,
+          contactIds,
+          unknownAttendees,
+          isAllDay,
+          isRecurring,
+          isCancelled,
+        ]
       properties:
         subject: { type: string }
         notes: { type: string }

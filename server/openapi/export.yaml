@@ -84,7 +84,8 @@ components:
       required: [format, name]
       properties:
         format: { type: string, enum: [xlsx, csv, vcf] }
-        name: { type: string, minLength: 1, maxLength: 400, description: Names the file and its sheet. }
+        name:
+          { type: string, minLength: 1, maxLength: 400, description: Names the file and its sheet. }
         selection: { $ref: '#/components/schemas/QuerySelection' }
         table: { $ref: '#/components/schemas/ExportTable' }
     ExportTable:

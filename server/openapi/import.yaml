@@ -90,7 +90,20 @@ components:
       x-go-type: importmap.Choices
       x-go-type-import: { path: entente/server/internal/importmap }
       properties:
-        encoding: { type: string, enum: [windows-1250, windows-1251, windows-1252, windows-1253, windows-1254, windows-1257, macintosh] }
+        encoding:
+          {
+            type: string,
+            enum:
+              [
+                windows-1250,
+                windows-1251,
+                windows-1252,
+                windows-1253,
+                windows-1254,
+                windows-1257,
+                macintosh,
+              ],
+          }
         sheetName: { type: string, maxLength: 100 }
         dateOrder: { type: string, enum: [dayFirst, monthFirst] }
         decimalSeparator: { type: string, enum: [point, comma] }
@@ -119,7 +132,24 @@ components:
     ImportJob:
       type: object
       required:
-        [id, userId, entity, fileName, hasFile, mapping, options, status, message, rowCount, created, updated, skipped, errors, warnings, createdAt]
+        [
+          id,
+          userId,
+          entity,
+          fileName,
+          hasFile,
+          mapping,
+          options,
+          status,
+          message,
+          rowCount,
+          created,
+          updated,
+          skipped,
+          errors,
+          warnings,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         userId: { type: string, format: uuid }
@@ -142,7 +172,23 @@ components:
       type: object
       description: Present in the responses of the upload and of the preview.
       required:
-        [fields, columns, questions, sheetNames, sheetName, encoding, encodingSample, footerRowCount, rows, created, updated, skipped, newOrganizationCount, errors, warnings]
+        [
+          fields,
+          columns,
+          questions,
+          sheetNames,
+          sheetName,
+          encoding,
+          encodingSample,
+          footerRowCount,
+          rows,
+          created,
+          updated,
+          skipped,
+          newOrganizationCount,
+          errors,
+          warnings,
+        ]
       properties:
         fields: { type: array, items: { $ref: '#/components/schemas/ImportField' } }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }

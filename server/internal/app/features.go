@@ -7,6 +7,7 @@ type handlers struct {
 	relationHandlers
 	salesHandlers
 	mailHandlers
+	officeHandlers
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
@@ -17,6 +18,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.accountHandlers = a.wireAccounts()
 	all.relationHandlers = a.wireRelations()
 	all.salesHandlers = a.wireSales()
+	all.officeHandlers = a.wireOffice()
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}

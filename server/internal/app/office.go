@@ -6,6 +6,7 @@ import (
 	"entente/server/internal/importer"
 	"entente/server/internal/livelink"
 	"entente/server/internal/query"
+	"entente/server/internal/wordmerge"
 )
 
 type (
@@ -14,6 +15,7 @@ type (
 	importHandler   = importer.Service
 	liveLinkHandler = livelink.Service
 	queryHandler    = query.Handler
+	wordHandler     = wordmerge.Service
 )
 
 type officeHandlers struct {
@@ -22,6 +24,7 @@ type officeHandlers struct {
 	*importHandler
 	*liveLinkHandler
 	*queryHandler
+	*wordHandler
 }
 
 func (a *App) wireOffice() officeHandlers {
@@ -32,5 +35,8 @@ func (a *App) wireOffice() officeHandlers {
 		importHandler:   importer.NewService(a.DB, a.Store, a.Files, a.Jobs),
 		liveLinkHandler: livelink.NewService(a.Config, a.DB, a.Store),
 		queryHandler:    query.NewHandler(a.Store),
+		wordHandler: wordmerge.NewService(wordmerge.Dependencies{
+			Store: a.Store, Files: a.Files, Jobs: a.Jobs, Documents: a.Documents, Downloads: a.Downloads,
+		}),
 	}
 }

@@ -51,7 +51,7 @@ func (f fixture) sendInvitation(t *testing.T) {
 func (f fixture) skipUpdateDelay(t *testing.T) {
 	t.Helper()
 	require.NoError(t, f.Server.DB.Exec("UPDATE jobs SET run_at = now() - interval '1 hour' WHERE tenant_id = ?", f.ID).Error)
-	require.NoError(t, f.Server.Jobs.RunTask(t.Context(), job.SweepTaskName))
+	require.NoError(t, f.Server.Jobs.RunTask(t.Context(), job.TaskSweep))
 }
 
 // waitForCalendarLines returns the lines of the calendar in the attendee's mail with that number.

@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	maxEmailLength = 254
+	maxEmailLength     = 254
 	maxLabelNameLength = 50
 	maxLabelCount      = 100
 	maxNotesLength     = 20000

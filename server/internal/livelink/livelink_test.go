@@ -81,14 +81,14 @@ func TestALinkWithAnAlteredTokenIsUnknown(t *testing.T) {
 func TestALinkEndsWithItsUsersAccess(t *testing.T) {
 	t.Parallel()
 	for name, endAccess := range map[string]func(tenant *testutil.Tenant, saved, link object){
-		"revoked": func(tenant *testutil.Tenant, _, link object) { tenant.Sales.Delete("/live-links/" + link.GetID()) },
+		"revoked":       func(tenant *testutil.Tenant, _, link object) { tenant.Sales.Delete("/live-links/" + link.GetID()) },
 		"query deleted": func(tenant *testutil.Tenant, saved, _ object) { tenant.Manager.DeleteRecord("queries", saved.GetID()) },
 		"query no longer shared": func(tenant *testutil.Tenant, saved, _ object) {
 			tenant.Manager.UpdateRecord("queries", saved, object{"shared": false})
 		},
 		"user deactivated, and activated again": func(tenant *testutil.Tenant, _, _ object) {
-			account := tenant.Admin.GetRecord("users", tenant.Sales.GetUserID())
-			tenant.Admin.UpdateRecord("users", tenant.Admin.UpdateRecord("users", account, object{"active": false}), object{"active": true})
+			tenant.Admin.Post("/users/"+tenant.Sales.GetUserID()+"/deactivate", object{}).RequireStatus(http.StatusOK)
+			tenant.Admin.Post("/users/"+tenant.Sales.GetUserID()+"/reactivate", nil).RequireStatus(http.StatusOK)
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

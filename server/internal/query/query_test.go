@@ -77,13 +77,13 @@ func TestPreviewReturnsTheRecordsThatMeetAllCriteria(t *testing.T) {
 		"employed on the end date": {"contact", []object{
 			buildCriterion("employedOn", "equals", "2020-06-30"), buildCriterion("organizationId", "in", []string{data.kade.GetID()}),
 		}, []string{"smit"}},
-		"an organization with an open sale":  {"org", []object{buildCriterion("hasOpenSale", "equals", true)}, []string{"kade"}},
-		"an organization that has no buyer":  {"org", []object{buildCriterion("roleTitle", "notContains", "buy")}, []string{"molen"}},
-		"an organization's last activity":    {"org", []object{buildCriterion("lastActivityAt", "isEmpty", nil)}, []string{"molen"}},
-		"an amount range":                    {"sale", []object{buildCriterion("amount", "between", []string{"1000", "5000"})}, []string{"pumps"}},
-		"a date bound":                       {"sale", []object{buildCriterion("expectedClose", "after", "2030-02-28")}, []string{"pumps"}},
-		"an instant bound":                   {"sale", []object{buildCriterion("closedAt", "after", "2020-01-01")}, []string{"sails"}},
-		"the city of a sale's organization":  {"sale", []object{buildCriterion("organizationCity", "startsWith", "go")}, []string{"sails"}},
+		"an organization with an open sale": {"org", []object{buildCriterion("hasOpenSale", "equals", true)}, []string{"kade"}},
+		"an organization that has no buyer": {"org", []object{buildCriterion("roleTitle", "notContains", "buy")}, []string{"molen"}},
+		"an organization's last activity":   {"org", []object{buildCriterion("lastActivityAt", "isEmpty", nil)}, []string{"molen"}},
+		"an amount range":                   {"sale", []object{buildCriterion("amount", "between", []string{"1000", "5000"})}, []string{"pumps"}},
+		"a date bound":                      {"sale", []object{buildCriterion("expectedClose", "after", "2030-02-28")}, []string{"pumps"}},
+		"an instant bound":                  {"sale", []object{buildCriterion("closedAt", "after", "2020-01-01")}, []string{"sails"}},
+		"the city of a sale's organization": {"sale", []object{buildCriterion("organizationCity", "startsWith", "go")}, []string{"sails"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			page := data.Sales.ForTest(t).Post("/queries/preview", object{"entity": testCase.entity, "criteria": testCase.criteria}).

@@ -1,0 +1,105 @@
+// Package wordmerge holds the workspace's own Word templates and merges them with its records.
+package wordmerge
+
+import (
+	"cmp"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+
+	"gorm.io/gorm/clause"
+
+	"entente/server/internal/apperror"
+	"entente/server/internal/database"
+	"entente/server/internal/docx"
+	"entente/server/internal/principal"
+	"entente/server/internal/record"
+)
+
+const maxFieldCount = 200
+
+var sharingRoles = []principal.Role{principal.RoleAdmin, principal.RoleManager, principal.RoleMarketing}
+
+// WordTemplate is visible to everyone if Shared, and otherwise only to its creator.
+type WordTemplate struct {
+	record.Base
+	Name   string `json:"name"`
+	Shared bool   `json:"shared"`
+	// Mapping gives each of FieldNames a merge field, targetEmpty or targetKeep.
+	Mapping database.Map[string] `json:"mapping"`
+
+	FieldNames  database.List[string] `json:"fieldNames" record:"derived"`
+	FileName    string                `json:"fileName" record:"derived"`
+	SizeBytes   int64                 `json:"sizeBytes" record:"derived"`
+	Version     int                   `json:"version" record:"derived"`
+	StoragePath string                `json:"-"`
+}
+
+// TableName implements record.Model.
+func (WordTemplate) TableName() string {
+	return "word_templates"
+}
+
+func registerTemplates(store *record.Store) {
+	record.Register(store, record.Entity[WordTemplate]{
+		Name:      "word-templates",
+		Noun:      "Word template",
+		Authorize: authorize,
+		Validate:  validate,
+		Visibility: func(caller principal.Principal) clause.Expr {
+			return clause.Expr{SQL: "word_templates.shared OR word_templates.created_by = ?", Vars: []any{caller.UserID}}
+		},
+		SkipsHistory: true,
+	})
+}
+
+func authorize(tx *record.Tx, change record.Change[WordTemplate]) error {
+	isShared := change.Current.Shared || change.Previous != nil && change.Previous.Shared
+	if isShared && !tx.Principal.HasRole(sharingRoles...) {
+		return apperror.Forbidden("Only marketing, a sales lead or an administrator can change shared templates.")
+	}
+	return record.AuthorizeShared(tx, change)
+}
+
+func validate(_ *record.Tx, change record.Change[WordTemplate]) error {
+	template := change.Current
+	if template.Name = strings.TrimSpace(template.Name); template.Name == "" {
+		return apperror.InvalidField("name", "Enter a name.")
+	}
+	// An edit that was made offline can name fields that a newer file no longer has.
+	mapping := database.Map[string]{}
+	for _, name := range template.FieldNames {
+		target := cmp.Or(template.Mapping[name], suggestField(name))
+		if _, isField := findField(target); isField || target == targetEmpty || target == targetKeep {
+			mapping[name] = target
+		} else if target != "" {
+			return apperror.InvalidField("mapping", fmt.Sprintf("Choose what fills “%s” from the list.", name))
+		}
+	}
+	template.Mapping = mapping
+	return nil
+}
+
+// requireCompleteMapping returns a 422 that names the first field without a target.
+func (t *WordTemplate) requireCompleteMapping() error {
+	if index := slices.IndexFunc(t.FieldNames, func(name string) bool { return t.Mapping[name] == "" }); index >= 0 {
+		return apperror.Refused("unmapped_field", fmt.Sprintf("Choose what fills “%s” in this template first.", t.FieldNames[index]))
+	}
+	return nil
+}
+
+func parseFile(content []byte) (*docx.Template, error) {
+	parsed, err := docx.Parse(content)
+	switch {
+	case errors.Is(err, docx.ErrTooLarge):
+		return nil, apperror.InvalidField("file", fmt.Sprintf("This document unpacks to more than %d MB, or has more than %d MB of text and layout.",
+			docx.MaxExpandedBytes>>20, docx.MaxTextBytes>>20))
+	case err != nil:
+		return nil, apperror.InvalidField("file", "This isn't a Word document. Save it as .docx, without macros or a password, and try again.")
+	case len(parsed.FieldNames()) > maxFieldCount:
+		return nil, apperror.InvalidField("file", fmt.Sprintf("A template can have at most %d different fields.", maxFieldCount))
+	default:
+		return parsed, nil
+	}
+}
