@@ -13,6 +13,8 @@ body {
 #root {
   display: flex;
   flex-direction: column;
+  /* Unlike `hidden`, this keeps an off-screen sheet from making the page scrollable. */
+  overflow: clip;
 }
 
 /* Phones draw no persistent scroll bars and no focus ring around a text field. */

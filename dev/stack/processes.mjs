@@ -34,6 +34,7 @@ export function startProcess(command, commandArguments, options) {
   process.once('exit', terminate);
 
   return {
+    processId: child.pid,
     exited,
     hasExited: () => child.exitCode !== null || child.signalCode !== null,
     async stop() {

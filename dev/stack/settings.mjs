@@ -11,7 +11,7 @@ const LOOPBACK_HOST = '127.0.0.1';
 const PORTS_PER_PROFILE = 20;
 
 /** Each profile has its own ports, database, Redis namespace and files, so all can run at once. */
-export const PROFILES = ['dev', 'e2e', 'screenshots'];
+export const PROFILES = ['dev', 'e2e', 'screenshots', 'bench'];
 
 function getDatabaseUrl(profile) {
   const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);

@@ -52,7 +52,7 @@ export async function startStack(settings, { reset, includeMetro = false }) {
     if (includeMetro) {
       components.push(startMetro(settings));
     }
-    return { services, serverExited: server.exited, stop };
+    return { services, serverProcessId: server.processId, serverExited: server.exited, stop };
   } catch (error) {
     await stop();
     throw error;
