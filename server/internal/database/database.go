@@ -33,7 +33,7 @@ func Open(settings config.Database) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
 	connectionConfig.RuntimeParams["lock_timeout"] = lockTimeout
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDCodec))
 	pool.SetMaxOpenConns(settings.MaxConnections)
 	pool.SetMaxIdleConns(settings.MaxConnections)
 	pool.SetConnMaxLifetime(connectionLifetime)

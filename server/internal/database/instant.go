@@ -35,10 +35,14 @@ func (i Instant) String() string {
 	return i.UTC().Format(instantLayout)
 }
 
-// MarshalJSON implements json.Marshaler.
+// MarshalJSON implements json.Marshaler. It builds instantLayout from time.RFC3339, the only layout
+// that package time formats without parsing it.
 func (i Instant) MarshalJSON() ([]byte, error) {
-	encoded := append(make([]byte, 0, len(instantLayout)+2), '"')
-	return append(i.UTC().AppendFormat(encoded, instantLayout), '"'), nil
+	encoded := i.UTC().AppendFormat(append(make([]byte, 0, len(instantLayout)+2), '"'), time.RFC3339)
+	withoutZone := encoded[:len(encoded)-len("Z")]
+	milliseconds := i.Nanosecond() / int(time.Millisecond)
+	return append(withoutZone, '.',
+		byte('0'+milliseconds/100), byte('0'+milliseconds/10%10), byte('0'+milliseconds%10), 'Z', '"'), nil
 }
 
 // UnmarshalJSON implements json.Unmarshaler.

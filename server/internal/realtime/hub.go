@@ -14,8 +14,11 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-// publishTimeout bounds the delay of a committed write while Redis is down.
-const publishTimeout = time.Second
+const (
+	publishTimeout = time.Second
+	// maxQueuedEvents bounds the memory that events take while Redis is down.
+	maxQueuedEvents = 4096
+)
 
 // event is a message between instances.
 type event struct {
@@ -28,7 +31,9 @@ type Hub struct {
 	redis        *redis.Client
 	channel      string
 	subscription *redis.PubSub
-	receiver     sync.WaitGroup
+	outgoing     chan event
+	closed       chan struct{}
+	workers      sync.WaitGroup
 
 	mutex           sync.Mutex
 	clientsByTenant map[uuid.UUID]map[*client]bool
@@ -39,36 +44,60 @@ func NewHub(ctx context.Context, redisClient *redis.Client, namespace string) (*
 	hub := &Hub{
 		redis:           redisClient,
 		channel:         namespace + ":events",
+		outgoing:        make(chan event, maxQueuedEvents),
+		closed:          make(chan struct{}),
 		clientsByTenant: map[uuid.UUID]map[*client]bool{},
 	}
 	hub.subscription = redisClient.Subscribe(ctx, hub.channel)
 	if _, err := hub.subscription.Receive(ctx); err != nil {
 		return nil, fmt.Errorf("subscribe to Redis channel %s: %w", hub.channel, err)
 	}
-	hub.receiver.Go(hub.receiveEvents)
+	hub.workers.Go(hub.sendEvents)
+	hub.workers.Go(hub.receiveEvents)
 	return hub, nil
 }
 
 // Close ends the subscription and closes every socket.
 func (h *Hub) Close() error {
+	close(h.closed)
 	err := h.subscription.Close()
-	h.receiver.Wait()
+	h.workers.Wait()
 	h.closeAllClients()
 	return err
 }
 
-// Publish sends entityNames to the tenant's sockets on every instance. It only logs a failure: the
-// write has committed, and clients also poll.
+// Publish queues entityNames for the tenant's sockets on every instance. A lost event is only logged:
+// the write has committed, and clients pull whenever they connect.
 func (h *Hub) Publish(ctx context.Context, tenantID uuid.UUID, entityNames []string) {
-	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
-	defer cancel()
-	payload, err := json.Marshal(event{TenantID: tenantID, Entities: entityNames})
-	if err == nil {
-		err = h.redis.Publish(ctx, h.channel, payload).Err()
+	select {
+	case h.outgoing <- event{TenantID: tenantID, Entities: entityNames}:
+	default:
+		slog.WarnContext(ctx, "event queue is full", "tenantId", tenantID)
 	}
+}
+
+// sendEvents keeps the round trip to Redis out of the requests.
+func (h *Hub) sendEvents() {
+	for {
+		select {
+		case <-h.closed:
+			return
+		case queued := <-h.outgoing:
+			if err := h.sendEvent(queued); err != nil {
+				slog.Warn("publish event", "tenantId", queued.TenantID, "error", err)
+			}
+		}
+	}
+}
+
+func (h *Hub) sendEvent(queued event) error {
+	payload, err := json.Marshal(queued)
 	if err != nil {
-		slog.WarnContext(ctx, "publish event", "tenantId", tenantID, "error", err)
+		return err
 	}
+	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
+	defer cancel()
+	return h.redis.Publish(ctx, h.channel, payload).Err()
 }
 
 func (h *Hub) receiveEvents() {

@@ -28,6 +28,9 @@ type field struct {
 type fieldSet struct {
 	all        []*field
 	byJSONName map[string]*field
+	byColumn   map[string]*field
+	// needsGORMScanner is true for a model with a serializer or a read-only column.
+	needsGORMScanner bool
 }
 
 var (
@@ -46,13 +49,20 @@ func getFields[T Model]() *fieldSet {
 	if err != nil {
 		panic(fmt.Sprintf("parse model %v: %v", modelType, err))
 	}
-	fields := &fieldSet{byJSONName: map[string]*field{}}
+	fields := &fieldSet{byJSONName: map[string]*field{}, byColumn: map[string]*field{}}
 	for _, gormField := range parsed.Fields {
-		if gormField.DBName == "" || !gormField.Creatable {
+		if gormField.DBName == "" {
+			continue
+		}
+		if gormField.Serializer != nil || !gormField.Creatable {
+			fields.needsGORMScanner = true
+		}
+		if !gormField.Creatable {
 			continue
 		}
 		column := newField(modelType, gormField)
 		fields.all = append(fields.all, column)
+		fields.byColumn[column.column] = column
 		if column.jsonName != "" {
 			fields.byJSONName[column.jsonName] = column
 		}

@@ -39,15 +39,15 @@ func (t *table[T]) List(scope *Scope, options ListOptions) (Page, error) {
 		return Page{}, err
 	}
 	// The extra row tells whether another page follows.
-	models := make([]T, 0, min(options.Limit+1, DefaultPageSize))
-	if err := query.Limit(options.Limit + 1).Find(&models).Error; err != nil {
+	models, err := t.load(query.Limit(options.Limit + 1))
+	if err != nil {
 		return Page{}, fmt.Errorf("list %s: %w", t.Name, err)
 	}
 
 	var page Page
 	if len(models) > options.Limit {
 		models = models[:options.Limit]
-		page.NextCursor = new(t.buildCursor(&models[len(models)-1], options).Encode())
+		page.NextCursor = new(t.buildCursor(models[len(models)-1], options).Encode())
 	}
 	page.Items, err = t.replaceWithTombstones(scope, models)
 	return page, err
@@ -112,18 +112,18 @@ func (t *table[T]) buildCursor(last *T, options ListOptions) Cursor {
 }
 
 // replaceWithTombstones returns models, with a Tombstone for each that is deleted or not visible.
-func (t *table[T]) replaceWithTombstones(scope *Scope, models []T) ([]any, error) {
+func (t *table[T]) replaceWithTombstones(scope *Scope, models []*T) ([]any, error) {
 	isVisible, err := t.findVisibleIDs(scope, models)
 	if err != nil {
 		return nil, err
 	}
 	items := make([]any, len(models))
-	for index := range models {
-		base := GetBase(&models[index])
+	for index, model := range models {
+		base := GetBase(model)
 		if base.DeletedAt != nil || (t.Visibility != nil && !isVisible[base.ID]) {
 			items[index] = newTombstone(base)
 		} else {
-			items[index] = &models[index]
+			items[index] = model
 		}
 	}
 	return items, nil
@@ -131,14 +131,14 @@ func (t *table[T]) replaceWithTombstones(scope *Scope, models []T) ([]any, error
 
 // findVisibleIDs matches on sync_timestamp too, so that a version which was read while the record
 // was private is not sent because the record has been shared since.
-func (t *table[T]) findVisibleIDs(scope *Scope, models []T) (map[uuid.UUID]bool, error) {
+func (t *table[T]) findVisibleIDs(scope *Scope, models []*T) (map[uuid.UUID]bool, error) {
 	if t.Visibility == nil || len(models) == 0 {
 		return nil, nil
 	}
 	ids := make(database.UUIDArray, len(models))
 	var latestTimestamp database.Instant
-	for index := range models {
-		base := GetBase(&models[index])
+	for index, model := range models {
+		base := GetBase(model)
 		ids[index] = base.ID
 		if base.SyncTimestamp.After(latestTimestamp.Time) {
 			latestTimestamp = base.SyncTimestamp
@@ -161,8 +161,8 @@ func (t *table[T]) loadSynced(scope *Scope, ids []uuid.UUID, records map[recordK
 	if t.IsOnlineOnly {
 		return nil
 	}
-	var models []T
-	if err := t.querySyncedRows(scope).Where("id = ANY(?)", database.UUIDArray(ids)).Find(&models).Error; err != nil {
+	models, err := t.load(t.querySyncedRows(scope).Where("id = ANY(?)", database.UUIDArray(ids)))
+	if err != nil {
 		return fmt.Errorf("load changed %s: %w", t.Name, err)
 	}
 	items, err := t.replaceWithTombstones(scope, models)
@@ -170,7 +170,7 @@ func (t *table[T]) loadSynced(scope *Scope, ids []uuid.UUID, records map[recordK
 		return err
 	}
 	for index, item := range items {
-		records[recordKey{t.Name, GetBase(&models[index]).ID}] = item
+		records[recordKey{t.Name, GetBase(models[index]).ID}] = item
 	}
 	return nil
 }

@@ -36,7 +36,7 @@ type Model interface {
 	isModel()
 }
 
-func (Base) isModel() {}
+func (Base) isModel() {} //nolint:unused // It only restricts Model to structs that embed Base.
 
 func (b *Base) getBase() *Base {
 	return b

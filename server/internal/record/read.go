@@ -2,7 +2,6 @@ package record
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -93,15 +92,14 @@ func GetWithDeleted[T Model](reader Reader, id uuid.UUID) (*T, error) {
 
 func takeByID[T Model](reader Reader, query *gorm.DB, id uuid.UUID) (*T, error) {
 	source := getTable[T](reader.GetScope().store)
-	var model T
-	err := query.Where("id = ?", id).Take(&model).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound(source.Noun)
-	}
+	models, err := source.load(query.Where("id = ?", id))
 	if err != nil {
 		return nil, fmt.Errorf("load %s %s: %w", source.Name, id, err)
 	}
-	return &model, nil
+	if len(models) == 0 {
+		return nil, apperror.NotFound(source.Noun)
+	}
+	return models[0], nil
 }
 
 // Find returns the undeleted records that meet an SQL condition, oldest first.
@@ -121,14 +119,15 @@ func FindByIDs[T Model](reader Reader, ids []uuid.UUID) ([]T, error) {
 
 // FindFirst returns one undeleted record that meets an SQL condition, or nil.
 func FindFirst[T Model](reader Reader, condition string, arguments ...any) (*T, error) {
-	var models []T
-	if err := Query[T](reader).Where(condition, arguments...).Limit(1).Find(&models).Error; err != nil {
-		return nil, fmt.Errorf("find first of %T where %s: %w", models, condition, err)
+	source := getTable[T](reader.GetScope().store)
+	models, err := source.load(Query[T](reader).Where(condition, arguments...).Limit(1))
+	if err != nil {
+		return nil, fmt.Errorf("find first of %s where %s: %w", source.Name, condition, err)
 	}
 	if len(models) == 0 {
 		return nil, nil
 	}
-	return &models[0], nil
+	return models[0], nil
 }
 
 // Exists reports whether an undeleted record meets an SQL condition.
