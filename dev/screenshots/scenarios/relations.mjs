@@ -42,6 +42,7 @@ test('swipe and selection', async ({ page, capture }) => {
   await page.mouse.down();
   await page.mouse.move(row.x + 40, row.y + 30, { steps: 12 });
   await page.mouse.up();
+  await expect(page.getByRole('button', { name: 'Plan', exact: true })).toBeVisible();
   await capture('swipe');
 
   await getFirstRow(page).click({ delay: 900 });

@@ -68,12 +68,12 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
   },
-  firstSlice: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+  firstSlice: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastSlice: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
   },
-  lastSlice: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

@@ -1,9 +1,12 @@
+import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '../ThemeProvider';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+const MAX_PRESS_TRAVEL = 16;
 
 /**
  * @param {object} props
@@ -33,8 +36,18 @@ export function ListRow({
   ...pressableProps
 }) {
   const styles = useStyles();
+  const pressStartX = useRef(undefined);
   const secondaryColor = muted ? 'textTertiary' : 'textSecondary';
   const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction];
+
+  // A swiped row moves along with the pointer, so the pointer never leaves it to cancel the press.
+  function pressUnlessSwiped(event) {
+    const isSwipe = Math.abs(event?.nativeEvent?.pageX - pressStartX.current) > MAX_PRESS_TRAVEL;
+    pressStartX.current = undefined;
+    if (!isSwipe) {
+      onPress();
+    }
+  }
 
   const content = (
     <>
@@ -71,7 +84,8 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={subtitle || detail || trailing ? undefined : title}
-          onPress={() => onPress()}
+          onPressIn={(event) => (pressStartX.current = event.nativeEvent.pageX)}
+          onPress={pressUnlessSwiped}
           style={({ pressed }) => [
             contentStyle,
             pressed && styles.pressed,

@@ -38,7 +38,7 @@ function PresentedSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
-  const paddingBottom = insets.bottom + spacing.lg;
+  const paddingBottom = insets.bottom + (tall && !scrollable && !footer ? 0 : spacing.lg);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -18,7 +18,6 @@ import { Text } from './Text';
 export function SwipeRow({ rowKey, leftActions = [], rightActions = [], enabled, children }) {
   const swipeableRef = useRef(null);
   const haptics = useHaptics();
-  const styles = useStyles();
   const [openRowKey, setOpenRowKey] = useState(null);
   const wasRecycledWhileOpen = openRowKey !== null && openRowKey !== rowKey;
 
@@ -48,13 +47,12 @@ export function SwipeRow({ rowKey, leftActions = [], rightActions = [], enabled,
       friction={1.5}
       overshootLeft={false}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenRowKey(rowKey)}
       onSwipeableWillOpen={() => setOpenRowKey(rowKey)}
       onSwipeableWillClose={() => setOpenRowKey(null)}
       renderLeftActions={createRenderer(leftActions)}
       renderRightActions={createRenderer(rightActions)}
     >
-      <View style={openRowKey !== null && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
@@ -89,8 +87,6 @@ function ActionPanel({ actions, isOpen, onSelect }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  // The touch that swipes a row, or that closes it, must not also press it.
-  inert: { pointerEvents: 'none' },
   panel: { flexDirection: 'row' },
   action: { width: 72, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   pressed: { opacity: 0.7 },

@@ -55,6 +55,7 @@ export function EmploymentSection({ contact }) {
             tone="primary"
             title="No employment yet"
             subtitle="Record where this person works"
+            subtitleLines={2}
             onPress={addEmployment}
           />
         ) : null}
@@ -99,6 +100,7 @@ function EmploymentRow({ employment, today, onPress }) {
   return (
     <ListRow
       title={roleTitle || organizationName}
+      titleLines={2}
       subtitle={roleTitle ? organizationName : null}
       detail={describePeriod(employment, today)}
       muted={status === 'past'}

@@ -7,7 +7,8 @@ export const ALPHABET_INDEX_WIDTH = 30;
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const LETTER_HEIGHT = 15;
-const MIN_LETTER_HEIGHT = 12;
+const MIN_LETTER_HEIGHT = 13;
+const BUBBLE_SIZE = 56;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function clampLetterIndex(index) {
@@ -23,7 +24,8 @@ export function AlphabetIndex({ onSelect }) {
   const [isTouching, setIsTouching] = useState(false);
   const touch = useRef({ top: 0, letterIndex: 0 });
   const letterHeight = height / LETTERS.length;
-  const showsEveryLetter = letterHeight >= MIN_LETTER_HEIGHT;
+  // A short index shows every second or third letter; the others can still be touched.
+  const letterStride = Math.ceil(MIN_LETTER_HEIGHT / letterHeight);
 
   function trackTouch({ nativeEvent }) {
     const index = clampLetterIndex(
@@ -79,7 +81,7 @@ export function AlphabetIndex({ onSelect }) {
         {LETTERS.map((letter, index) => (
           <View key={letter} style={styles.cell}>
             <Text variant="micro" color="primary" allowFontScaling={false} style={styles.letter}>
-              {showsEveryLetter || index % 2 === 0 ? letter : '·'}
+              {index % letterStride === 0 ? letter : ''}
             </Text>
           </View>
         ))}
@@ -96,8 +98,6 @@ export function AlphabetIndex({ onSelect }) {
     </View>
   );
 }
-
-const BUBBLE_SIZE = 56;
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   area: {

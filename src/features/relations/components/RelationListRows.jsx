@@ -132,7 +132,7 @@ export const OrganizationListRow = memo(function OrganizationListRow(props) {
 
   return (
     <SwipeRow {...swipeProps}>
-      <OrganizationRow organization={organization} {...rowProps} />
+      <OrganizationRow organization={organization} titleLines={2} {...rowProps} />
     </SwipeRow>
   );
 });
