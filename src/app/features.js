@@ -15,6 +15,7 @@ import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
 import { relationsFeature } from '../features/relations';
 import { remindersFeature } from '../features/reminders';
+import { salesFeature } from '../features/sales';
 import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 
@@ -44,6 +45,7 @@ export const features = [
   searchFeature,
   activitiesFeature,
   plannerFeature,
+  salesFeature,
   remindersFeature,
   notificationsFeature,
   jobsFeature,

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ChipRow, ListRow, RowGroup } from '../../../../design-system';
+import { HorizontalBarChart } from '../../../../design-system/charts';
+import { formatNumber } from '../../../../utils/format';
+import { formatCompactMoney, formatMoney } from '../../../../utils/moneyFormat';
+import { formatSaleCount } from '../../formatSale';
+import { useReportScope } from '../../hooks/useReportScope';
+import { useSalesPermissions } from '../../hooks/useSalesPermissions';
+import { useSalesCockpit } from '../../queries/reports';
+import { STAGE_DETAILS } from '../../rules/stages';
+import { OwnerChip } from '../FilterChips';
+import { ChartCard } from './ChartCard';
+import { ForecastCard } from './ForecastCard';
+import { PeriodChip } from './PeriodChip';
+import { ReportScrollView } from './ReportScrollView';
+import { ResultTiles } from './ResultTiles';
+import { TargetsCard } from './TargetsCard';
+import { UnconvertedSection } from './UnconvertedSection';
+
+function listUnconvertedTotals({ unconverted }) {
+  return unconverted.flatMap(({ currency, weightedForecast, pipeline, won, lost }) => [
+    { label: 'Weighted forecast', figure: 'forecast', currency, amount: weightedForecast },
+    { label: 'Open pipeline', figure: 'pipeline', currency, amount: pipeline.amount },
+    { label: 'Won', figure: 'won', currency, amount: won.amount },
+    { label: 'Lost', figure: 'lost', currency, amount: lost.amount },
+  ]);
+}
+
+export function CockpitView({ ownerId, onOwnerChange }) {
+  const scope = useReportScope({
+    storageKey: 'sales.cockpitPeriod',
+    defaultPeriod: 'thisQuarter',
+    ownerId,
+  });
+  const query = useSalesCockpit(scope.params, { skip: scope.isLoading });
+
+  return (
+    <>
+      <ChipRow>
+        <PeriodChip scope={scope} />
+        <OwnerChip ownerId={ownerId} onChange={onOwnerChange} />
+      </ChipRow>
+      <ReportScrollView query={query} hasFloatingButton>
+        {(cockpit) => (
+          <>
+            <ForecastCard cockpit={cockpit} scope={scope} />
+            <ResultTiles result={cockpit} currency={cockpit.currency} scope={scope} />
+            <StagesCard cockpit={cockpit} scope={scope} />
+            <OverdueRow cockpit={cockpit} scope={scope} />
+            <TargetsCard cockpit={cockpit} scope={scope} />
+            <UnconvertedSection totals={listUnconvertedTotals(cockpit)} scope={scope} />
+            <ReportLinks ownerId={ownerId} />
+          </>
+        )}
+      </ReportScrollView>
+    </>
+  );
+}
+
+function StagesCard({ cockpit: { currency, pipeline, stages }, scope }) {
+  const bars = stages.map(({ stage, total }) => ({
+    key: stage,
+    label: `${STAGE_DETAILS[stage].label} · ${formatNumber(total.count)}`,
+    valueLabel: formatCompactMoney(total.amount, currency),
+    segments: [{ value: Number(total.amount), tone: 'primary' }],
+  }));
+
+  return (
+    <ChartCard
+      title="Pipeline by stage"
+      subtitle={`${formatMoney(pipeline.amount, currency)} open in ${formatSaleCount(pipeline.count)}`}
+      emptyMessage={pipeline.count === 0 ? 'No sale is open.' : null}
+    >
+      <HorizontalBarChart
+        bars={bars}
+        onPressBar={({ key: stage }) =>
+          scope.openBreakdown(STAGE_DETAILS[stage].label, { figure: 'pipeline', stage })
+        }
+      />
+    </ChartCard>
+  );
+}
+
+function OverdueRow({ cockpit: { currency, overdue }, scope }) {
+  return overdue.count === 0 ? null : (
+    <RowGroup>
+      <ListRow
+        icon="calendar-alert-outline"
+        tone="warning"
+        title="Past their close date"
+        subtitle={`${formatSaleCount(overdue.count)} · ${formatMoney(overdue.amount, currency)}`}
+        showChevron
+        onPress={() => scope.openBreakdown('Past their close date', { figure: 'overdue' })}
+      />
+    </RowGroup>
+  );
+}
+
+function ReportLinks({ ownerId }) {
+  const navigation = useNavigation();
+  const { canManage } = useSalesPermissions();
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="chart-waterfall"
+        tone="primary"
+        title="Pipeline movement"
+        subtitle="What came in, changed and closed"
+        showChevron
+        onPress={() => navigation.navigate('SalesMovement', { ownerId })}
+      />
+      <ListRow
+        icon="chart-box-outline"
+        tone="info"
+        title="Statistics"
+        subtitle="Conversion, customers and colleagues"
+        showChevron
+        onPress={() => navigation.navigate('SalesStatistics', { ownerId })}
+      />
+      {canManage ? (
+        <ListRow
+          icon="bullseye-arrow"
+          tone="success"
+          title="Targets"
+          subtitle="Per month, for the team and each member"
+          showChevron
+          onPress={() => navigation.navigate('SalesTargets')}
+        />
+      ) : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,81 @@
+import { OfflineState } from '../../../../components';
+import {
+  Banner,
+  createThemedStyles,
+  ErrorState,
+  Inline,
+  ScreenScrollView,
+  Skeleton,
+} from '../../../../design-system';
+import { useOutbox, useRefresh } from '../../../../sync';
+import { formatDateTime } from '../../../../utils/format';
+
+/** Calls `children(report)` once `query`, a stored server query, has data for its argument. */
+export function ReportScrollView({ query, hasFloatingButton, children }) {
+  const styles = useStyles();
+  const { refreshing, onRefresh } = useRefresh();
+  const hasUnsyncedSales = useOutbox().some(({ entity }) => entity === 'sales');
+
+  async function refreshReport() {
+    await onRefresh();
+    query.refetch();
+  }
+
+  function renderContent() {
+    if (query.currentData) {
+      return children(query.currentData);
+    }
+    if (query.error) {
+      return query.error.isNetworkError ? (
+        <OfflineState
+          message="These figures need a connection. The pipeline, monitor and list work offline."
+          onRetry={query.refetch}
+        />
+      ) : (
+        <ErrorState message={query.error.message} onRetry={query.refetch} />
+      );
+    }
+    return <ReportSkeleton />;
+  }
+
+  return (
+    <ScreenScrollView
+      hasFloatingButton={hasFloatingButton}
+      refreshing={refreshing}
+      onRefresh={refreshReport}
+      contentContainerStyle={styles.content}
+    >
+      {query.currentData && query.storedAt ? (
+        <Banner
+          icon="history"
+          message={`Saved figures: ${formatDateTime(query.storedAt)}.${
+            hasUnsyncedSales ? ' Your latest changes aren’t in them.' : ''
+          }`}
+        />
+      ) : null}
+      {renderContent()}
+    </ScreenScrollView>
+  );
+}
+
+function ReportSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <>
+      <Skeleton height={260} style={styles.skeleton} />
+      <Inline accessible role="progressbar" aria-label="Loading">
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} height={72} style={[styles.skeleton, styles.tile]} />
+        ))}
+      </Inline>
+      <Skeleton height={160} style={styles.skeleton} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  content: { paddingTop: spacing.xs },
+  skeleton: { borderRadius: radii.card },
+  tile: { flex: 1, width: undefined },
+}));

@@ -1,0 +1,71 @@
+import { joinParts } from '../../../utils/format';
+import { shiftDate } from './dates';
+import { buildStageChange } from './stages';
+
+export const VALIDITY_DAYS = 30;
+const FOLLOW_UP_DAYS = 7;
+
+const STATUS_BADGES = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  sent: { label: 'Sent', tone: 'info' },
+  superseded: { label: 'Replaced', tone: 'neutral' },
+  accepted: { label: 'Accepted', tone: 'success' },
+};
+
+export function getProposalBadge({ status, validUntil }, today) {
+  return status === 'sent' && validUntil < today
+    ? { label: 'Expired', tone: 'warning' }
+    : STATUS_BADGES[status];
+}
+
+export function formatProposalTitle({ number, version }) {
+  return number ? joinParts(`Proposal ${number}`, version > 1 && `v${version}`) : 'New proposal';
+}
+
+/** Returns the dates with which the "Mark as sent" sheet opens. */
+export function suggestSendDates(draft, today) {
+  return {
+    validUntil: draft.validUntil >= today ? draft.validUntil : shiftDate(today, VALIDITY_DAYS),
+    followUpDate: shiftDate(today, FOLLOW_UP_DAYS),
+  };
+}
+
+const toEffect = (entity, { id }, fields) => ({ entity, id, type: 'update', fields });
+
+/** Returns the outbox action that freezes `draft`, with what it shows until the server has run it. */
+export function buildMarkSentAction({ draft, versions, sale, now, validUntil, followUpDate }) {
+  const replacedVersions = versions.filter(({ status }) => status === 'sent' || status === 'accepted');
+  return {
+    title: `Mark the proposal for ${sale.title} as sent`,
+    path: `/proposals/${draft.id}/mark-sent`,
+    body: { sentAt: now, validUntil, followUpDate },
+    effects: [
+      toEffect('proposals', draft, { status: 'sent', sentAt: now, validUntil, documentId: null }),
+      ...replacedVersions.map((version) => toEffect('proposals', version, { status: 'superseded' })),
+      toEffect('sales', sale, {
+        ...(sale.stage === 'lead' && buildStageChange(sale, 'proposal', { now })),
+        amount: draft.subtotal,
+        currency: draft.currency,
+        proposalSentAt: now,
+        validUntil,
+        followUpDate,
+      }),
+    ],
+  };
+}
+
+export function buildAcceptAction({ proposal, sale, now, closedAt }) {
+  return {
+    title: `Mark the proposal for ${sale.title} as accepted`,
+    path: `/proposals/${proposal.id}/accept`,
+    body: { closedAt },
+    effects: [
+      toEffect('proposals', proposal, { status: 'accepted' }),
+      toEffect('sales', sale, {
+        ...buildStageChange(sale, 'won', { now, closedAt }),
+        amount: proposal.subtotal,
+        currency: proposal.currency,
+      }),
+    ],
+  };
+}
