@@ -35,7 +35,13 @@ export { STAGE_DETAILS } from './rules/stages';
 export const salesFeature = {
   entities: salesEntities,
   tabs: [
-    { key: 'Sales', title: 'Sales', icon: 'chart-timeline-variant', order: 40, Component: SalesScreen },
+    {
+      key: 'Sales',
+      title: 'Sales',
+      icon: 'chart-timeline-variant',
+      order: 40,
+      Component: SalesScreen,
+    },
   ],
   screens: {
     SaleDetail: SaleDetailScreen,

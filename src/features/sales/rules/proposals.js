@@ -34,14 +34,18 @@ const toEffect = (entity, { id }, fields) => ({ entity, id, type: 'update', fiel
 
 /** Returns the outbox action that freezes `draft`, with what it shows until the server has run it. */
 export function buildMarkSentAction({ draft, versions, sale, now, validUntil, followUpDate }) {
-  const replacedVersions = versions.filter(({ status }) => status === 'sent' || status === 'accepted');
+  const replacedVersions = versions.filter(
+    ({ status }) => status === 'sent' || status === 'accepted',
+  );
   return {
     title: `Mark the proposal for ${sale.title} as sent`,
     path: `/proposals/${draft.id}/mark-sent`,
     body: { sentAt: now, validUntil, followUpDate },
     effects: [
       toEffect('proposals', draft, { status: 'sent', sentAt: now, validUntil, documentId: null }),
-      ...replacedVersions.map((version) => toEffect('proposals', version, { status: 'superseded' })),
+      ...replacedVersions.map((version) =>
+        toEffect('proposals', version, { status: 'superseded' }),
+      ),
       toEffect('sales', sale, {
         ...(sale.stage === 'lead' && buildStageChange(sale, 'proposal', { now })),
         amount: draft.subtotal,

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner, RecordFallback, UnsyncedMarker, useDeleteRecord } from '../../../components';
+import {
+  OfflineBanner,
+  RecordFallback,
+  UnsyncedMarker,
+  useDeleteRecord,
+} from '../../../components';
 import {
   ActionSheet,
   Badge,
@@ -65,7 +70,12 @@ function ProposalDetail({ proposal, sale }) {
         <Section title="Lines">
           <RowGroup>
             {proposal.lines.map((line, index) => (
-              <LineRow key={index} line={line} currency={proposal.currency} detail={line.description} />
+              <LineRow
+                key={index}
+                line={line}
+                currency={proposal.currency}
+                detail={line.description}
+              />
             ))}
             <LineTotals lines={proposal.lines} currency={proposal.currency} />
           </RowGroup>
@@ -83,7 +93,9 @@ function ProposalDetail({ proposal, sale }) {
 function describeDates({ sentAt, validUntil }) {
   return joinParts(
     sentAt && `Sent ${formatDate(sentAt)}`,
-    validUntil ? `Valid until ${formatDate(validUntil)}` : `Valid for ${VALIDITY_DAYS} days once sent`,
+    validUntil
+      ? `Valid until ${formatDate(validUntil)}`
+      : `Valid for ${VALIDITY_DAYS} days once sent`,
   );
 }
 
@@ -192,7 +204,12 @@ function HeaderActions({ proposal, sale, pdf, isEditor }) {
           },
         ]}
       >
-        <Extensions name="proposalMenuActions" proposal={proposal} sale={sale} onClose={menu.close} />
+        <Extensions
+          name="proposalMenuActions"
+          proposal={proposal}
+          sale={sale}
+          onClose={menu.close}
+        />
       </ActionSheet>
     </>
   );

@@ -55,7 +55,12 @@ function SaleLoader({ draft, saleId }) {
     return <WaitingScreen title={TITLE} />;
   }
   // A revision starts from the last version, and a first proposal from the terms used last.
-  const template = { currency: sale.currency, terms: latestTerms, ...versions[0], validUntil: null };
+  const template = {
+    currency: sale.currency,
+    terms: latestTerms,
+    ...versions[0],
+    validUntil: null,
+  };
   return <ProposalEditor draft={draft} source={draft ?? template} sale={sale} />;
 }
 

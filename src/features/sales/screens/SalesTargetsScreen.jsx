@@ -47,7 +47,11 @@ export function SalesTargetsScreen() {
   if (!canManage) {
     return <NoAccessScreen title={TITLE} message="Sales leads and administrators set targets." />;
   }
-  return currency && hasPulled ? <TargetList currency={currency} /> : <WaitingScreen title={TITLE} />;
+  return currency && hasPulled ? (
+    <TargetList currency={currency} />
+  ) : (
+    <WaitingScreen title={TITLE} />
+  );
 }
 
 function TargetList({ currency }) {
@@ -79,11 +83,19 @@ function TargetList({ currency }) {
       <ScreenScrollView>
         <OfflineBanner />
         <Inline justify="space-between">
-          <IconButton icon="chevron-left" label="Previous month" onPress={() => setMonth(shiftMonth(month, -1))} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous month"
+            onPress={() => setMonth(shiftMonth(month, -1))}
+          />
           <Text role="heading" aria-level={2} variant="heading">
             {formatMonthYear(month)}
           </Text>
-          <IconButton icon="chevron-right" label="Next month" onPress={() => setMonth(shiftMonth(month, 1))} />
+          <IconButton
+            icon="chevron-right"
+            label="Next month"
+            onPress={() => setMonth(shiftMonth(month, 1))}
+          />
         </Inline>
         <RowGroup>
           {renderRow(

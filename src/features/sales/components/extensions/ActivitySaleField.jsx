@@ -45,7 +45,13 @@ export function ActivitySaleField() {
         onPress={picker.open}
         onClear={() => setValue(null)}
       />
-      <Sheet visible={picker.isOpen} title="Choose a sale" tall scrollable={false} onClose={picker.close}>
+      <Sheet
+        visible={picker.isOpen}
+        title="Choose a sale"
+        tall
+        scrollable={false}
+        onClose={picker.close}
+      >
         <SalePickerList organizationId={organizationId} onSelect={selectSale} />
       </Sheet>
     </>
@@ -63,7 +69,12 @@ function SalePickerList({ organizationId, onSelect }) {
 
   return (
     <>
-      <SearchField label="Search sales" value={typedText} onChangeText={setTypedText} style={styles.search} />
+      <SearchField
+        label="Search sales"
+        value={typedText}
+        onChangeText={setTypedText}
+        style={styles.search}
+      />
       <BottomSheetFlatList
         data={query.items}
         keyExtractor={(sale) => sale.id}
@@ -73,7 +84,9 @@ function SalePickerList({ organizationId, onSelect }) {
         ListEmptyComponent={
           query.isLoading ? null : (
             <Text color="textSecondary" align="center" style={styles.hint}>
-              {searchText ? `Nothing matches “${searchText}”.` : 'No open sales. Type to find another.'}
+              {searchText
+                ? `Nothing matches “${searchText}”.`
+                : 'No open sales. Type to find another.'}
             </Text>
           )
         }

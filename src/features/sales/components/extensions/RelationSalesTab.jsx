@@ -44,7 +44,9 @@ function SalesTab({ filter, initialValues, getSubtitle }) {
     <DetailList
       query={query}
       entity="sales"
-      header={query.items.length > 0 ? <TabHeader filter={filter} initialValues={initialValues} /> : null}
+      header={
+        query.items.length > 0 ? <TabHeader filter={filter} initialValues={initialValues} /> : null
+      }
       getSectionTitle={(sale) => (isOpenStage(sale.stage) ? 'Open' : 'Closed')}
       renderRow={(sale) => <SaleRow sale={sale} subtitle={getSubtitle(sale)} />}
       emptyState={<NoSalesState compact initialValues={initialValues} />}

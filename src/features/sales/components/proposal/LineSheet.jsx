@@ -34,8 +34,18 @@ export function LineSheet({ line, currency, onRemove, ...sheetProps }) {
         <FormTextField name="unit" label="Unit" autoCapitalize="none" style={styles.field} />
       </Inline>
       <Inline align="flex-start">
-        <FormTextField name="unitPrice" label={`Price (${currency})`} type="decimal" style={styles.price} />
-        <FormTextField name="discountPercent" label="Discount %" type="decimal" style={styles.field} />
+        <FormTextField
+          name="unitPrice"
+          label={`Price (${currency})`}
+          type="decimal"
+          style={styles.price}
+        />
+        <FormTextField
+          name="discountPercent"
+          label="Discount %"
+          type="decimal"
+          style={styles.field}
+        />
         <FormTextField name="taxRate" label="Tax %" type="decimal" isLast style={styles.tax} />
       </Inline>
     </FormSheet>

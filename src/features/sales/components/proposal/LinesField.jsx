@@ -48,10 +48,13 @@ export function LinesField({ currency }) {
     return exchangeRate ? roundMoney(Big(unitPrice).div(exchangeRate.rate), currency) : '';
   }
 
-  const startLine = (fields) => setEdited({ index: lines.length, line: { ...EMPTY_LINE, ...fields } });
+  const startLine = (fields) =>
+    setEdited({ index: lines.length, line: { ...EMPTY_LINE, ...fields } });
 
   function addProduct(productId) {
-    const { name, description, unit, unitPrice, taxRate } = products.find(({ id }) => id === productId);
+    const { name, description, unit, unitPrice, taxRate } = products.find(
+      ({ id }) => id === productId,
+    );
     startLine({ name, description, unit, taxRate, unitPrice: convertPrice(unitPrice) });
   }
 

@@ -22,7 +22,10 @@ export function ProposalFooter({ proposal, versions, sale, pdf }) {
 
   function markSent(dates) {
     const now = new Date().toISOString();
-    queueAction(buildMarkSentAction({ draft: proposal, versions, sale, now, ...dates }), 'Marked as sent');
+    queueAction(
+      buildMarkSentAction({ draft: proposal, versions, sale, now, ...dates }),
+      'Marked as sent',
+    );
   }
 
   function acceptProposal({ closedAt }) {
@@ -34,7 +37,12 @@ export function ProposalFooter({ proposal, versions, sale, pdf }) {
     return (
       <ScreenFooter>
         <Inline>
-          <Button title="Mark as sent" variant="secondary" onPress={sheet.open} style={styles.button} />
+          <Button
+            title="Mark as sent"
+            variant="secondary"
+            onPress={sheet.open}
+            style={styles.button}
+          />
           <Button
             title="Send by e-mail"
             disabled={!pdf.canMail}

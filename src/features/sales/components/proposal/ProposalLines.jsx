@@ -1,4 +1,11 @@
-import { createThemedStyles, Divider, Inline, ListRow, Stack, Text } from '../../../../design-system';
+import {
+  createThemedStyles,
+  Divider,
+  Inline,
+  ListRow,
+  Stack,
+  Text,
+} from '../../../../design-system';
 import { joinParts } from '../../../../utils/format';
 import { calculateLineTotal, calculateTotals } from '../../../../utils/money';
 import { formatDecimal, formatMoney } from '../../../../utils/moneyFormat';
@@ -24,7 +31,9 @@ export function LineRow({ line, currency, ...rowProps }) {
       subtitle={describeLine(line, currency)}
       subtitleLines={2}
       trailing={
-        <Text variant="bodyStrong">{formatExactMoney(calculateLineTotal(line, currency), currency)}</Text>
+        <Text variant="bodyStrong">
+          {formatExactMoney(calculateLineTotal(line, currency), currency)}
+        </Text>
       }
       {...rowProps}
     />
