@@ -39,18 +39,20 @@ export function useFormDraft(form, draftKey) {
       }
     }
 
+    function flushDraft() {
+      if (timeout) {
+        storeDraft();
+      }
+    }
+
     const formSubscription = form.watch(() => {
       clearTimeout(timeout);
       timeout = setTimeout(storeDraft, SAVE_DELAY_MS);
     });
     // The system may end a backgrounded app before the timeout runs.
-    const appStateSubscription = AppState.addEventListener('change', () => {
-      if (timeout) {
-        storeDraft();
-      }
-    });
+    const appStateSubscription = AppState.addEventListener('change', flushDraft);
     return () => {
-      clearTimeout(timeout);
+      flushDraft();
       formSubscription.unsubscribe();
       appStateSubscription.remove();
     };

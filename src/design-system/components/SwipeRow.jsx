@@ -15,18 +15,24 @@ import { Text } from './Text';
  * @param {SwipeAction[]} [props.leftActions]
  * @param {SwipeAction[]} [props.rightActions]
  */
-export function SwipeRow({ rowKey, leftActions = [], rightActions = [], enabled, children }) {
+export function SwipeRow({
+  rowKey,
+  leftActions = [],
+  rightActions = [],
+  enabled = true,
+  children,
+}) {
   const swipeableRef = useRef(null);
   const haptics = useHaptics();
   const [openRowKey, setOpenRowKey] = useState(null);
-  const wasRecycledWhileOpen = openRowKey !== null && openRowKey !== rowKey;
+  const mustClose = openRowKey !== null && (openRowKey !== rowKey || !enabled);
 
   useEffect(() => {
-    if (wasRecycledWhileOpen) {
+    if (mustClose) {
       swipeableRef.current.reset();
       setOpenRowKey(null);
     }
-  }, [wasRecycledWhileOpen]);
+  }, [mustClose]);
 
   function runAction(action) {
     swipeableRef.current.close();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRecord } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
@@ -17,6 +17,17 @@ test('lists the matches by kind', async () => {
 
   expect(await screen.findByText('Bo Smit')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Organizations' })).toBeOnTheScreen();
+});
+
+test('shows a skeleton until the server answers', async () => {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  await renderSearch(() => response);
+  const skeleton = await screen.findByRole('progressbar', { name: 'Loading' });
+
+  resolveResponse({ body: { contacts: [], organizations: [] } });
+
+  await waitFor(() => expect(skeleton).not.toBeOnTheScreen());
 });
 
 test('says so when nothing matches', async () => {
