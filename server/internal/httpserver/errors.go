@@ -11,8 +11,20 @@ import (
 	"entente/server/internal/database"
 )
 
-// statusClientClosedRequest marks, in the log, a request whose client has disconnected.
-const statusClientClosedRequest = 499
+const (
+	// statusClientClosedRequest marks, in the log, a request whose client has disconnected.
+	statusClientClosedRequest = 499
+	truncatedContextKey       = "truncated"
+)
+
+// abortTruncatedResponse drops the connection when a handler failed after its first byte, so that
+// the client does not take a part of a streamed file for the whole.
+func abortTruncatedResponse(c *gin.Context) {
+	c.Next()
+	if c.GetBool(truncatedContextKey) {
+		panic(http.ErrAbortHandler)
+	}
+}
 
 // writeError is the one mapping from an error to a response.
 func writeError(c *gin.Context, err error) {
@@ -21,6 +33,7 @@ func writeError(c *gin.Context, err error) {
 		c.Errors = append(c.Errors, &gin.Error{Err: err, Type: gin.ErrorTypePrivate})
 	}
 	if c.Writer.Written() {
+		c.Set(truncatedContextKey, true)
 		c.Abort()
 		return
 	}

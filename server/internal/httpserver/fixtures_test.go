@@ -3,6 +3,7 @@ package httpserver_test
 import (
 	"maps"
 	"net/http"
+	"net/netip"
 	"slices"
 	"strings"
 	"testing"
@@ -95,11 +96,27 @@ func createFixtures(t *testing.T, marker string) *fixtures {
 	}
 	require.Empty(t, refusals, "give the refused fields an `example` in their schema")
 
-	f.records["documents"] = f.Admin.Upload("/documents", f.buildForm(), marker+".txt", []byte(marker)).
-		RequireStatus(http.StatusCreated).GetObject()
-	f.records["invitations"] = f.Admin.Post("/invitations", object{"email": "new@" + f.Domain, "name": marker, "role": "sales"}).
-		RequireStatus(http.StatusCreated).GetObject()
+	f.addOtherRecords()
 	return f
+}
+
+// addOtherRecords covers the collections that have no standard create operation.
+func (f *fixtures) addOtherRecords() {
+	f.records["documents"] = f.Admin.Upload("/documents", f.buildForm(), f.marker+".txt", []byte(f.marker)).
+		RequireStatus(http.StatusCreated).GetObject()
+	f.records["invitations"] = f.Admin.Post("/invitations", object{"email": "new@" + f.Domain, "name": f.marker, "role": "sales"}).
+		RequireStatus(http.StatusCreated).GetObject()
+	f.records["imports"] = f.Admin.Upload("/imports", map[string]string{"entity": "contact"}, "a.csv", []byte("lastName\n"+f.marker)).
+		RequireStatus(http.StatusCreated).GetObject()
+	f.records["live-links"] = f.Admin.Post("/live-links", object{}).RequireStatus(http.StatusCreated).GetObject()
+	f.records["devices"] = f.Admin.Get("/devices").GetObject().GetObjects("items")[0]
+
+	f.records["jobs"] = f.Admin.Post("/exports", object{"format": "csv", "name": f.marker, "selection": object{"entity": "contact"}}).
+		RequireStatus(http.StatusAccepted).GetObject()
+	f.Admin.WaitUntilDone("/jobs/" + f.records["jobs"].GetID())
+
+	f.Sales.CreateRecord("contacts", object{"lastName": f.marker, "ownerId": f.Admin.GetUserID()})
+	f.records["notifications"] = f.Admin.ListRecords("notifications")[0]
 }
 
 func (f *fixtures) buildForm() map[string]string {
@@ -141,7 +158,11 @@ func (f *fixtures) buildValue(fieldName string, schema *openapi3.Schema) any {
 		}
 		return value
 	case schema.Type.Is("array"):
-		values := make([]any, schema.MinItems)
+		elementCount := schema.MinItems
+		if elementCount == 0 && schema.Items.Value.Type.Is("string") {
+			elementCount = 1
+		}
+		values := make([]any, elementCount)
 		for index := range values {
 			values[index] = f.buildValue(fieldName, schema.Items.Value)
 		}
@@ -150,6 +171,9 @@ func (f *fixtures) buildValue(fieldName string, schema *openapi3.Schema) any {
 		return false
 	case schema.Type.Is("string"):
 		return f.buildText(fieldName, schema)
+	case fieldName == "port":
+		// Together with the host below, this is the test server itself.
+		return netip.MustParseAddrPort(strings.TrimPrefix(f.Server.URL, "http://")).Port()
 	case schema.Min != nil:
 		return *schema.Min
 	default:
@@ -173,7 +197,7 @@ func (f *fixtures) buildText(fieldName string, schema *openapi3.Schema) string {
 		return f.Server.URL + "/health"
 	case strings.Contains(lowerName, "host"):
 		return "127.0.0.1"
-	case strings.Contains(lowerName, "email"):
+	case strings.Contains(lowerName, "email") || fieldName == "to":
 		return uuid.NewString() + "@" + f.Domain
 	case strings.Contains(lowerName, "currency"):
 		return "USD"
