@@ -1,17 +1,16 @@
+import { getOpenedUrl, openLink } from '../../../e2e/support/device.js';
 import { getInstant } from '../../seed/dates.mjs';
 import { expect, goOffline, test } from '../fixtures.mjs';
 
-/** Opens Home and goes offline, so that the scenario's edits stay out of the shared seed. */
-async function openHomeOffline(page) {
+async function openHome(page) {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
   await page.goto('/');
   await expect(page.getByText(/^Last contact/).first()).toBeVisible();
   await expect(page.getByText('Getting your workspace')).toBeHidden();
-  await goOffline(page);
 }
 
 test('detail, brief and editor', async ({ page, capture }) => {
-  await page.goto('/');
+  await openHome(page);
   await page.getByRole('button', { name: /Contract review/ }).click();
   await expect(page.getByText('Last conversations')).toBeVisible();
   await capture('detail');
@@ -28,33 +27,36 @@ test('detail, brief and editor', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'More details' }).click();
   await page.getByRole('button', { name: /^Owner/ }).scrollIntoViewIfNeeded();
   await capture('editor-details');
-});
 
-test('timeline', async ({ page, capture }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: /Contract review/ }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await page.getByRole('button', { name: /Mira Okafor Head/ }).click();
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await capture('timeline');
 });
 
-test('logging a call', async ({ page, capture }) => {
-  await openHomeOffline(page);
-  await page.getByRole('tab', { name: 'Everyone' }).click();
+test('logging and the next step', async ({ page, api, capture }) => {
+  const activities = await api.listRecords('activities');
+  const contact = (await api.listRecords('contacts')).find(
+    ({ id, phone, mobilePhone }) =>
+      phone && mobilePhone && activities.every(({ contactId, done }) => done || contactId !== id),
+  );
+  await openHome(page);
+  // Offline, the scenario's edits stay out of the shared seed.
+  await goOffline(page);
+  await openLink(page, `entente://contacts/${contact.id}`);
+
+  await page.getByRole('button', { name: 'Call', exact: true }).click();
+  await capture('choose-number');
   await page
-    .getByRole('button', { name: /^Call [A-Z]/ })
-    .last()
+    .getByRole('dialog')
+    .getByRole('button', { name: /Mobile/ })
     .click();
   await page.getByRole('radio', { name: '1 week' }).click();
+  await expect(getOpenedUrl(page)).toBeHidden();
   await capture('log-call');
-});
+  await page.getByRole('button', { name: 'Don’t log' }).click();
 
-test('next step', async ({ page, capture }) => {
-  await openHomeOffline(page);
-  await page
-    .getByRole('button', { name: /Last contact \d+ days/ })
-    .first()
-    .click();
   await page.getByRole('button', { name: 'Log', exact: true }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await capture('editor-invalid');
@@ -62,4 +64,9 @@ test('next step', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('What’s the next step?')).toBeVisible();
   await capture('next-step');
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await page.getByRole('button', { name: /Caught up at the trade fair/ }).click();
+  await capture('detail-done');
 });

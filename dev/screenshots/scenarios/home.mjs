@@ -26,6 +26,17 @@ test('Home and its lists', async ({ page, capture }) => {
   await capture('add-offline');
 });
 
+test('a due reminder without permission to notify', async ({ page, api, capture }) => {
+  const activity = (await api.listRecords('activities')).find(
+    ({ ownerId, reminderMin }) => ownerId === api.user.id && reminderMin !== null,
+  );
+  await page.clock.setSystemTime(Date.parse(activity.startAt) - 5 * 60_000);
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Reminders' })).toBeVisible();
+  await expect(page.getByText('Getting your workspace')).toBeHidden();
+  await capture('due-reminder');
+});
+
 test('first sync', async ({ page, capture }) => {
   // A request that is never answered keeps the first pull running.
   await page.route('**/activities?*updatedSince*', () => {});
@@ -39,7 +50,7 @@ test.describe('in an empty workspace', () => {
 
   test('Home', async ({ page, capture }) => {
     await page.goto('/');
-    await expect(page.getByText('Add your first contact')).toBeVisible();
+    await expect(page.getByText('Get started')).toBeVisible();
     await capture('empty');
   });
 });

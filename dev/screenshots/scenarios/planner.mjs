@@ -4,6 +4,8 @@ import { expect, test } from '../fixtures.mjs';
 async function openPlanner(page) {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
   await page.goto('/');
+  await expect(page.getByRole('button', { name: /\d Overdue/ })).toBeVisible();
+  await expect(page.getByText('Getting your workspace')).toBeHidden();
   await page.getByRole('tab', { name: 'Planner' }).click();
 }
 
@@ -19,21 +21,22 @@ test('views', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Done', exact: true }).click();
   await capture('day-team');
 
-  await block.hover();
-  await page.mouse.down();
-  await expect(page.getByText('release to move')).toBeVisible();
-  const { x, y } = await block.boundingBox();
-  await page.mouse.move(x + 60, y + 200, { steps: 5 });
-  await capture('drag');
-  await block.hover({ force: true });
-  await page.mouse.up();
-
   await page.getByRole('tab', { name: 'Week' }).click();
   await capture('week');
   await page.getByRole('tab', { name: 'List' }).click();
   await capture('list');
   await page.getByRole('button', { name: 'Go to a date' }).click();
   await capture('go-to-date');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  // The block is never released, so the shared seed stays as it is.
+  await page.getByRole('tab', { name: 'Day' }).click();
+  await block.hover();
+  await page.mouse.down();
+  await expect(page.getByText('release to move')).toBeVisible();
+  const { x, y } = await block.boundingBox();
+  await page.mouse.move(x + 60, y - 60, { steps: 5 });
+  await capture('drag');
 });
 
 test.describe('in an empty workspace', () => {

@@ -85,6 +85,14 @@ describe('editor', () => {
     await expectActivities(network, [{ type: 'meeting', customTypeId: demo.id, durationMin: 60 }]);
   });
 
+  test('offers a next step after logging an activity', async () => {
+    await openEditor({ contactId: contact.id, done: true });
+
+    await saveWithSubject('Met at the fair');
+
+    expect(await screen.findByText('Nothing else is planned with Bo Smit.')).toBeOnTheScreen();
+  });
+
   test('adds an attendee', async () => {
     const { network } = await openEditor({});
 
@@ -226,6 +234,17 @@ describe('on a contact', () => {
     await expectActivities(network, [
       { type: 'call', done: true, notes: 'Agreed on May', organizationId: employer.id },
     ]);
+  });
+
+  test('notes that were dismissed come back with Undo', async () => {
+    await openContact();
+    await press('Call');
+    await fireEvent.changeText(await screen.findByLabelText('Notes'), 'Agreed on May');
+    await press('Don’t log');
+
+    await press('Undo');
+
+    expect(await screen.findByDisplayValue('Agreed on May')).toBeOnTheScreen();
   });
 
   test('a call that does not start is not offered for logging', async () => {

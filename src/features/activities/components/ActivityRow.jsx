@@ -29,6 +29,7 @@ export function ActivityRow({ activity, showsDate = true, showsRelation = true, 
   return (
     <ListRow
       title={activity.subject}
+      titleLines={2}
       subtitle={
         showsDate && isOverdue(activity) ? (
           <>

@@ -5,10 +5,13 @@ import { useRecordWriter } from '../../../sync';
 import { buildFollowUp } from '../buildFollowUp';
 import { MAXIMUM_NOTES_LENGTH } from '../schema';
 import { withErrorToast } from '../useActivityActions';
+import { useActivityPrompt } from '../useActivityPrompt';
 import { FollowUpChips } from './FollowUpChips';
 
 /** Logs a call or a message that was started from the app, with an optional follow-up. */
-export function LogSheet({ prompt: { id, values, relationName }, onClose }) {
+export function LogSheet({ prompt, onClose }) {
+  const { id, values, relationName } = prompt;
+  const { setPrompt } = useActivityPrompt();
   const { createRecord } = useRecordWriter();
   const [notes, setNotes] = useState(values.notes);
   const [dayCount, setDayCount] = useState(null);
@@ -28,6 +31,17 @@ export function LogSheet({ prompt: { id, values, relationName }, onClose }) {
     showToast({ message: dayCount ? `${message} and follow-up planned` : message });
   });
 
+  function discardLog() {
+    onClose();
+    if (notes !== values.notes) {
+      showToast({
+        tone: 'info',
+        message: 'Notes discarded',
+        onUndo: () => setPrompt({ ...prompt, values: { ...values, notes } }),
+      });
+    }
+  }
+
   async function handleSave() {
     setIsSaving(true);
     await saveActivities();
@@ -39,7 +53,7 @@ export function LogSheet({ prompt: { id, values, relationName }, onClose }) {
       visible
       title={`Log this ${noun}?`}
       subtitle={values.subject}
-      onClose={onClose}
+      onClose={discardLog}
       footer={
         <>
           <Button
@@ -47,7 +61,7 @@ export function LogSheet({ prompt: { id, values, relationName }, onClose }) {
             loading={isSaving}
             onPress={handleSave}
           />
-          <Button title="Don’t log" variant="neutral" onPress={onClose} />
+          <Button title="Don’t log" variant="neutral" onPress={discardLog} />
         </>
       }
     >

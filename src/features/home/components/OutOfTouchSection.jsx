@@ -12,7 +12,11 @@ export function OutOfTouchSection({ ownerId }) {
   const scope = useContactScope(ownerId);
   const query = useOutOfTouchSummary(scope);
   const { data: hasContacts = true } = useHasContacts();
+  const hasPulled = useHasPulled('contacts');
 
+  if (hasPulled && !hasContacts) {
+    return null;
+  }
   return (
     <Section
       title="Out of touch"
@@ -22,28 +26,16 @@ export function OutOfTouchSection({ ownerId }) {
     >
       <SectionRows
         query={query}
-        hasPulled={useHasPulled('contacts')}
+        hasPulled={hasPulled}
         renderRow={(contact) => <OutOfTouchRow key={contact.id} contact={contact} />}
         emptyRow={
-          hasContacts ? (
-            <ListRow
-              icon="account-check-outline"
-              tone="success"
-              title="No one is out of touch"
-              subtitle={`Contacts appear here after ${scope.thresholdDays} days without contact`}
-              subtitleLines={2}
-            />
-          ) : (
-            <ListRow
-              icon="account-plus-outline"
-              tone="primary"
-              title="Add your first contact"
-              subtitle="Entente tells you when it’s time to get in touch again"
-              subtitleLines={2}
-              showChevron
-              onPress={() => navigation.navigate('ContactEditor')}
-            />
-          )
+          <ListRow
+            icon="account-check-outline"
+            tone="success"
+            title="No one is out of touch"
+            subtitle={`Contacts appear here after ${scope.thresholdDays} days without contact`}
+            subtitleLines={2}
+          />
         }
       />
     </Section>

@@ -42,6 +42,7 @@ export function TodaySection({ ownerId }) {
             <ListRow
               icon="calendar-blank-outline"
               title="Nothing planned today"
+              titleLines={2}
               subtitle="Plan a call, meeting or task"
               showChevron
               onPress={() => navigation.navigate('ActivityEditor')}

@@ -7,6 +7,8 @@ const ICON_SIZE = 14;
 const NARROW_LINE_LENGTH = 7;
 const NARROW_PADDING = 6;
 const TWO_LINE_TITLE_HEIGHT = 64;
+/** A block's height is its duration, so its text cannot grow far. The list view scales fully. */
+const MAXIMUM_TEXT_SCALE = 1.15;
 
 /** Wraps only between words. A column of the week is so narrow that Text would split them. */
 function splitIntoLines(text) {
@@ -33,7 +35,13 @@ export function NarrowContent({ icon, tone, subject, height }) {
       {splitIntoLines(subject)
         .slice(0, lineCount)
         .map((line, index) => (
-          <Text key={index} variant="micro" color={tone} numberOfLines={1}>
+          <Text
+            key={index}
+            maxFontSizeMultiplier={1}
+            variant="micro"
+            color={tone}
+            numberOfLines={1}
+          >
             {line}
           </Text>
         ))}
@@ -51,6 +59,7 @@ export function WideContent({ icon, tone, activity, details, height }) {
         </View>
         <Text
           variant="captionStrong"
+          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
           color={tone}
           numberOfLines={height > TWO_LINE_TITLE_HEIGHT ? 2 : 1}
           style={[styles.title, activity.done && styles.doneTitle]}
@@ -59,7 +68,12 @@ export function WideContent({ icon, tone, activity, details, height }) {
         </Text>
         <UnsyncedMarker id={activity.id} />
       </Inline>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+        color="textSecondary"
+        numberOfLines={1}
+      >
         {details}
       </Text>
     </>
