@@ -55,6 +55,17 @@ func TestDigestListsTheDayInTheUsersTimeZone(t *testing.T) {
 	assert.Regexp(t, `Today\s+- 10:00 · Contract review\s+Overdue\s+- 1 Feb · Send the quote`, actual[0].Text)
 }
 
+func TestDigestListsAFollowUpThatIsDueOnTheUsersDate(t *testing.T) {
+	tenant := createSubscriber(t)
+	organizationID := tenant.Sales.CreateRecord("organizations", testutil.Object{"name": "Kade"}).GetID()
+	for title, followUpDate := range map[string]string{"Due": "2088-02-02", "Later": "2088-02-03"} {
+		tenant.Sales.CreateRecord("sales",
+			testutil.Object{"title": title, "organizationId": organizationID, "amount": "100", "followUpDate": followUpDate})
+	}
+
+	assert.Regexp(t, `Sales to follow up\s+- 2 Feb · Due\s+You can`, sendDigests(t, tenant, aucklandMorning)[0].Text)
+}
+
 func TestDigestCountsTheItemsThatItLeavesOut(t *testing.T) {
 	tenant := createSubscriber(t)
 	for range 12 {

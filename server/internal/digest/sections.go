@@ -11,6 +11,7 @@ import (
 	"entente/server/internal/mailer"
 	"entente/server/internal/notification"
 	"entente/server/internal/record"
+	"entente/server/internal/sale"
 )
 
 const maxItemCount = 10
@@ -31,7 +32,7 @@ func newLocalDay(date database.Date, location *time.Location) localDay {
 func loadSections(scope *record.Scope, day localDay) ([]mailer.NoticeSection, error) {
 	var sections []mailer.NoticeSection
 	for _, load := range []func(*record.Scope, localDay) (mailer.NoticeSection, error){
-		loadPlanned, loadOverdue, loadUnread,
+		loadPlanned, loadOverdue, loadFollowUps, loadUnread,
 	} {
 		section, err := load(scope, day)
 		if err != nil {
@@ -59,6 +60,14 @@ func loadOverdue(scope *record.Scope, day localDay) (mailer.NoticeSection, error
 	query := queryOpenActivities(scope).Where("start_at < ?", day.start)
 	return loadSection("Overdue", query, "start_at DESC", func(overdue activity.Activity) string {
 		return overdue.StartAt.In(day.start.Location()).Format("2 Jan") + " · " + overdue.Subject
+	})
+}
+
+func loadFollowUps(scope *record.Scope, day localDay) (mailer.NoticeSection, error) {
+	query := record.Query[sale.Sale](scope).
+		Where("owner_id = ? AND stage IN ? AND follow_up_date <= ?", scope.Principal.UserID, sale.OpenStages, day.date)
+	return loadSection("Sales to follow up", query, "follow_up_date", func(due sale.Sale) string {
+		return due.FollowUpDate.Format("2 Jan") + " · " + due.Title
 	})
 }
 

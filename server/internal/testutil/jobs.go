@@ -15,15 +15,27 @@ const (
 // WaitUntilDone polls path until its status is done or failed, requires done, and returns the body.
 func (c *Client) WaitUntilDone(path string) Object {
 	c.t.Helper()
-	deadline := time.Now().Add(jobTimeout)
-	for {
+	body := c.waitUntilFinished(path)
+	require.Equal(c.t, "done", body["status"], "status of %s, with message %q", path, body["message"])
+	return body
+}
+
+// WaitForJob polls a job of the client's user until it is done or has failed, and returns it.
+func (c *Client) WaitForJob(jobID string) Object {
+	c.t.Helper()
+	return c.waitUntilFinished("/jobs/" + jobID)
+}
+
+func (c *Client) waitUntilFinished(path string) Object {
+	c.t.Helper()
+	for deadline := time.Now().Add(jobTimeout); time.Now().Before(deadline); time.Sleep(jobPollingInterval) {
 		body := c.Get(path).RequireStatus(http.StatusOK).GetObject()
-		if status := body.GetString("status"); status == "done" || status == "failed" || time.Now().After(deadline) {
-			require.Equal(c.t, "done", status, "status of %s, with message %q", path, body["message"])
+		if status := body.GetString("status"); status == "done" || status == "failed" {
 			return body
 		}
-		time.Sleep(jobPollingInterval)
 	}
+	c.t.Fatalf("%s did not finish within %s", path, jobTimeout)
+	return nil
 }
 
 // DownloadJobFile waits for a job and returns the content of its file.
