@@ -36,7 +36,7 @@ export {
   useUserOptions,
 } from './form/workspaceFields';
 export { NoResults } from './list/NoResults';
-export { PagedList } from './list/PagedList';
+export { ListSectionTitle, PagedList } from './list/PagedList';
 export { useSelection } from './list/useSelection';
 export { OfflineState } from './OfflineState';
 export { canChangeOwner, canDeleteRecord } from './permissions';

@@ -10,6 +10,13 @@ async function visit(page, capture, rowName, captureName) {
 
 test('more and settings', async ({ page, capture, signInDevice }) => {
   await signInDevice('sales');
+  // Every scenario signs in anew, without a device name; the picture shows two of those sessions.
+  await page.route('**/devices', async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    const namedItems = ['iPhone', 'Pixel 9'].map((name, index) => ({ ...items[index], name }));
+    await route.fulfill({ response, json: { items: namedItems } });
+  });
   await page.goto('/');
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText('Kompas Sensing')).toBeVisible();

@@ -54,6 +54,7 @@ function FormScreenLayout({
   draft,
   submitLabel = 'Save',
   submitIcon,
+  submitVariant = 'primary',
   submitDisabled = false,
   deleteLabel = 'Delete',
   actions,
@@ -177,6 +178,7 @@ function FormScreenLayout({
             <Button
               title={submitLabel}
               icon={submitIcon}
+              variant={submitVariant}
               loading={isSubmitting}
               disabled={submitDisabled}
               onPress={submitForm}

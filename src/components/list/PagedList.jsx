@@ -155,7 +155,7 @@ function EmptyContent({ query, entity, emptyState }) {
   );
 }
 
-function ListSectionTitle({ title, isFirst }) {
+export function ListSectionTitle({ title, isFirst }) {
   const styles = useStyles();
 
   return (

@@ -28,6 +28,8 @@ export const notificationsFeature = {
       description: 'A colleague gives you a record or an activity',
       icon: 'account-arrow-left-outline',
       tone: 'primary',
+      // The body is the name of the record.
+      leadsWithBody: true,
     },
     {
       key: 'job_finished',

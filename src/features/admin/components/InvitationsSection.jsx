@@ -1,15 +1,8 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import { showErrorToast } from '../../../components';
-import {
-  ActionSheet,
-  Badge,
-  Banner,
-  ListRow,
-  RowGroup,
-  Section,
-  showToast,
-} from '../../../design-system';
+import { ListSectionTitle, showErrorToast } from '../../../components';
+import { ActionSheet, Badge, Banner, ListRow, RowGroup, showToast } from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { formatRelativeDay, joinParts } from '../../../utils/format';
 import { getRoleName } from '../../../utils/roles';
@@ -36,7 +29,8 @@ export function InvitationsSection() {
     return null;
   }
   return (
-    <Section title="Invited">
+    <View>
+      <ListSectionTitle title="Invited" isFirst />
       <RowGroup>
         {data.items.map((invitation) => (
           <InvitationRow
@@ -73,7 +67,7 @@ export function InvitationsSection() {
           },
         ]}
       />
-    </Section>
+    </View>
   );
 }
 

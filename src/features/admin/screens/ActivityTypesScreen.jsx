@@ -27,7 +27,7 @@ export function ActivityTypesScreen({ navigation }) {
         hasFloatingButton
         header={
           hasTypes ? (
-            <Text color="textSecondary">
+            <Text variant="caption" color="textSecondary">
               Everyone can choose these, besides call, meeting, task, e-mail and letter.
             </Text>
           ) : null

@@ -36,6 +36,7 @@ function DeactivationForm({ navigation, user }) {
       form={form}
       keepsDraft={false}
       submitLabel={user.active ? 'Deactivate and hand over' : 'Hand over'}
+      submitVariant={user.active ? 'danger' : 'primary'}
       submitDisabled={!isOnline}
       onSubmit={deactivateUser}
       onSaved={(job) => navigation.replace('Job', { id: job.id, title: 'Handover' })}

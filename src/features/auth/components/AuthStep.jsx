@@ -1,4 +1,5 @@
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import {
@@ -18,23 +19,14 @@ import {
 export const KEYBOARD_CLEARANCE = 120;
 
 /** A screen after Sign-in with one short form. `authForm` is the result of useAuthForm. */
-export function AuthStep({
-  icon,
-  title,
-  message,
-  authForm,
-  submitLabel,
-  footer,
-  onBack,
-  children,
-}) {
+export function AuthStep({ icon, title, message, authForm, submitLabel, footer, children }) {
   const styles = useStyles();
   const marginBottom = useBottomInset();
   const { form, submit, pendingRequest, errorMessage } = authForm;
 
   return (
     <Screen>
-      <Header onBack={onBack} />
+      <Header />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -51,7 +43,7 @@ export function AuthStep({
           <FormProvider {...form}>{children}</FormProvider>
           {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
           <Button title={submitLabel} loading={pendingRequest === 'submit'} onPress={submit} />
-          {footer}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Card>
       </KeyboardAwareScrollView>
     </Screen>
@@ -63,4 +55,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   introduction: { paddingHorizontal: spacing.xs },
   icon: { marginBottom: spacing.sm },
   card: { gap: spacing.lg, padding: 20 },
+  footer: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 }));

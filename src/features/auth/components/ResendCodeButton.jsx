@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
-import { Button, showToast } from '../../../design-system';
+import { Button, createThemedStyles, showToast, Text } from '../../../design-system';
 
 const COOLDOWN_SECONDS = 30;
 
 /** Asks for a new code, but not before the previous one has had time to arrive. */
 export function ResendCodeButton({ authForm, onResend }) {
+  const styles = useStyles();
   const [remainingSeconds, setRemainingSeconds] = useState(COOLDOWN_SECONDS);
 
   useEffect(() => {
@@ -23,14 +25,26 @@ export function ResendCodeButton({ authForm, onResend }) {
     showToast({ message: 'A new code is on its way' });
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text variant="caption" color="textSecondary" align="center">
+          You can ask for a new code in {remainingSeconds} s
+        </Text>
+      </View>
+    );
+  }
   return (
     <Button
-      title={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+      title="Send a new code"
       variant="text"
       size="small"
-      disabled={remainingSeconds > 0}
       loading={authForm.pendingRequest === 'resend'}
       onPress={() => authForm.runRequest('resend', resendCode)}
     />
   );
 }
+
+const useStyles = createThemedStyles(({ sizes }) => ({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+}));

@@ -14,6 +14,7 @@ export function NotificationRow({ notification }) {
   const deleteWithUndo = useDeleteRecord('notifications');
   const kind = useExtensions('notificationKinds').find(({ key }) => key === notification.kind);
   const { id, title, body, createdAt, readAt } = notification;
+  const [headline, subline] = kind?.leadsWithBody && body ? [body, title] : [title, body];
   const age = formatRelativeTime(createdAt);
 
   const markReadAction = {
@@ -39,10 +40,10 @@ export function NotificationRow({ notification }) {
         aria-label={joinParts(readAt ? null : 'Unread', title, body, age)}
         icon={kind?.icon ?? 'bell-outline'}
         tone={readAt ? 'neutral' : (kind?.tone ?? 'primary')}
-        title={title}
+        title={headline}
         titleColor={readAt ? 'textSecondary' : 'textPrimary'}
         titleLines={2}
-        subtitle={body}
+        subtitle={subline}
         subtitleLines={2}
         detail={age}
         trailing={readAt ? null : <View style={styles.unreadDot} />}

@@ -14,7 +14,6 @@ const TITLE = 'Out of touch';
 // The values are text, like what the user types in the same field.
 const PRESET_OPTIONS = [
   { value: '30', label: '1 month' },
-  { value: '60', label: '2 months' },
   { value: '90', label: '3 months' },
   { value: '180', label: '6 months' },
   { value: '365', label: '1 year' },

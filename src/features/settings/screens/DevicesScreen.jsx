@@ -46,7 +46,7 @@ export function DevicesScreen() {
           query.data ? (
             <>
               <OfflineBanner />
-              <Text color="textSecondary">
+              <Text variant="caption" color="textSecondary">
                 Lost a phone? Sign it out, and it removes its saved data the next time it connects.
               </Text>
             </>

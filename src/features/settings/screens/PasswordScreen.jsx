@@ -1,49 +1,15 @@
-import { useState } from 'react';
-
-import { FormScreen, FormTextField, OfflineState, useEditorForm } from '../../../components';
-import {
-  ErrorState,
-  Header,
-  Screen,
-  ScreenScrollView,
-  showToast,
-  SkeletonList,
-  Text,
-} from '../../../design-system';
-import { useApiClient } from '../../../sync';
+import { FormScreen, FormTextField, useEditorForm } from '../../../components';
+import { Banner, showToast, Text } from '../../../design-system';
+import { useApiClient, useIsOnline } from '../../../sync';
 import { NewPasswordField } from '../../auth';
 import { usePasswordStatus } from '../queries';
 import { changePasswordSchema, firstPasswordSchema } from '../schema';
 
 export function PasswordScreen() {
-  const { data, error, isFetching, refetch } = usePasswordStatus();
-  // The form keeps its fields when the status changes under it, as it does on Save.
-  const [openedStatus, setOpenedStatus] = useState(null);
-
-  if (openedStatus) {
-    return <PasswordForm hasPassword={openedStatus.hasPassword} />;
-  }
-  if (data && !isFetching && !error) {
-    setOpenedStatus(data);
-  }
-  return (
-    <Screen>
-      <Header title="Password" />
-      <ScreenScrollView>
-        {error?.isNetworkError ? (
-          <OfflineState message="Changing your password needs a connection." onRetry={refetch} />
-        ) : null}
-        {error?.isNetworkError === false ? (
-          <ErrorState message={error.message} onRetry={refetch} />
-        ) : null}
-        {error ? null : <SkeletonList rowCount={2} />}
-      </ScreenScrollView>
-    </Screen>
-  );
-}
-
-function PasswordForm({ hasPassword }) {
   const apiClient = useApiClient();
+  const isOnline = useIsOnline();
+  // Only the first admin of a workspace can lack a password, so the form starts with both fields.
+  const hasPassword = usePasswordStatus().data?.hasPassword ?? true;
   const form = useEditorForm({
     schema: hasPassword ? changePasswordSchema : firstPasswordSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -55,7 +21,20 @@ function PasswordForm({ hasPassword }) {
   }
 
   return (
-    <FormScreen title="Password" form={form} keepsDraft={false} onSubmit={savePassword}>
+    <FormScreen
+      title="Password"
+      form={form}
+      keepsDraft={false}
+      submitDisabled={!isOnline}
+      onSubmit={savePassword}
+    >
+      {isOnline ? null : (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="Changing your password needs a connection."
+        />
+      )}
       <Text color="textSecondary">
         {hasPassword
           ? 'You stay signed in here. Your other devices will ask for the new password.'

@@ -31,7 +31,7 @@ function ProfileForm({ user }) {
         label="Name"
         type="name"
         icon="account-outline"
-        hint="Colleagues see this name, and so do the people you write to."
+        hint="Shown to colleagues and on the mail you send."
         isLast
       />
       <RowGroup>
