@@ -1,0 +1,3 @@
+import { createRecordTable } from './recordTable';
+
+export const externalLinksMigration = [createRecordTable('external_links')];

@@ -1,0 +1,32 @@
+import Big from 'big.js';
+
+/**
+ * Returns `{given, received}`, each as `{count, value}`. A favour without a value only counts.
+ *
+ * @param {Array<{direction: string, value: ?string}>} favours
+ */
+export function calculateBalance(favours) {
+  const summarize = (direction) => {
+    const matches = favours.filter((favour) => favour.direction === direction);
+    const value = matches.reduce((sum, favour) => sum.plus(favour.value ?? 0), Big(0));
+    return { count: matches.length, value: value.toFixed() };
+  };
+  return { given: summarize('given'), received: summarize('received') };
+}
+
+export function isBalanceEmpty(balance) {
+  return !balance || balance.given.count + balance.received.count === 0;
+}
+
+export function describeBalance({ given, received }) {
+  const difference = given.count - received.count;
+  if (difference === 0) {
+    return 'Even';
+  }
+  return `${Math.abs(difference)} more ${difference > 0 ? 'given' : 'received'}`;
+}
+
+/** Returns the value given minus the value received, as a decimal string. */
+export function calculateNetValue({ given, received }) {
+  return Big(given.value).minus(received.value).toFixed();
+}
