@@ -52,8 +52,9 @@ test('logging and the next step', async ({ page, api, capture }) => {
     .getByRole('dialog')
     .getByRole('button', { name: /Mobile/ })
     .click();
-  await page.getByRole('radio', { name: '1 week' }).click();
+  await expect(page.getByText('Log this call?')).toBeVisible();
   await expect(getOpenedUrl(page)).toBeHidden();
+  await page.getByRole('radio', { name: '1 week' }).click();
   await capture('log-call');
   await page.getByRole('button', { name: 'Don’t log' }).click();
 

@@ -135,7 +135,9 @@ export function useActivityDrag({
 
   const gesture = usePanGesture({
     enabled,
-    runOnJS: true,
+    // With runOnJS alone, Reanimated would still copy the callbacks' refs to the UI runtime and
+    // freeze them.
+    disableReanimated: true,
     activateAfterLongPress: LONG_PRESS_MS,
     onActivate: startDrag,
     onUpdate: moveDrag,
