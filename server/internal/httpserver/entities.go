@@ -59,8 +59,7 @@ func (h entityHandler) list(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	c.JSON(http.StatusOK, page)
-	return nil
+	return writePage(c, page)
 }
 
 func (h entityHandler) get(c *gin.Context) error {

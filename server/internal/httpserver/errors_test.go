@@ -16,6 +16,7 @@ import (
 // fetchFromHandler serves one request with handler behind the error middleware.
 func fetchFromHandler(t *testing.T, handler gin.HandlerFunc) (status int, body string, readErr error) {
 	t.Helper()
+	gin.SetMode(gin.ReleaseMode)
 	engine := gin.New()
 	engine.GET("/", abortTruncatedResponse, recoverFromPanic, handler)
 	server := httptest.NewServer(engine)

@@ -61,7 +61,8 @@ func (t *table[T]) buildListQuery(scope *Scope, options ListOptions) (*gorm.DB, 
 	case options.Search != nil:
 		return nil, apperror.InvalidField("search", "A search can't be combined with updatedSince.")
 	default:
-		query = t.querySyncedRows(scope).Where("sync_timestamp > ?", *options.UpdatedSince)
+		query = t.querySyncedRows(scope).Where("sync_timestamp > ?", *options.UpdatedSince).
+			Omit("tenant_id", "search_text")
 	}
 	if t.Filter != nil {
 		var err error

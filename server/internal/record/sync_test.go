@@ -2,6 +2,7 @@ package record_test
 
 import (
 	"errors"
+	"fmt"
 	"net/http"
 	"net/url"
 	"sync"
@@ -55,6 +56,24 @@ func TestPagesSplitRecordsWithEqualTimestamps(t *testing.T) {
 	actual := tenant.Sales.ListAllPages("labels", url.Values{"updatedSince": {testutil.Epoch}, "limit": {"2"}})
 
 	assert.ElementsMatch(t, expected, testutil.PluckStrings(actual, "name"))
+}
+
+func TestLargePageHoldsEveryRecordInOrder(t *testing.T) {
+	t.Parallel()
+	tenant := testutil.CreateTenant(t)
+	expected := make([]string, 1100)
+	require.NoError(t, tenant.Server.Store.Write(tenant.Sales.NewContext(), func(tx *record.Tx) error {
+		batch := record.NewBatch[contact.Contact](tx)
+		for index := range expected {
+			expected[index] = fmt.Sprintf("%04d", index)
+			require.NoError(t, batch.Create(&contact.Contact{LastName: expected[index]}))
+		}
+		return batch.Flush()
+	}))
+
+	actual := tenant.Sales.ListAllPages("contacts", url.Values{"search": {""}, "limit": {"1050"}})
+
+	assert.Equal(t, expected, testutil.PluckStrings(actual, "lastName"))
 }
 
 func TestPollingReaderMissesNoConcurrentWrite(t *testing.T) {
