@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,13 @@ function PresentedSheet({
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current.present();
+  }, []);
+
+  // A modal that unmounts before its opening animation has started stays on screen, unless it was
+  // dismissed first. A layout effect's cleanup runs before the modal's own.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    return () => modal.dismiss();
   }, []);
 
   useEffect(() => {
