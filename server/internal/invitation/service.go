@@ -25,6 +25,8 @@ const (
 	lifetime = 7 * 24 * time.Hour
 	// mailTimeout ends the request before the app's own timeout makes it retry.
 	mailTimeout = 12 * time.Second
+	// liveUpdateName is announced when an invitation is sent or revoked.
+	liveUpdateName = "invitations"
 )
 
 type invitation struct {
@@ -94,6 +96,7 @@ func (s *Service) revoke(ctx context.Context, id uuid.UUID) error {
 	if err := s.db.WithContext(ctx).Delete(found).Error; err != nil {
 		return fmt.Errorf("delete invitation %s: %w", id, err)
 	}
+	s.store.Announce(ctx, found.TenantID, liveUpdateName)
 	return nil
 }
 
@@ -139,6 +142,7 @@ func (s *Service) send(ctx context.Context, email, name string, role principal.R
 	if err != nil {
 		return nil, fmt.Errorf("store invitation: %w", err)
 	}
+	s.store.Announce(ctx, created.TenantID, liveUpdateName)
 	return created, nil
 }
 

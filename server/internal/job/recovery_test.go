@@ -2,11 +2,14 @@ package job_test
 
 import (
 	"context"
+	"fmt"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"entente/server/internal/job"
 	"entente/server/internal/testutil"
@@ -99,4 +102,25 @@ func TestTaskIsSkippedWhileAnotherInstanceRunsIt(t *testing.T) {
 
 	require.NoError(t, second.RunTask(t.Context(), taskName))
 	assert.Equal(t, 1, secondRunCount)
+}
+
+func TestMoreTasksThanConnectionsAllFinish(t *testing.T) {
+	server := testutil.GetServer(t)
+	runner := createRunner(t, job.Kind[string]{})
+	names := make([]string, 2*server.Config.Database.MaxConnections)
+	for index := range names {
+		names[index] = fmt.Sprint("test-task-", index)
+		runner.Schedule(names[index], "@yearly", func(ctx context.Context) error {
+			return server.DB.WithContext(ctx).Exec("SELECT 1").Error
+		})
+	}
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+
+	var group errgroup.Group
+	for _, name := range names {
+		group.Go(func() error { return runner.RunTask(ctx, name) })
+	}
+
+	assert.NoError(t, group.Wait())
 }

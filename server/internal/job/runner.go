@@ -10,6 +10,7 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 	"github.com/robfig/cron/v3"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"entente/server/internal/config"
@@ -18,11 +19,12 @@ import (
 )
 
 const (
-	taskType          = "job"
-	workerCount       = 4
-	taskCheckInterval = 100 * time.Millisecond
-	wakeTimeout       = 3 * time.Second
-	maxJobDuration    = 24 * time.Hour
+	taskType           = "job"
+	workerCount        = 4
+	connectionsPerTask = 4
+	taskCheckInterval  = 100 * time.Millisecond
+	wakeTimeout        = 3 * time.Second
+	maxJobDuration     = 24 * time.Hour
 )
 
 // Dependencies holds what a Runner needs.
@@ -44,8 +46,11 @@ type Runner struct {
 	server    *asynq.Server
 	scheduler *cron.Cron
 
-	kinds       map[string]registeredKind
-	tasks       map[string]recurringTask
+	kinds map[string]registeredKind
+	tasks map[string]recurringTask
+	// taskSlots bounds the running tasks. Each holds a connection for its lock and needs others for
+	// its work, so without a bound they could exhaust the pool and wait for one another.
+	taskSlots   *semaphore.Weighted
 	finishRules []func(tx *record.Tx, finished *Job) error
 
 	// runContext is the parent of all work; Stop cancels it.
@@ -62,9 +67,10 @@ func NewRunner(dependencies Dependencies) *Runner {
 		files:      dependencies.Files,
 		queueName:  dependencies.Config.RedisNamespace + ":" + getDatabaseName(dependencies.DB),
 		client:     asynq.NewClientFromRedisClient(dependencies.Redis),
-		scheduler:  cron.New(cron.WithLocation(time.UTC)),
+		scheduler:  cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger))),
 		kinds:      map[string]registeredKind{},
 		tasks:      map[string]recurringTask{},
+		taskSlots:  semaphore.NewWeighted(int64(max(1, dependencies.Config.Database.MaxConnections/connectionsPerTask))),
 		runContext: runContext,
 		cancelRuns: cancelRuns,
 	}

@@ -58,6 +58,10 @@ func (r *Runner) RunTask(ctx context.Context, name string) (err error) {
 	if !isScheduled {
 		return fmt.Errorf("task %q is not scheduled", name)
 	}
+	if err := r.taskSlots.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait to run task %s: %w", name, err)
+	}
+	defer r.taskSlots.Release(1)
 	defer func() {
 		if recovered := recover(); recovered != nil {
 			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())

@@ -3,6 +3,7 @@ package mailertest
 
 import (
 	"bytes"
+	"errors"
 	"io"
 	"net"
 	"slices"
@@ -61,9 +62,13 @@ func Listen() (*Server, func() error, error) {
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- smtpServer.Serve(listener) }()
 	stop := func() error {
-		err := listener.Close()
-		<-serveResult
-		return err
+		if err := listener.Close(); err != nil {
+			return err
+		}
+		if err := <-serveResult; !errors.Is(err, net.ErrClosed) {
+			return err
+		}
+		return nil
 	}
 	return server, stop, nil
 }

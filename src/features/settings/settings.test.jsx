@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { TEST_USER } from '../../testing/records';
+import { renderApp } from '../../testing/renderApp';
+
+const PREFERENCES_PATH = `/preferences/${TEST_USER.id}`;
+
+const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+function renderPasswordScreen(hasPassword, options) {
+  return renderApp({
+    route: ['Password'],
+    prepare: ({ network }) => network.respondTo('GET', '/auth/password', { body: { hasPassword } }),
+    ...options,
+  });
+}
+
+test('saves the attention threshold as a number', async () => {
+  const { network } = await renderApp({ route: ['AttentionThreshold'] });
+
+  await userEvent.press(await screen.findByRole('radio', { name: '1 month' }));
+  await press('Save');
+
+  await waitFor(() => expect(network.listRequests('PATCH', PREFERENCES_PATH)).toHaveLength(1));
+  expect(network.listRecords('preferences')[0].attentionThresholdDays).toBe(30);
+});
+
+test('refuses an attention threshold below seven days', async () => {
+  await renderApp({ route: ['AttentionThreshold'] });
+
+  await fill('Days without contact', '6');
+  await press('Save');
+
+  expect(await screen.findByText('Enter a whole number from 7 to 365.')).toBeOnTheScreen();
+});
+
+test('shows a wrong current password under its field', async () => {
+  const { network } = await renderPasswordScreen(true);
+  const fieldErrors = { currentPassword: 'Not your password.' };
+  const body = { code: 'validation_failed', message: 'Invalid.', fieldErrors };
+  network.respondTo('POST', '/auth/password', { status: 422, body });
+
+  await fill('Current password', 'wrong');
+  await fill('New password', 'another long password');
+  await press('Save');
+
+  expect(await screen.findByText('Not your password.')).toBeOnTheScreen();
+});
+
+test('asks a user without a password only for a new one', async () => {
+  await renderPasswordScreen(false);
+
+  expect(await screen.findByText(/You sign in with an e-mailed code/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Current password')).not.toBeOnTheScreen();
+});
+
+test('says that changing the password needs a connection while offline', async () => {
+  await renderPasswordScreen(true, { isOnline: false });
+
+  expect(await screen.findByText('Changing your password needs a connection.')).toBeOnTheScreen();
+});
+
+test('warns about unsynced edits before signing out', async () => {
+  const app = await renderApp({ route: ['Settings'], isOnline: false });
+  await act(() => app.getAccount().recordWriter.createRecord('contacts', { lastName: 'Berg' }));
+
+  await press('Sign out');
+
+  expect(await screen.findByText('Sign out and lose 1 change?')).toBeOnTheScreen();
+});
+
+test('shows Admin in More only to an admin', async () => {
+  await renderApp({ role: 'manager', route: ['Main', { screen: 'More' }] });
+
+  expect(await screen.findByRole('button', { name: /Settings/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Admin/ })).not.toBeOnTheScreen();
+});
