@@ -29,6 +29,7 @@ const contract = buildDocument({ title: 'Überlassung contract', category: 'Cont
 const report = buildDocument({ title: 'Report', createdBy: TEST_COLLEAGUE.id });
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const openContract = async () => userEvent.press(await screen.findByText(contract.title));
 
 async function renderDocuments(documents = [contract, report], options = {}) {
   const records = { organizations: [organization], documents };
@@ -67,11 +68,11 @@ test('leaves the files of archived mail out of the list', async () => {
 
 test('opens a document again offline without a second download', async () => {
   const { platform, setOnline } = await renderDocuments();
-  await press(/Überlassung contract/);
+  await openContract();
   await waitFor(() => expect(platform.files.open).toHaveBeenCalledTimes(1));
   await setOnline(false);
 
-  await press(/Überlassung contract/);
+  await openContract();
 
   await waitFor(() => expect(platform.files.open).toHaveBeenCalledTimes(2));
   expect(platform.files.download).toHaveBeenCalledTimes(1);
@@ -80,7 +81,7 @@ test('opens a document again offline without a second download', async () => {
 test('says that a document that was never opened needs a connection', async () => {
   await renderDocuments([contract], { isOnline: false });
 
-  await press(/Überlassung contract/);
+  await openContract();
 
   expect(await screen.findByText(/isn’t on your phone yet/)).toBeOnTheScreen();
 });
