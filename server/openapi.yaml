@@ -18,6 +18,120 @@ paths:
           description: Both answer.
         default:
           $ref: "#/components/responses/Error"
+  /acquaintances:
+    get:
+      operationId: listAcquaintances
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AcquaintancePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createAcquaintance
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcquaintanceCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acquaintance"
+        default:
+          $ref: "#/components/responses/Error"
+  /acquaintances/{id}:
+    get:
+      operationId: getAcquaintance
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acquaintance"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateAcquaintance
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcquaintancePatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acquaintance"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteAcquaintance
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /acquaintances/{id}/restore:
+    post:
+      operationId: restoreAcquaintance
+      tags:
+        - records
+      x-entity: acquaintances
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acquaintance"
+        default:
+          $ref: "#/components/responses/Error"
   /activities:
     get:
       operationId: listActivities
@@ -4484,6 +4598,113 @@ components:
         - danger
         - info
         - neutral
+    Acquaintance:
+      type: object
+      description: A colleague knows a contact. The app shows these as "Known by".
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - contactId
+        - userId
+        - since
+        - source
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        since:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
+        source:
+          type: string
+          enum:
+            - manual
+            - linkedin
+          readOnly: true
+    AcquaintancePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Acquaintance"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    AcquaintanceCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - contactId
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: Defaults to the caller.
+        since:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
+    AcquaintancePatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        since:
+          type: string
+          format: date
+          nullable: true
+          description: Null when unknown.
     Activity:
       type: object
       x-go-type: record.JSON
@@ -9781,6 +10002,7 @@ components:
         - country
         - currency
         - timeZone
+        - feedsEnabled
         - logo
       properties:
         id:
@@ -9830,6 +10052,9 @@ components:
           type: string
           maxLength: 100
           description: An IANA time zone name.
+        feedsEnabled:
+          type: boolean
+          description: Lets the server fetch the followed feeds.
         logo:
           type: string
           readOnly: true
@@ -9890,3 +10115,6 @@ components:
           type: string
           maxLength: 100
           description: An IANA time zone name.
+        feedsEnabled:
+          type: boolean
+          description: Lets the server fetch the followed feeds.

@@ -13,6 +13,7 @@ x-entities:
       country: { type: string, maxLength: 2, description: An ISO 3166-1 alpha-2 code. }
       currency: { type: string, maxLength: 3, description: An ISO 4217 code. }
       timeZone: { type: string, maxLength: 100, description: An IANA time zone name. }
+      feedsEnabled: { type: boolean, description: Lets the server fetch the followed feeds. }
       logo: { type: string, readOnly: true, description: Empty or a PNG data URI. }
 paths:
   /workspace-logo:

@@ -18,6 +18,7 @@ import { remindersFeature } from '../features/reminders';
 import { salesFeature } from '../features/sales';
 import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
+import { socialFeature } from '../features/social';
 
 /**
  * What a feature adds to the app. Any other property is a list for the extension point of that
@@ -53,4 +54,5 @@ export const features = [
   adminFeature,
   aboutFeature,
   gettingStartedFeature,
+  socialFeature,
 ];

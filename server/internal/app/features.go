@@ -19,6 +19,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.relationHandlers = a.wireRelations()
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
+	a.wireSocial()
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}

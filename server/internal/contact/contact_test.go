@@ -37,7 +37,7 @@ func TestCreateNormalizesFields(t *testing.T) {
 	assert.Subset(t, actual, object{
 		"firstName": "Zoë", "lastName": "de Brûlé", "sortKey": "de brule zoe", "email": "zoe@kade.example",
 		"country": "NL", "otherEmails": []any{"z@molen.example"},
-		"socialUrls": map[string]any{"linkedin": "https://linkedin.com/in/zoe"},
+		"socialUrls": map[string]any{"linkedin": "https://www.linkedin.com/in/zoe"},
 	})
 }
 

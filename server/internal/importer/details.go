@@ -13,6 +13,7 @@ import (
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/relation"
+	"entente/server/internal/socialprofile"
 	"entente/server/internal/textnorm"
 )
 
@@ -55,18 +56,14 @@ func (b *batch) applyDetails(row *rowResult, details *relation.Details, isExport
 
 func applySocialURLs(row *rowResult, details *relation.Details) {
 	for _, text := range row.Lists["socialUrls"] {
-		address, isValid := textnorm.NormalizeURL(text)
-		if !isValid || !strings.Contains(address, ".") {
+		link, isValid := socialprofile.Parse(text)
+		if !isValid {
 			row.addWarning("“%s” isn't a web address, so it is left out.", text)
-			continue
-		}
-		if slices.Contains(slices.Collect(maps.Values(details.SocialURLs)), address) {
 			continue
 		}
 		socialURLs := database.Map[string]{}
 		maps.Copy(socialURLs, details.SocialURLs)
-		network, _ := identifyProfile(address)
-		socialURLs[network] = address
+		socialprofile.Add(socialURLs, link)
 		details.SocialURLs = socialURLs
 	}
 }

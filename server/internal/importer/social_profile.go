@@ -2,55 +2,22 @@ package importer
 
 import (
 	"fmt"
-	"net/url"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"entente/server/internal/contact"
 	"entente/server/internal/database"
 	"entente/server/internal/record"
-	"entente/server/internal/textnorm"
+	"entente/server/internal/socialprofile"
 )
 
-// otherNetwork is the key in socialUrls of an address that is on no known network.
-const otherNetwork = "website"
-
-var networksByDomain = map[string]string{
-	"linkedin.com": "linkedin", "x.com": "x", "twitter.com": "x", "facebook.com": "facebook", "instagram.com": "instagram",
-	"bsky.app": "bluesky", "youtube.com": "youtube", "github.com": "github", "xing.com": "xing",
-}
-
-// identifyProfile returns the network of address, and a key that is equal for every spelling of one
-// person's profile. The key is empty for a page that several people can share.
-func identifyProfile(address string) (network, profileKey string) {
-	normalized, _ := textnorm.NormalizeURL(address)
-	parsed, err := url.Parse(strings.ToLower(normalized))
-	if err != nil {
-		return otherNetwork, ""
-	}
-	hostLabels := strings.Split(parsed.Hostname(), ".")
-	network = networksByDomain[strings.Join(hostLabels[max(len(hostLabels)-2, 0):], ".")]
-	path := strings.Trim(parsed.Path, "/")
-	switch {
-	case network == "" && strings.HasPrefix(path, "@"):
-		return "mastodon", parsed.Hostname() + "/" + path
-	case network == "":
-		return otherNetwork, ""
-	case path == "" || network == "linkedin" && !strings.HasPrefix(path, "in/"):
-		return network, ""
-	default:
-		// Facebook identifies a profile without a user name by this parameter.
-		return network, network + "/" + path + "?" + parsed.Query().Get("id")
-	}
-}
-
+// listProfileKeys returns the canonical URL of each address that identifies one person.
 func listProfileKeys(addresses []string) []string {
 	var keys []string
 	for _, address := range addresses {
-		if _, key := identifyProfile(address); key != "" {
-			keys = append(keys, key)
+		if link, _ := socialprofile.Parse(address); link.IsPersonal() {
+			keys = append(keys, link.URL)
 		}
 	}
 	return keys
@@ -85,8 +52,7 @@ func (b *batch) loadProfiles() error {
 	b.contactIDsByProfile = map[string]uuid.UUID{}
 	for _, profile := range profiles {
 		for _, address := range profile.SocialURLs {
-			_, key := identifyProfile(address)
-			b.contactIDsByProfile[key] = profile.ID
+			b.contactIDsByProfile[address] = profile.ID
 		}
 	}
 	return nil

@@ -10,6 +10,7 @@ import (
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/database"
+	"entente/server/internal/socialprofile"
 	"entente/server/internal/textnorm"
 )
 
@@ -68,16 +69,15 @@ func normalizeSocialURLs(urls database.Map[string], fields apperror.Fields) data
 	if len(urls) == 0 {
 		return nil
 	}
-	normalizedURLs := database.Map[string]{}
+	lowerCased := map[string]string{}
 	for network, text := range urls {
 		network = strings.ToLower(network)
-		normalized, isValid := textnorm.NormalizeURL(text)
-		fields.Check(isValid && networkNamePattern.MatchString(network), "socialUrls", MessageInvalidURL)
-		if normalized != "" {
-			normalizedURLs[network] = normalized
-		}
+		fields.Check(networkNamePattern.MatchString(network), "socialUrls", MessageInvalidURL)
+		lowerCased[network] = text
 	}
-	return normalizedURLs
+	normalized, isValid := socialprofile.NormalizeAll(lowerCased)
+	fields.Check(isValid, "socialUrls", MessageInvalidURL)
+	return normalized
 }
 
 func isCountryCode(code string) bool {

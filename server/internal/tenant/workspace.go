@@ -31,6 +31,8 @@ type Workspace struct {
 	// Currency is the base currency of all totals.
 	Currency string `json:"currency"`
 	TimeZone string `json:"timeZone"`
+	// FeedsEnabled lets the server contact the sites whose feeds the users follow.
+	FeedsEnabled bool `json:"feedsEnabled"`
 	// Logo is empty or a PNG data URI, which lets the app show it offline.
 	Logo string `json:"logo" record:"derived"`
 }

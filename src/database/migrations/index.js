@@ -2,6 +2,7 @@ import { syncMigration } from './001-sync';
 import { relationsMigration } from './002-relations';
 import { salesMigration } from './003-sales';
 import { documentsMigration } from './003-documents';
+import { socialMigration } from './004-social';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -13,4 +14,5 @@ export const migrations = [
   relationsMigration,
   salesMigration,
   documentsMigration,
+  socialMigration,
 ];

@@ -1,0 +1,3 @@
+import { socialEntities } from './entities';
+
+export const socialFeature = { entities: socialEntities };
