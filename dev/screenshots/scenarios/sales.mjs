@@ -19,6 +19,7 @@ async function openSale(page, api, title) {
 
 async function openFromMenu(page, name) {
   await getButton(page, 'Reports and lists').click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await page.getByRole('dialog').getByRole('button', { name }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -38,6 +39,7 @@ test.describe('as a sales lead', () => {
     await getButton(page, /^Period:/).click();
     await capture('cockpit-period');
     await page.getByRole('radio', { name: 'This year' }).click();
+    await expect(getButton(page, /^Dec \d+:/)).toBeVisible();
     await capture('cockpit-year');
     await scrollDown(page, 700);
     await capture('cockpit-targets');
@@ -101,7 +103,8 @@ test('monitor and list', async ({ page, capture }) => {
   await capture('monitor');
   await getButton(page, 'Date: Fleet sensors').click();
   await capture('follow-up-sheet');
-  await openSales(page, 'List');
+  await getButton(page, 'Dismiss').click({ position: { x: 20, y: 20 } });
+  await page.getByRole('tab', { name: 'List' }).click();
   await expect(page.getByText(/^\d+ sales$/)).toBeVisible();
   await capture('list');
   await getButton(page, /^Fleet sensors/).click({ delay: 700 });

@@ -6,7 +6,7 @@ const CLOSED_SALE_COUNT = 96;
 const OPEN_SALE_COUNT = 27;
 const OPEN_STAGES = ['lead', 'proposal', 'negotiation'];
 const PROBABILITIES = { lead: [10, 20, 25], proposal: [40, 50], negotiation: [70, 80] };
-const MONTHLY_TARGETS = { sanne: '48000', daan: '36000', manager: '14000' };
+const MONTHLY_TARGETS = { sanne: '48000', daan: '36000', manager: '12000' };
 
 const getMorning = (dayOffset) => getInstant(dayOffset, '00:30');
 
@@ -66,7 +66,7 @@ async function createSaleWithHistory(context, fields, steps, openedDay, lastDay)
 function createClosedSale(context, random, index, lostReasons) {
   const closedDay = -Math.floor((index * 365) / CLOSED_SALE_COUNT);
   const openedDay = closedDay - random.getInteger(18, 95);
-  const isWon = index % 7 < 4;
+  const isWon = (index * 5) % 7 < 4;
   const passedStages = OPEN_STAGES.slice(1, isWon ? 3 : random.getInteger(1, 3));
   const outcome = isWon
     ? { stage: 'won' }

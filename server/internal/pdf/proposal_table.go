@@ -10,6 +10,8 @@ import (
 // Distances in millimetres.
 const (
 	cellPadding     = 2.5
+	quantityWidth   = 19.0
+	unitPriceWidth  = 25.0
 	headerRowHeight = 8.0
 	totalsWidth     = 84.0
 	totalsRowHeight = 6.0
@@ -30,8 +32,8 @@ type priceTable struct {
 
 func newPriceTable(page *layout, proposal Proposal) priceTable {
 	columns := []figureColumn{
-		{"QUANTITY", 22, func(line ProposalLine) string { return line.Quantity.String() + " " + line.Unit }},
-		{"UNIT PRICE", 25, func(line ProposalLine) string { return money.Format(line.UnitPrice, proposal.Currency) }},
+		{"QUANTITY", quantityWidth, func(line ProposalLine) string { return line.Quantity.String() }},
+		{"UNIT PRICE", unitPriceWidth, func(line ProposalLine) string { return money.Format(line.UnitPrice, proposal.Currency) }},
 	}
 	if slices.ContainsFunc(proposal.Lines, func(line ProposalLine) bool { return !line.DiscountPercent.IsZero() }) {
 		columns = append(columns, figureColumn{"DISCOUNT", 20, formatDiscount})
@@ -92,8 +94,11 @@ func (table priceTable) drawHeader() {
 func (table priceTable) measureRow(line ProposalLine) float64 {
 	nameLines := table.page.wrapText(line.Name, strongStyle, table.itemBox.width)
 	descriptionLines := table.page.wrapText(line.Description, captionStyle, table.itemBox.width)
-	return float64(max(1, len(nameLines)))*strongStyle.lineHeight +
-		float64(len(descriptionLines))*captionStyle.lineHeight + 2*cellPadding
+	height := float64(max(1, len(nameLines)))*strongStyle.lineHeight + float64(len(descriptionLines))*captionStyle.lineHeight
+	if line.Unit != "" {
+		height = max(height, bodyStyle.lineHeight+captionStyle.lineHeight)
+	}
+	return height + 2*cellPadding
 }
 
 func (table priceTable) drawRow(line ProposalLine) {
@@ -102,6 +107,10 @@ func (table priceTable) drawRow(line ProposalLine) {
 	descriptionY := page.drawText(line.Name, strongStyle, table.itemBox, textY)
 	page.drawText(line.Description, captionStyle, table.itemBox, descriptionY)
 	table.drawFigures(bodyStyle, textY, func(column figureColumn) string { return column.formatValue(line) })
+	if line.Unit != "" {
+		unitBox := textBox{table.itemBox.x + table.itemBox.width, quantityWidth + unitPriceWidth, "R"}
+		page.drawFigure("per "+line.Unit, captionStyle, unitBox, textY+bodyStyle.lineHeight)
+	}
 	page.y += table.measureRow(line)
 	page.drawRule(pageMargin, page.y, page.contentWidth, borderColor)
 }

@@ -20,25 +20,12 @@ const (
 	pollingInterval = 20 * time.Millisecond
 )
 
-func runJob(t *testing.T, client *testutil.Client, version object, action string) object {
-	t.Helper()
-	job := client.Post("/proposals/"+version.GetID()+"/"+action, nil).RequireStatus(http.StatusAccepted).GetObject()
-	require.Eventually(t, func() bool {
-		job = client.Get("/jobs/" + job.GetID()).GetObject()
-		return job["status"] == "done"
-	}, jobTimeout, pollingInterval)
-	return job
+func startJob(client *testutil.Client, version object, action string) string {
+	return runAction(client, version, action, nil).RequireStatus(http.StatusAccepted).GetObject().GetID()
 }
 
-func storeDocument(t *testing.T, client *testutil.Client, version object) string {
-	t.Helper()
-	return runJob(t, client, version, "store").GetObject("result").GetString("documentId")
-}
-
-func readFirstPage(t *testing.T, client *testutil.Client, linkPath string) []string {
-	t.Helper()
-	link := client.Get(linkPath).RequireStatus(http.StatusOK).GetObject()
-	return pdftest.ExtractPages(t, client.Get(link.GetString("url")).RequireStatus(http.StatusOK).Body)[0]
+func storeDocument(client *testutil.Client, version object) string {
+	return client.WaitUntilDone("/jobs/" + startJob(client, version, "store")).GetObject("result").GetString("documentId")
 }
 
 func TestRenderJobProducesThePDF(t *testing.T) {
@@ -46,10 +33,10 @@ func TestRenderJobProducesThePDF(t *testing.T) {
 	client := testutil.CreateTenant(t).Sales
 	draft := createDraft(client, createSale(client).GetID(), "10.01")
 
-	job := runJob(t, client, draft, "render")
+	content := client.DownloadJobFile(startJob(client, draft, "render"))
 
 	expected := []string{"Proposal " + draft.GetString("number"), "O'Dell & Zn", "2611 AA Delft", "€25.03", "€30.29"}
-	assert.Subset(t, readFirstPage(t, client, "/jobs/"+job.GetID()+"/download-url"), expected)
+	assert.Subset(t, pdftest.ExtractPages(t, content)[0], expected)
 }
 
 func TestMarkSentStoresThePDFOnTheSale(t *testing.T) {
@@ -71,9 +58,9 @@ func TestSentVersionKeepsOneDocument(t *testing.T) {
 	client := testutil.CreateTenant(t).Sales
 	sent := createSentProposal(client, createSale(client).GetID(), "10")
 
-	documentID := storeDocument(t, client, sent)
+	documentID := storeDocument(client, sent)
 
-	assert.Equal(t, documentID, storeDocument(t, client, sent))
+	assert.Equal(t, documentID, storeDocument(client, sent))
 	assert.Len(t, client.ListRecords("documents"), 1)
 }
 
@@ -81,7 +68,7 @@ func TestEditingADraftDeletesItsDocument(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales
 	draft := createDraft(client, createSale(client).GetID(), "10")
-	storeDocument(t, client, draft)
+	storeDocument(client, draft)
 
 	actual := client.UpdateRecord("proposals", draft, object{"lines": buildLines("8")})
 
@@ -93,7 +80,7 @@ func TestMailingADraftsDocumentMarksItSent(t *testing.T) {
 	t.Parallel()
 	tenant := testutil.CreateTenant(t)
 	draft := createDraft(tenant.Sales, createSale(tenant.Sales).GetID(), "10")
-	documentID := storeDocument(t, tenant.Sales, draft)
+	documentID := storeDocument(tenant.Sales, draft)
 
 	require.NoError(t, tenant.Server.Store.Write(tenant.Sales.NewContext(), func(tx *record.Tx) error {
 		return proposal.MarkSentByDocument(tx, uuid.MustParse(documentID))

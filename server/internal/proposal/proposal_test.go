@@ -24,7 +24,7 @@ func createDraft(client *testutil.Client, saleID, unitPrice string) object {
 	return client.CreateRecord("proposals", object{"saleId": saleID, "lines": buildLines(unitPrice)})
 }
 
-func runAction(client *testutil.Client, proposal object, action string, body object) *testutil.Response {
+func runAction(client *testutil.Client, proposal object, action string, body any) *testutil.Response {
 	return client.Post("/proposals/"+proposal.GetID()+"/"+action, body)
 }
 

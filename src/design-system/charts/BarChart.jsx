@@ -11,6 +11,7 @@ const SINGLE_ROW_PLOT_HEIGHT = 112;
 const WRAPPED_PLOT_HEIGHT = 64;
 const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 2;
+const MARKER_WIDTH = 1.5;
 
 function splitIntoRows(bars) {
   // Seven bars fit the narrowest phone, so that a week stays on one row.
@@ -42,8 +43,7 @@ export function BarChart({ bars, onPressBar }) {
         <View key={rowIndex} style={styles.row}>
           {row.map((bar) => (
             <ChartTarget key={bar.key} item={bar} onPress={onPressBar} style={columnStyle}>
-              <ColumnText color="textSecondary">{bar.valueLabel}</ColumnText>
-              <BarMarks bar={bar} axisMaximum={axisMaximum} plotHeight={plotHeight} />
+              <Plot bar={bar} axisMaximum={axisMaximum} plotHeight={plotHeight} />
               <ColumnText color="textTertiary">{bar.label}</ColumnText>
             </ChartTarget>
           ))}
@@ -53,34 +53,56 @@ export function BarChart({ bars, onPressBar }) {
   );
 }
 
-function ColumnText({ color, children }) {
+function ColumnText({ color, style, children }) {
   return (
-    <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={style}>
       {children}
     </Text>
   );
 }
 
-function BarMarks({ bar, axisMaximum, plotHeight }) {
+/** The figure sits on its bar, and covers the marker line where the two meet. */
+function Plot({ bar, axisMaximum, plotHeight }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const markerHeight = ((bar.markerValue ?? 0) / axisMaximum) * plotHeight;
+
+  return (
+    <View style={[styles.plot, { minHeight: markerHeight + MARKER_WIDTH }]}>
+      {markerHeight > 0 ? (
+        <View style={[styles.marker, { bottom: markerHeight }]}>
+          <Svg width="100%" height={MARKER_WIDTH}>
+            <Line
+              x1="0"
+              x2="100%"
+              y1={MARKER_WIDTH / 2}
+              y2={MARKER_WIDTH / 2}
+              stroke={colors.textTertiary}
+              strokeWidth={MARKER_WIDTH}
+              strokeDasharray="4 3"
+            />
+          </Svg>
+        </View>
+      ) : null}
+      <ColumnText color="textSecondary" style={styles.valueLabel}>
+        {bar.valueLabel}
+      </ColumnText>
+      <Segments bar={bar} axisMaximum={axisMaximum} plotHeight={plotHeight} />
+    </View>
+  );
+}
+
+function Segments({ bar, axisMaximum, plotHeight }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const segments = stackSegments(bar.segments, axisMaximum);
-  const markerHeight = ((bar.markerValue ?? 0) / axisMaximum) * plotHeight;
-  const barHeight = (sumSegments(bar.segments) / axisMaximum) * plotHeight;
-  const height = Math.max(barHeight, markerHeight) + MIN_SEGMENT_HEIGHT;
+  const height = (sumSegments(bar.segments) / axisMaximum) * plotHeight + MIN_SEGMENT_HEIGHT;
 
   return (
-    <View style={styles.marks}>
+    <View style={styles.segments}>
       <Svg width="100%" height={height}>
         {segments.length === 0 ? (
-          <Rect
-            x="14%"
-            y={height - MIN_SEGMENT_HEIGHT}
-            width="72%"
-            height={MIN_SEGMENT_HEIGHT}
-            rx={1.5}
-            fill={colors.border}
-          />
+          <Rect width="100%" height={height} rx={height / 2} fill={colors.border} />
         ) : null}
         {segments.map((segment) => {
           const gap = segment.start > 0 ? SEGMENT_GAP : 0;
@@ -88,9 +110,8 @@ function BarMarks({ bar, axisMaximum, plotHeight }) {
           return (
             <Rect
               key={segment.index}
-              x="14%"
               y={height - segment.start * plotHeight - gap - segmentHeight}
-              width="72%"
+              width="100%"
               height={segmentHeight}
               rx={Math.min(6, segmentHeight / 2)}
               fill={colors[segment.tone]}
@@ -98,25 +119,22 @@ function BarMarks({ bar, axisMaximum, plotHeight }) {
             />
           );
         })}
-        {markerHeight > 0 ? (
-          <Line
-            x1="4%"
-            x2="96%"
-            y1={height - markerHeight}
-            y2={height - markerHeight}
-            stroke={colors.textPrimary}
-            strokeWidth={1.5}
-            strokeDasharray="4 3"
-          />
-        ) : null}
       </Svg>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   chart: { gap: spacing.lg },
   row: { flexDirection: 'row' },
   column: { alignItems: 'center', justifyContent: 'flex-end', minHeight: 48 },
-  marks: { width: '100%', maxWidth: 64, marginBottom: spacing.sm },
+  plot: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginBottom: spacing.sm,
+  },
+  marker: { position: 'absolute', left: 0, right: 0 },
+  valueLabel: { paddingHorizontal: spacing.xxs, backgroundColor: colors.surface },
+  segments: { width: '72%', maxWidth: 46 },
 }));

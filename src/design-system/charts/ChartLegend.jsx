@@ -36,6 +36,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
-  marker: { width: 12, height: 2, backgroundColor: colors.textPrimary },
+  marker: { width: 12, height: 2, backgroundColor: colors.textTertiary },
   muted: { opacity: MUTED_OPACITY },
 }));

@@ -55,7 +55,7 @@ function Track({ bar, axisMaximum }) {
           width={MARKER_WIDTH}
           height={height}
           rx={1}
-          fill={colors.textPrimary}
+          fill={colors.textSecondary}
         />
       ) : null}
     </Svg>

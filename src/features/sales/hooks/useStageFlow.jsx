@@ -2,10 +2,8 @@ import { useState } from 'react';
 
 import { SelectSheet } from '../../../design-system';
 import { LostSheet, WonSheet } from '../components/ClosingSheets';
-import { isOpenStage, STAGE_DETAILS, STAGES } from '../rules/stages';
+import { isOpenStage, STAGE_OPTIONS } from '../rules/stages';
 import { useSaleActions } from './useSaleActions';
-
-const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, ...STAGE_DETAILS[stage] }));
 
 /**
  * Moves sales between stages, and asks what closing one needs. The caller renders `sheets`.

@@ -15,6 +15,8 @@ export const STAGE_DETAILS = {
   lost: { label: 'Lost', icon: 'close-circle-outline', tone: 'danger', probability: 0 },
 };
 
+export const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, ...STAGE_DETAILS[stage] }));
+
 export function isOpenStage(stage) {
   return OPEN_STAGES.includes(stage);
 }

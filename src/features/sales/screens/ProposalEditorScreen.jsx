@@ -73,6 +73,7 @@ function ProposalEditor({ draft, source, sale }) {
     defaultValues: pickFormValues(EMPTY_VALUES, source),
   });
   const { currency } = source;
+  const newTitle = source.lines ? 'New version' : 'New proposal';
 
   async function saveProposal(values) {
     // The server would copy the amount too, but then later offline edits of the sale would conflict.
@@ -92,7 +93,7 @@ function ProposalEditor({ draft, source, sale }) {
 
   return (
     <FormScreen
-      title={draft ? 'Edit proposal' : 'New proposal'}
+      title={draft ? 'Edit proposal' : newTitle}
       subtitle={sale.title}
       form={form}
       submitLabel="Save draft"

@@ -4,7 +4,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
-  FormChipsField,
   FormDateField,
   FormRecordField,
   FormScreen,
@@ -23,11 +22,9 @@ import { NoAccessScreen, WaitingScreen } from '../components/StateScreens';
 import { useLostReasonOptions } from '../hooks/useLostReasonOptions';
 import { useSalesPermissions } from '../hooks/useSalesPermissions';
 import { useSellerOptions } from '../hooks/useSellerOptions';
-import { getProbabilityInStage, isOpenStage, STAGE_DETAILS, STAGES } from '../rules/stages';
+import { getProbabilityInStage, isOpenStage, STAGE_DETAILS, STAGE_OPTIONS } from '../rules/stages';
 import { toSaleFields, toSaleFormValues } from '../saleForm';
 import { saleSchema } from '../schema';
-
-const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_DETAILS[stage].label }));
 
 export function SaleEditorScreen({ route }) {
   const { id, initialValues } = route.params ?? {};
@@ -134,9 +131,10 @@ function StageFields({ sale }) {
 
   return (
     <>
-      <FormChipsField
+      <FormSelectField
         name="stage"
         label="Stage"
+        icon={STAGE_DETAILS[stage].icon}
         options={STAGE_OPTIONS}
         onValueChange={applyStage}
       />

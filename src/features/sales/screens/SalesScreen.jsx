@@ -88,7 +88,7 @@ export function SalesScreen({ navigation, route }) {
       />
       <OfflineBanner style={[styles.inset, styles.banner]} />
       {renderView()}
-      {canCreate && !isEmpty && !isDragging ? (
+      {canCreate && view !== 'cockpit' && !isEmpty && !isDragging ? (
         <FloatingButton label="Add a sale" onPress={() => navigation.navigate('SaleEditor')} />
       ) : null}
       <SalesMenu menu={menu} ownerId={ownerId} navigation={navigation} />

@@ -44,6 +44,6 @@ export function SelectionBar({ selection, sales }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  bar: { paddingLeft: spacing.xs, paddingRight: spacing.screen },
+  bar: { paddingVertical: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.screen },
   count: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { createThemedStyles, Icon, Text, useTheme } from '../../../../design-system';
 import { STAGE_DETAILS, STAGES } from '../../rules/stages';
@@ -7,16 +7,17 @@ import { TRAY_HEIGHT } from './dropTarget';
 import { PipelineCard } from './PipelineCard';
 
 // The card floats above the finger, so that it never covers the slot that it is dropped on.
-const CARD_OFFSET_Y = 124;
+const CARD_OFFSET_Y = 156;
 
 /** The card under the finger, and a tray with every stage, so that no drag has to scroll. */
 export function DragOverlay({ drag, position, cardWidth, today }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
   const cardStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: position.get().x - cardWidth / 2 },
-      { translateY: position.get().y - CARD_OFFSET_Y },
+      { translateX: clamp(position.get().x - cardWidth / 2, 0, windowWidth - cardWidth) },
+      { translateY: Math.max(position.get().y - CARD_OFFSET_Y, 0) },
       { rotate: '-2deg' },
       { scale: 0.92 },
     ],

@@ -1,12 +1,12 @@
 import { STAGES } from '../../rules/stages';
 
-export const COLUMN_GAP = 12;
+export const COLUMN_GAP = 16;
 export const BOARD_PADDING = 16;
 export const TRAY_HEIGHT = 92;
 
 /** Leaves the edge of the next column in view, which shows that the board scrolls. */
 export function getColumnWidth(windowWidth) {
-  return Math.min(Math.round(windowWidth * 0.77), 340);
+  return Math.min(Math.round(windowWidth * 0.76), 340);
 }
 
 /**

@@ -31,7 +31,12 @@ export function LineSheet({ line, currency, onRemove, ...sheetProps }) {
       <FormTextField name="description" label="Description" />
       <Inline align="flex-start">
         <FormTextField name="quantity" label="Quantity" type="decimal" style={styles.field} />
-        <FormTextField name="unit" label="Unit" autoCapitalize="none" style={styles.field} />
+        <FormTextField
+          name="unit"
+          label="Unit (optional)"
+          autoCapitalize="none"
+          style={styles.field}
+        />
       </Inline>
       <Inline align="flex-start">
         <FormTextField

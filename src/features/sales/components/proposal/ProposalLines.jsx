@@ -15,11 +15,11 @@ export function formatExactMoney(amount, currency) {
 }
 
 function describeLine({ quantity, unit, unitPrice, discountPercent, taxRate }, currency) {
-  const count = `${formatDecimal(quantity)} ${unit}`.trim();
+  const price = `${formatDecimal(quantity)} × ${formatMoney(unitPrice, currency)}`;
   return joinParts(
-    `${count} × ${formatMoney(unitPrice, currency)}`,
-    Number(discountPercent) > 0 && `${formatDecimal(discountPercent)}% off`,
-    `${formatDecimal(taxRate)}% tax`,
+    unit ? `${price} per ${unit}` : price,
+    Number(discountPercent) > 0 && `${formatDecimal(discountPercent)}%\u00a0off`,
+    `${formatDecimal(taxRate)}%\u00a0tax`,
   );
 }
 

@@ -41,7 +41,7 @@ export function CockpitView({ ownerId, onOwnerChange }) {
         <PeriodChip scope={scope} />
         <OwnerChip ownerId={ownerId} onChange={onOwnerChange} />
       </ChipRow>
-      <ReportScrollView query={query} hasFloatingButton>
+      <ReportScrollView query={query}>
         {(cockpit) => (
           <>
             <ForecastCard cockpit={cockpit} scope={scope} />

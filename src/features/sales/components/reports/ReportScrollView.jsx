@@ -11,7 +11,7 @@ import { useOutbox, useRefresh } from '../../../../sync';
 import { formatDateTime } from '../../../../utils/format';
 
 /** Calls `children(report)` once `query`, a stored server query, has data for its argument. */
-export function ReportScrollView({ query, hasFloatingButton, children }) {
+export function ReportScrollView({ query, children }) {
   const styles = useStyles();
   const { refreshing, onRefresh } = useRefresh();
   const hasUnsyncedSales = useOutbox().some(({ entity }) => entity === 'sales');
@@ -40,7 +40,6 @@ export function ReportScrollView({ query, hasFloatingButton, children }) {
 
   return (
     <ScreenScrollView
-      hasFloatingButton={hasFloatingButton}
       refreshing={refreshing}
       onRefresh={refreshReport}
       contentContainerStyle={styles.content}
