@@ -4,7 +4,7 @@ import { createFakeSqlite } from '../../../testing/createFakeSqlite';
 import { buildRecord, TEST_COLLEAGUE, TEST_WORKSPACE } from '../../../testing/records';
 import { getToday } from '../../../utils/format';
 import { listFlags } from '../rules/attention';
-import { buildSale, buildSalesRecord, getDate, organization } from '../testing';
+import { buildSale, buildSalesRecord, getDate, organization } from '../../../testing/sales';
 import { selectDueSales, selectMonitorPage } from './monitor';
 import { selectSalePage, selectSaleTotals } from './saleLists';
 

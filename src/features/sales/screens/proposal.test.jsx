@@ -4,12 +4,13 @@ import { renderApp } from '../../../testing/renderApp';
 import {
   buildSale,
   buildSalesRecord,
+  completeCreatedRecords,
   fillField,
   getDate,
   organization,
   pressElement,
   waitForRequestBody,
-} from '../testing';
+} from '../../../testing/sales';
 
 const sale = buildSale();
 const line = {
@@ -43,6 +44,7 @@ function renderRoute(route, records, options) {
   return renderApp({
     records: { organizations: [organization], sales: [sale], ...records },
     route,
+    prepare: ({ network }) => completeCreatedRecords(network, 'proposals'),
     ...options,
   });
 }
@@ -62,7 +64,7 @@ test('saving a draft makes its total before tax the amount of the sale', async (
   const app = await renderRoute(['ProposalEditor', { saleId: sale.id }], { products });
 
   await pressElement('button', 'Add a product');
-  await pressElement('radio', /^Sensor/);
+  await pressElement('radio', /Sensor/);
   await fillField('Quantity', '2.5');
   await pressElement('button', 'Add');
   await screen.findByText('€30.29');
@@ -80,7 +82,7 @@ test('a product’s price is converted to the currency of the sale', async () =>
   });
 
   await pressElement('button', 'Add a product');
-  await pressElement('radio', /^Sensor/);
+  await pressElement('radio', /Sensor/);
 
   expect(await screen.findByLabelText('Price (USD)')).toHaveDisplayValue('100');
 });

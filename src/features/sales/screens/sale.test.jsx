@@ -5,12 +5,13 @@ import { renderApp } from '../../../testing/renderApp';
 import {
   buildSale,
   buildSalesRecord,
+  completeCreatedRecords,
   fillField,
   getDate,
   organization,
   pressElement,
   waitForRequestBody,
-} from '../testing';
+} from '../../../testing/sales';
 
 function renderSale(sale, { routeName = 'SaleDetail', records, ...options } = {}) {
   return renderApp({
@@ -25,6 +26,7 @@ describe('the editor', () => {
     renderApp({
       records: { organizations: [organization] },
       route: ['SaleEditor', { initialValues }],
+      prepare: ({ network }) => completeCreatedRecords(network, 'sales'),
     });
 
   test('marks every required or invalid field', async () => {
@@ -59,7 +61,7 @@ describe('the editor', () => {
     const app = await renderSale(sale, { routeName: 'SaleEditor' });
 
     await pressElement('button', 'Stage, Lead');
-    await pressElement('radio', 'Won');
+    await pressElement('radio', /Won/);
     await pressElement('button', 'Save');
 
     const actual = await waitForRequestBody(app, 'PATCH', `/sales/${sale.id}`);
@@ -143,7 +145,7 @@ test('choosing a sale in the activity editor fills in its organization', async (
   });
 
   await pressElement('button', 'Sale, Choose');
-  await pressElement('button', /^Sensors/);
+  await pressElement('button', /Sensors/);
 
   expect(await screen.findByRole('button', { name: 'Organization, Molen' })).toBeOnTheScreen();
 });

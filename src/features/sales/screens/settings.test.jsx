@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../testing/renderApp';
-import { buildSalesRecord, fillField, pressElement, waitForRequestBody } from '../testing';
+import {
+  buildSalesRecord,
+  fillField,
+  pressElement,
+  waitForRequestBody,
+} from '../../../testing/sales';
 
 test('a team target can be set for every month until December', async () => {
   const app = await renderApp({ role: 'manager', route: ['SalesTargets'] });
@@ -9,7 +14,7 @@ test('a team target can be set for every month until December', async () => {
     await pressElement('button', 'Previous month');
   }
 
-  await pressElement('button', /^Team/);
+  await pressElement('button', /Team/);
   await fillField('Target (EUR)', '5000');
   await pressElement('switch', 'Each month until December');
   await pressElement('button', 'Save');
@@ -36,7 +41,7 @@ test('changing an exchange rate sends only the rate', async () => {
     route: ['ExchangeRates'],
   });
 
-  await pressElement('button', /^1 USD/);
+  await pressElement('button', /1 USD/);
   await fillField('EUR for 1 USD', '0,9137');
   await pressElement('button', 'Save');
 

@@ -53,7 +53,7 @@ export function DraggableCard({ sale, today, isDragged, dragHandlers, onChooseSt
   const isEditable = useSalesPermissions().canEdit(sale);
   const gesture = usePanGesture({
     enabled: isEditable,
-    runOnJS: true,
+    disableReanimated: true,
     activateAfterLongPress: LONG_PRESS_MS,
     onActivate: (event) => dragHandlers.startDrag(sale, event),
     onUpdate: dragHandlers.moveDrag,

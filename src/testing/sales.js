@@ -1,17 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
 
-import { buildRecord } from '../../testing/records';
-import { getToday } from '../../utils/format';
-import { salesEntities } from './entities';
-import { shiftDate } from './rules/dates';
+import { salesFeature } from '../features/sales';
+import { toDateString } from '../utils/format';
+import { buildRecord } from './records';
 
 export const organization = buildRecord('organizations', { name: 'Molen' });
 
 /** Returns the date `dayCount` days from today. */
-export const getDate = (dayCount) => shiftDate(getToday(), dayCount);
+export const getDate = (dayCount) => toDateString(addDays(new Date(), dayCount));
 
 export function buildSalesRecord(entityName, fields) {
-  const { defaults, deriveFields } = salesEntities.find(({ name }) => name === entityName);
+  const { defaults, deriveFields } = salesFeature.entities.find(({ name }) => name === entityName);
   const record = buildRecord(entityName, { ...defaults, ...fields });
   return { ...deriveFields?.(record), ...record };
 }
@@ -45,4 +45,12 @@ export async function fillField(label, text) {
 export async function waitForRequestBody(app, method, path) {
   await waitFor(() => expect(app.network.listRequests(method, path)).not.toHaveLength(0));
   return app.network.listRequests(method, path).at(-1).body;
+}
+
+/** Makes the fake server complete a new record of `entityName` with its read-only fields. */
+export function completeCreatedRecords(network, entityName) {
+  network.respondTo('POST', `/${entityName}`, ({ body }) => ({
+    status: 201,
+    body: network.changeRecord(entityName, buildSalesRecord(entityName, body)),
+  }));
 }
