@@ -1442,6 +1442,234 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Error"
+  /external-links:
+    get:
+      operationId: listExternalLinks
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExternalLinkPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createExternalLink
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ExternalLinkCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExternalLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /external-links/{id}:
+    get:
+      operationId: getExternalLink
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExternalLink"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateExternalLink
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ExternalLinkPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExternalLink"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteExternalLink
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /external-links/{id}/restore:
+    post:
+      operationId: restoreExternalLink
+      tags:
+        - records
+      x-entity: external-links
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExternalLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /favours:
+    get:
+      operationId: listFavours
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FavourPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createFavour
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FavourCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Favour"
+        default:
+          $ref: "#/components/responses/Error"
+  /favours/{id}:
+    get:
+      operationId: getFavour
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Favour"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateFavour
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FavourPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Favour"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteFavour
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /favours/{id}/restore:
+    post:
+      operationId: restoreFavour
+      tags:
+        - records
+      x-entity: favours
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Favour"
+        default:
+          $ref: "#/components/responses/Error"
   /imports:
     get:
       operationId: listImports
@@ -6182,6 +6410,254 @@ components:
           type: string
           format: date-time
           nullable: true
+    ExternalLink:
+      type: object
+      description: A button on every record of one type that opens it in another system.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - urlTemplate
+        - appliesTo
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 60
+        urlTemplate:
+          type: string
+          maxLength: 2000
+          description: An http or https URL with `{{field}}` tokens after its host.
+          example: https://erp.example/customers/{{id}}
+        appliesTo:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+    ExternalLinkPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/ExternalLink"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ExternalLinkCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+        - urlTemplate
+        - appliesTo
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 60
+        urlTemplate:
+          type: string
+          maxLength: 2000
+          description: An http or https URL with `{{field}}` tokens after its host.
+          example: https://erp.example/customers/{{id}}
+        appliesTo:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+    ExternalLinkPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 60
+        urlTemplate:
+          type: string
+          maxLength: 2000
+          description: An http or https URL with `{{field}}` tokens after its host.
+          example: https://erp.example/customers/{{id}}
+        appliesTo:
+          type: string
+          enum:
+            - org
+            - contact
+            - sale
+    Favour:
+      type: object
+      description: Something that we gave to a contact or received from them.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - contactId
+        - direction
+        - description
+        - date
+        - value
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+        direction:
+          type: string
+          enum:
+            - given
+            - received
+        description:
+          type: string
+          maxLength: 500
+        date:
+          type: string
+          format: date
+        value:
+          type: string
+          nullable: true
+          pattern: ^\d{1,12}(\.\d{1,3})?$
+          description: In the workspace's currency.
+    FavourPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Favour"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    FavourCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - contactId
+        - direction
+        - description
+        - date
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        direction:
+          type: string
+          enum:
+            - given
+            - received
+        description:
+          type: string
+          maxLength: 500
+        date:
+          type: string
+          format: date
+        value:
+          type: string
+          nullable: true
+          pattern: ^\d{1,12}(\.\d{1,3})?$
+          description: In the workspace's currency.
+    FavourPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+        direction:
+          type: string
+          enum:
+            - given
+            - received
+        description:
+          type: string
+          maxLength: 500
+        date:
+          type: string
+          format: date
+        value:
+          type: string
+          nullable: true
+          pattern: ^\d{1,12}(\.\d{1,3})?$
+          description: In the workspace's currency.
     ImportEntity:
       type: string
       enum:

@@ -17,6 +17,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.statusHandler = a.wireStatus()
 	all.accountHandlers = a.wireAccounts()
 	all.relationHandlers = a.wireRelations()
+	a.wirePlainEntities()
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
 	a.wireSocial()
