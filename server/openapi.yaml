@@ -1670,6 +1670,150 @@ paths:
                 $ref: "#/components/schemas/Favour"
         default:
           $ref: "#/components/responses/Error"
+  /feeds:
+    get:
+      operationId: listFeeds
+      tags:
+        - records
+      x-entity: feeds
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FeedPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createFeed
+      tags:
+        - records
+      x-entity: feeds
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FeedCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Feed"
+        default:
+          $ref: "#/components/responses/Error"
+  /feeds/{id}:
+    get:
+      operationId: getFeed
+      tags:
+        - records
+      x-entity: feeds
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Feed"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteFeed
+      tags:
+        - records
+      x-entity: feeds
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /feeds/{id}/restore:
+    post:
+      operationId: restoreFeed
+      tags:
+        - records
+      x-entity: feeds
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Feed"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts:
+    get:
+      operationId: listPosts
+      tags:
+        - records
+      x-entity: posts
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{id}:
+    get:
+      operationId: getPost
+      tags:
+        - records
+      x-entity: posts
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Error"
+  /feeds/{id}/refresh:
+    post:
+      operationId: refreshFeed
+      summary: Queues a fetch, also of a dead feed. Answers 429 within a minute of the last one.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The feed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Feed"
+        default:
+          $ref: "#/components/responses/Error"
   /imports:
     get:
       operationId: listImports
@@ -1954,6 +2098,112 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/DownloadLink"
+        default:
+          $ref: "#/components/responses/Error"
+  /job-suggestions:
+    get:
+      operationId: listJobSuggestions
+      tags:
+        - records
+      x-entity: job-suggestions
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobSuggestionPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /job-suggestions/{id}:
+    get:
+      operationId: getJobSuggestion
+      tags:
+        - records
+      x-entity: job-suggestions
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobSuggestion"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateJobSuggestion
+      tags:
+        - records
+      x-entity: job-suggestions
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobSuggestionPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobSuggestion"
+        default:
+          $ref: "#/components/responses/Error"
+  /linkedin/review:
+    post:
+      operationId: reviewLinkedInExport
+      summary: Matches the connections in a ZIP export or in Connections.csv. Stores nothing.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: The people in the file, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LinkedInReview"
+        default:
+          $ref: "#/components/responses/Error"
+  /linkedin/import:
+    post:
+      operationId: importLinkedInConnections
+      summary: Applies the user's choices in one transaction. Repeating it creates nothing.
+      x-max-body-bytes: 2097152
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LinkedInImport"
+      responses:
+        "200":
+          description: What was stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LinkedInImportResult"
         default:
           $ref: "#/components/responses/Error"
   /mailboxes:
@@ -6658,6 +6908,194 @@ components:
           nullable: true
           pattern: ^\d{1,12}(\.\d{1,3})?$
           description: In the workspace's currency.
+    Feed:
+      type: object
+      description: A followed feed of one contact or one organization.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - contactId
+        - organizationId
+        - url
+        - network
+        - title
+        - status
+        - statusMessage
+        - failingSince
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        url:
+          type: string
+          maxLength: 2000
+          description: A feed, a page that links to one, or a Mastodon, Bluesky or YouTube profile.
+        network:
+          type: string
+          readOnly: true
+          description: A key of socialUrls.
+        title:
+          type: string
+          readOnly: true
+        status:
+          type: string
+          enum:
+            - pending
+            - active
+            - failing
+            - dead
+          readOnly: true
+        statusMessage:
+          type: string
+          readOnly: true
+          description: Why the last fetch failed.
+        failingSince:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+    FeedPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Feed"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    FeedCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - url
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+        url:
+          type: string
+          maxLength: 2000
+          description: A feed, a page that links to one, or a Mastodon, Bluesky or YouTube profile.
+    Post:
+      type: object
+      description: A recent item of a feed, as plain text.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - feedId
+        - title
+        - text
+        - url
+        - publishedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        feedId:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+          description: Empty or an http(s) URL.
+        publishedAt:
+          type: string
+          format: date-time
+          readOnly: true
+    PostPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Post"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
     ImportEntity:
       type: string
       enum:
@@ -7050,6 +7488,263 @@ components:
           type: string
           format: date-time
           nullable: true
+    JobSuggestion:
+      type: object
+      description: A job on LinkedIn that differs from the contact's current employments.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - contactId
+        - company
+        - position
+        - organizationId
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+          readOnly: true
+        company:
+          type: string
+          readOnly: true
+        position:
+          type: string
+          readOnly: true
+        organizationId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The organization of that name, if there was one.
+        status:
+          type: string
+          enum:
+            - open
+            - accepted
+            - dismissed
+    JobSuggestionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/JobSuggestion"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    JobSuggestionPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        status:
+          type: string
+          enum:
+            - open
+            - accepted
+            - dismissed
+    LinkedInConnection:
+      type: object
+      additionalProperties: false
+      required:
+        - firstName
+        - lastName
+        - profileUrl
+        - email
+        - company
+        - position
+      properties:
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        profileUrl:
+          type: string
+          maxLength: 500
+          x-go-name: ProfileURL
+        email:
+          type: string
+          maxLength: 254
+        company:
+          type: string
+          maxLength: 200
+        position:
+          type: string
+          maxLength: 200
+        connectedOn:
+          type: string
+          format: date
+    LinkedInCandidate:
+      type: object
+      required:
+        - contactId
+        - name
+        - roleTitle
+        - organizationName
+        - isKnown
+        - hasJobChange
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        roleTitle:
+          type: string
+        organizationName:
+          type: string
+        isKnown:
+          type: boolean
+          description: The caller is already listed as knowing them.
+        hasJobChange:
+          type: boolean
+          description: Linking would add a job suggestion.
+    LinkedInPerson:
+      type: object
+      required:
+        - connection
+        - match
+        - candidates
+      properties:
+        connection:
+          $ref: "#/components/schemas/LinkedInConnection"
+        match:
+          type: string
+          description: What is equal. A name alone is a possible match, and none is a new person.
+          enum:
+            - profile
+            - email
+            - nameAndCompany
+            - name
+            - none
+          x-go-type: string
+        candidates:
+          type: array
+          items:
+            $ref: "#/components/schemas/LinkedInCandidate"
+    LinkedInReview:
+      type: object
+      required:
+        - people
+        - unnamedCount
+        - warnings
+      properties:
+        people:
+          type: array
+          items:
+            $ref: "#/components/schemas/LinkedInPerson"
+        unnamedCount:
+          type: integer
+          description: Rows that LinkedIn exported without a name.
+        warnings:
+          type: array
+          items:
+            type: string
+    LinkedInChoice:
+      type: object
+      additionalProperties: false
+      required:
+        - connection
+      properties:
+        connection:
+          $ref: "#/components/schemas/LinkedInConnection"
+        contactId:
+          type: string
+          format: uuid
+          description: The contact to link. Without it, a contact is created unless one matches.
+    LinkedInImport:
+      type: object
+      additionalProperties: false
+      required:
+        - choices
+        - emailUse
+        - createsOrganizations
+      properties:
+        choices:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/LinkedInChoice"
+        emailUse:
+          type: string
+          description: other stores an address among otherEmails, which get no mailings.
+          enum:
+            - none
+            - other
+            - main
+          x-go-type: string
+        createsOrganizations:
+          type: boolean
+          description: For the employers of new contacts.
+        labelIds:
+          type: array
+          description: The labels of new contacts.
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          x-go-name: LabelIDs
+          x-go-type-skip-optional-pointer: true
+    LinkedInImportResult:
+      type: object
+      required:
+        - contactCount
+        - organizationCount
+        - acquaintanceCount
+        - suggestionCount
+        - skippedCount
+      properties:
+        contactCount:
+          type: integer
+        organizationCount:
+          type: integer
+        acquaintanceCount:
+          type: integer
+        suggestionCount:
+          type: integer
+        skippedCount:
+          type: integer
+          description: Choices whose contact no longer exists.
     MailboxKind:
       type: string
       enum:

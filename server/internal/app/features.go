@@ -8,6 +8,7 @@ type handlers struct {
 	salesHandlers
 	mailHandlers
 	officeHandlers
+	socialHandlers
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
@@ -20,7 +21,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	a.wirePlainEntities()
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
-	a.wireSocial()
+	all.socialHandlers = a.wireSocial()
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}

@@ -12,7 +12,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"entente/server/internal/feed"
 	"entente/server/internal/httpserver"
+	"entente/server/internal/record"
 	"entente/server/internal/testutil"
 )
 
@@ -85,7 +87,12 @@ func createFixtures(t *testing.T, marker string) *fixtures {
 	for pendingCount := len(pending) + 1; len(pending) < pendingCount; {
 		pendingCount = len(pending)
 		pending = slices.DeleteFunc(pending, func(each operation) bool {
-			response := f.Admin.Post(each.path, f.buildValue("", each.getBodySchema()))
+			body := f.buildValue("", each.getBodySchema()).(object)
+			if each.getCollection() == "feeds" {
+				// A feed needs one of two optional fields.
+				body["contactId"] = f.records["contacts"].GetID()
+			}
+			response := f.Admin.Post(each.path, body)
 			if refusals[each.String()] = string(response.Body); response.Status != http.StatusCreated {
 				return false
 			}
@@ -117,6 +124,15 @@ func (f *fixtures) addOtherRecords() {
 
 	f.Sales.CreateRecord("contacts", object{"lastName": f.marker, "ownerId": f.Admin.GetUserID()})
 	f.records["notifications"] = f.Admin.ListRecords("notifications")[0]
+
+	connection := object{"firstName": "", "lastName": f.marker, "profileUrl": "", "email": "", "company": f.marker, "position": ""}
+	choices := []object{{"connection": connection, "contactId": f.records["contacts"].GetID()}}
+	f.Admin.Post("/linkedin/import", object{"choices": choices, "emailUse": "none", "createsOrganizations": false}).RequireStatus(http.StatusOK)
+	f.records["job-suggestions"] = f.Admin.ListRecords("job-suggestions")[0]
+	f.Write(func(tx *record.Tx) error {
+		return record.Create(tx, &feed.Post{FeedID: uuid.MustParse(f.records["feeds"].GetID()), Title: f.marker, PublishedAt: tx.Now})
+	})
+	f.records["posts"] = f.Admin.ListRecords("posts")[0]
 }
 
 func (f *fixtures) buildForm() map[string]string {
