@@ -1,9 +1,12 @@
 package mergefield_test
 
 import (
+	"encoding/json"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"entente/server/internal/mergefield"
 )
@@ -76,4 +79,13 @@ func TestFormatAddress(t *testing.T) {
 			assert.Equal(t, testCase.expected, mergefield.FormatAddress(testCase.address, "NL"))
 		})
 	}
+}
+
+// The app's tests compare its own list with the same file.
+func TestFieldsMatchTheListOfTheApp(t *testing.T) {
+	content, err := os.ReadFile("testdata/fields.json")
+	require.NoError(t, err)
+	var expected []mergefield.Field
+	require.NoError(t, json.Unmarshal(content, &expected))
+	assert.Equal(t, expected, mergefield.Fields)
 }

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ActionRow, Badge, ListRow, QuickAction, RowGroup, Section } from '../../../design-system';
+import { formatNumber } from '../../../utils/format';
+import { ThreadRow } from '../list/ThreadRow';
+import { useReviewCount, useThreads } from '../queries';
+
+const BRIEF_THREAD_COUNT = 3;
+
+export function EmailQuickAction({ contact, organization }) {
+  const navigation = useNavigation();
+  const links = contact ? { contactId: contact.id } : { organizationId: organization.id };
+
+  return (
+    <QuickAction icon="email-outline" label="E-mail" onPress={() => navigation.push('MailCompose', links)} />
+  );
+}
+
+/** Writes a new e-mail, about `sale` if one is given. */
+export function WriteMailAction({ sale, onClose }) {
+  const navigation = useNavigation();
+
+  function openComposer() {
+    onClose();
+    navigation.push('MailCompose', sale && { saleId: sale.id });
+  }
+
+  return <ActionRow label="Write an e-mail" icon="email-outline" onPress={openComposer} />;
+}
+
+export function MailRow() {
+  const navigation = useNavigation();
+  const reviewCount = useReviewCount().data;
+
+  return (
+    <ListRow
+      icon="email-outline"
+      tone="primary"
+      title="Mail"
+      subtitle="E-mail and letters"
+      trailing={reviewCount ? <Badge label={`${formatNumber(reviewCount)} to review`} tone="warning" /> : null}
+      showChevron
+      onPress={() => navigation.navigate('Mail')}
+    />
+  );
+}
+
+export function MailSettingsRow() {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon="email-sync-outline"
+      tone="primary"
+      title="Mail settings"
+      subtitle="Signature, mailbox and archive address"
+      showChevron
+      onPress={() => navigation.navigate('MailSettings')}
+    />
+  );
+}
+
+export function ArchiveMailboxRow() {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon="archive-outline"
+      tone="info"
+      title="Archive mailbox"
+      subtitle="Collects replies, bounces and Bcc mail"
+      showChevron
+      onPress={() => navigation.navigate('MailboxEditor', { kind: 'archive' })}
+    />
+  );
+}
+
+export function RecentMailSection({ activity: { contactId, organizationId } }) {
+  const { items } = useThreads(contactId ? { contactId } : { organizationId }, {
+    skip: !contactId && !organizationId,
+  });
+
+  return items.length > 0 ? (
+    <Section title="Recent mail">
+      <RowGroup>
+        {items.slice(0, BRIEF_THREAD_COUNT).map((item) => (
+          <ThreadRow key={item.id} item={item} />
+        ))}
+      </RowGroup>
+    </Section>
+  ) : null;
+}

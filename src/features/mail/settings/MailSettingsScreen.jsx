@@ -1,0 +1,72 @@
+import { convertHtmlToText, OfflineState } from '../../../components';
+import { Card, ErrorState, Header, ListRow, RowGroup, Screen, ScreenScrollView, Section, SkeletonList } from '../../../design-system';
+import { useCurrentUser, useRecord } from '../../../sync';
+import { useMailboxSettings } from '../queries';
+import { ArchiveAddressCard } from './ArchiveAddressCard';
+import { MailboxCard } from './MailboxCard';
+
+export function MailSettingsScreen({ navigation }) {
+  const user = useCurrentUser();
+  const signature = useRecord('mail-signatures', user.id).data;
+
+  return (
+    <Screen>
+      <Header title="Mail settings" />
+      <ScreenScrollView>
+        <RowGroup>
+          <ListRow
+            icon="signature-freehand"
+            tone="primary"
+            title="Signature"
+            subtitle={convertHtmlToText(signature?.body ?? '').replace(/\s*\n\s*/g, ' · ') || 'None yet'}
+            showChevron
+            onPress={() => navigation.navigate('MailSignature')}
+          />
+          <ListRow
+            icon="file-document-edit-outline"
+            tone="primary"
+            title="Templates"
+            subtitle="Texts that you send often"
+            showChevron
+            onPress={() => navigation.navigate('Templates')}
+          />
+        </RowGroup>
+        <MailboxSections isAdmin={user.role === 'admin'} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function MailboxSections({ isAdmin }) {
+  const { data: settings, error, refetch } = useMailboxSettings();
+
+  if (error) {
+    return (
+      <Card>
+        {error.isNetworkError ? (
+          <OfflineState compact message="Your mailbox settings load once you’re back online." onRetry={refetch} />
+        ) : (
+          <ErrorState compact message={error.message} onRetry={refetch} />
+        )}
+      </Card>
+    );
+  }
+  if (!settings) {
+    return <SkeletonList rowCount={4} />;
+  }
+  return (
+    <>
+      <Section title="My archive address">
+        <ArchiveAddressCard address={settings.archiveAddress} onChanged={refetch} />
+      </Section>
+      <Section title="My mailbox">
+        <MailboxCard kind="personal" mailbox={settings.personal} onChanged={refetch} />
+      </Section>
+      {isAdmin ? (
+        <Section title="Archive mailbox">
+          <MailboxCard kind="archive" mailbox={settings.archive} onChanged={refetch} />
+        </Section>
+      ) : null}
+    </>
+  );
+}
