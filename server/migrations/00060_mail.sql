@@ -45,6 +45,7 @@ CREATE TABLE correspondence (
     has_remote_images boolean NOT NULL,
     body text NOT NULL,
     html text NOT NULL,
+    sort_key text COLLATE "C" NOT NULL,
     search_text text COLLATE "C" NOT NULL,
     FOREIGN KEY (tenant_id) REFERENCES tenants (id),
     FOREIGN KEY (tenant_id, user_id) REFERENCES users (tenant_id, id),
@@ -56,7 +57,7 @@ CREATE UNIQUE INDEX correspondence_fingerprint_key ON correspondence (tenant_id,
 CREATE INDEX correspondence_message_index ON correspondence (tenant_id, message_id);
 CREATE INDEX correspondence_root_index ON correspondence (tenant_id, root_message_id);
 CREATE INDEX correspondence_sync_index ON correspondence (tenant_id, sync_timestamp, id) WHERE kind <> 'bulk';
-CREATE INDEX correspondence_date_index ON correspondence (tenant_id, sent_at, id) WHERE kind <> 'bulk';
+CREATE INDEX correspondence_date_index ON correspondence (tenant_id, sort_key, id) WHERE kind <> 'bulk';
 CREATE INDEX correspondence_contacts_index ON correspondence USING gin (contact_ids jsonb_path_ops) WITH (fastupdate = off);
 CREATE INDEX correspondence_search_index ON correspondence USING gin (search_text gin_trgm_ops) WHERE kind <> 'bulk';
 

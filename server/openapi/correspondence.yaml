@@ -14,6 +14,12 @@ x-entities:
       can be changed.
     createOnly: [channel, from, to, cc]
     optionalInResponse: [body, isDuplicate]
+    isSearchable: true
+    listParameters:
+      - name: bulkContactId
+        in: query
+        description: Lists only the bulk mail that this contact got.
+        schema: { type: string, format: uuid }
     properties:
       direction: { type: string, enum: [in, out] }
       channel: { type: string, enum: [email, letter] }
@@ -27,7 +33,7 @@ x-entities:
         enum: [manual, server, file, archive_mailbox, personal_mailbox]
         readOnly: true
       subject: { type: string, maxLength: 998 }
-      body: { type: string, description: Plain text; left out of a pull. }
+      body: { type: string, description: Plain text; left out of a pull and a search. }
       snippet: { type: string, readOnly: true }
       from: { type: string, maxLength: 254 }
       fromName: { type: string, readOnly: true }
@@ -46,6 +52,7 @@ x-entities:
       saleId: *optionalId
       campaignId: { <<: *optionalId, readOnly: true }
       documentId: { <<: *optionalId, description: The original file or the scan of a letter. }
+      sortKey: { type: string, readOnly: true, description: Orders a search newest first. }
       threadId: { type: string, format: uuid, readOnly: true }
       attachments:
         type: array
@@ -95,31 +102,6 @@ paths:
       responses:
         '200': { description: The mail was archived before., content: *correspondenceContent }
         '201': { description: The archived mail., content: *correspondenceContent }
-        default: *error
-  /correspondence/search:
-    get:
-      operationId: searchCorrespondence
-      summary: Lists up to 100 matches without their bodies, newest first.
-      parameters:
-        - name: query
-          in: query
-          description: Words that must all occur in the subject, addresses, file names or text.
-          schema: { type: string, maxLength: 200 }
-        - { name: contactId, in: query, schema: { type: string, format: uuid } }
-        - name: isBulk
-          in: query
-          description: Lists a contact's bulk mail instead of one-to-one correspondence.
-          schema: { type: boolean }
-      responses:
-        '200':
-          description: The matches.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [items]
-                properties:
-                  items: { type: array, items: { $ref: '#/components/schemas/Correspondence' } }
         default: *error
   /correspondence/{id}/content:
     get:

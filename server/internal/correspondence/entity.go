@@ -2,12 +2,10 @@ package correspondence
 
 import (
 	"cmp"
-	"net/url"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/contact"
@@ -42,7 +40,8 @@ func NewService(store *record.Store, files *storage.Store, lastActivity *contact
 		Authorize:     authorize,
 		Validate:      validate,
 		SyncCondition: "kind <> 'bulk'",
-		Filter:        omitLargeColumns,
+		Filter:        filterList,
+		Search:        searchItems,
 	})
 	record.AfterWrite(store, updateDocuments)
 	lastActivity.AddSource(`
@@ -54,13 +53,6 @@ func NewService(store *record.Store, files *storage.Store, lastActivity *contact
 	})
 	registerBounces(store)
 	return &Service{store: store, files: files}
-}
-
-func omitLargeColumns(query *gorm.DB, parameters url.Values) (*gorm.DB, error) {
-	if parameters.Has("updatedSince") {
-		return query.Omit(largeColumns...), nil
-	}
-	return query.Omit("html", "search_text"), nil
 }
 
 // authorize treats a reply that the server archived as owned by the colleague who was answered.
@@ -95,6 +87,7 @@ func validate(tx *record.Tx, change record.Change[Correspondence]) error {
 		item.Status = StatusReview
 	}
 	item.CountsAsContact = item.Kind == KindPersonal && item.Status == StatusArchived && !item.IsDateMissing
+	item.SortKey = buildSortKey(item.SentAt)
 	if change.HasChanged("subject", "body") {
 		item.Snippet, item.SearchText = mailparse.BuildSnippet(item.Body), buildSearchText(item)
 	}

@@ -16,10 +16,6 @@ import (
 	"entente/server/internal/testutil"
 )
 
-func (f *fixture) searchMail(parameters url.Values) []object {
-	return f.Get("/correspondence/search?" + parameters.Encode()).RequireStatus(http.StatusOK).GetObject().GetObjects("items")
-}
-
 func (f *fixture) exportMail(t *testing.T, item object) *mailparse.Message {
 	t.Helper()
 	content := f.Get("/correspondence/" + item.GetID() + "/eml").RequireStatus(http.StatusOK).Body
@@ -86,9 +82,18 @@ func TestSearchMatchesEveryWordWithoutCaseOrAccents(t *testing.T) {
 	expected := f.archiveMail(mailtest.BuildEML("From: "+finnEmail, "Content-Type: text/plain; charset=utf-8", "", "Crème brûlée"))
 	f.archiveMail(mailtest.BuildEML("From: "+finnEmail, "", "Soup"))
 
-	actual := f.searchMail(url.Values{"query": {"BRULEE finn"}})
+	actual := f.ListAllPages("correspondence", url.Values{"search": {"BRULEE finn"}})
 
 	assert.Equal(t, []string{expected.GetID()}, testutil.PluckStrings(actual, "id"))
+}
+
+func TestSearchListsNewestFirst(t *testing.T) {
+	f := createFixture(t)
+	for _, year := range []string{"2025", "2026", "2024"} {
+		f.archiveMail(mailtest.BuildEML("From: "+finnEmail, "Subject: "+year, "Date: 3 Mar "+year+" 14:30:00 +0000", "", "Hello"))
+	}
+	actual := f.Get("/search?query=hello").RequireStatus(http.StatusOK).GetObject().GetObjects("correspondence")
+	assert.Equal(t, []string{"2026", "2025", "2024"}, testutil.PluckStrings(actual, "subject"))
 }
 
 func TestExportConvertsOutlookFile(t *testing.T) {
@@ -122,7 +127,7 @@ func TestBulkMailIsNeitherSyncedNorCountedAsContact(t *testing.T) {
 
 	assert.Empty(t, f.PullRecords("correspondence", testutil.Epoch))
 	assert.Nil(t, f.getLastActivityAt())
-	assert.Len(t, f.searchMail(url.Values{"contactId": {f.finn.GetID()}, "isBulk": {"true"}}), 1)
+	assert.Len(t, f.ListAllPages("correspondence", url.Values{"bulkContactId": {f.finn.GetID()}}), 1)
 }
 
 func TestArchiveOutgoingSkipsAnArchivedID(t *testing.T) {

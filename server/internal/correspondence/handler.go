@@ -105,19 +105,6 @@ func convertParseError(err error) error {
 	}
 }
 
-// SearchCorrespondence serves GET /correspondence/search.
-func (h *Handler) SearchCorrespondence(ctx context.Context, request api.SearchCorrespondenceRequestObject) (api.SearchCorrespondenceResponseObject, error) {
-	options := searchOptions{contactID: request.Params.ContactID, isBulk: request.Params.IsBulk != nil && *request.Params.IsBulk}
-	if request.Params.Query != nil {
-		options.text = *request.Params.Query
-	}
-	if options.isBulk && options.contactID == nil {
-		return nil, apperror.InvalidField("contactId", "Choose a contact.")
-	}
-	items, err := searchItems(h.service.store.Read(ctx), options)
-	return api.SearchCorrespondence200JSONResponse{Items: record.ToJSONList(items)}, err
-}
-
 // GetCorrespondenceContent serves GET /correspondence/{id}/content.
 func (h *Handler) GetCorrespondenceContent(ctx context.Context, request api.GetCorrespondenceContentRequestObject) (api.GetCorrespondenceContentResponseObject, error) {
 	item, err := record.Get[Correspondence](h.service.store.Read(ctx), request.ID)

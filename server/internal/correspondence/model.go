@@ -87,6 +87,7 @@ type Correspondence struct {
 	UserID           *uuid.UUID                    `json:"userId" record:"derived"`
 	CampaignID       *uuid.UUID                    `json:"campaignId" record:"derived"`
 	ThreadID         uuid.UUID                     `json:"threadId" record:"derived"`
+	SortKey          string                        `json:"sortKey" record:"derived"`
 	Attachments      database.List[Attachment]     `json:"attachments" record:"derived"`
 	DeliveryStatuses database.List[DeliveryStatus] `json:"deliveryStatuses" record:"derived"`
 

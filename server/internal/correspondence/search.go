@@ -2,20 +2,21 @@ package correspondence
 
 import (
 	"fmt"
+	"net/url"
 	"slices"
 	"strings"
 	"unicode"
 
-	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"entente/server/internal/database"
-	"entente/server/internal/record"
 	"entente/server/internal/textnorm"
 )
 
 const (
-	maxSearchResultCount = 100
-	maxIndexedBodyBytes  = 32 << 10
+	// sortKeyEpochMillis lies in the year 5138, later than any item.
+	sortKeyEpochMillis  = 100_000_000_000_000
+	maxIndexedBodyBytes = 32 << 10
 )
 
 // splitWords returns the distinct folded words of text. A word holds no LIKE wildcard.
@@ -37,29 +38,29 @@ func buildSearchText(item *Correspondence) string {
 	return strings.Join(splitWords(strings.Join(parts, " ")), " ")
 }
 
-// searchOptions restricts a search; the zero value lists the newest one-to-one items.
-type searchOptions struct {
-	text      string
-	contactID *uuid.UUID
-	isBulk    bool
+// buildSortKey counts down with time, because a search is ordered by ascending sort key.
+func buildSortKey(sentAt database.Instant) string {
+	return fmt.Sprintf("%015d", sortKeyEpochMillis-sentAt.UnixMilli())
 }
 
-func searchItems(scope *record.Scope, options searchOptions) ([]Correspondence, error) {
-	query := record.Query[Correspondence](scope).Omit(largeColumns...).Where("status <> ?", StatusDismissed)
-	if options.isBulk {
-		query = query.Where("kind = 'bulk'")
-	} else {
-		query = query.Where("kind <> 'bulk'")
+// searchItems selects the one-to-one items that contain every word of text.
+func searchItems(query *gorm.DB, text string) *gorm.DB {
+	words := splitWords(text)
+	if len(words) == 0 {
+		return query.Where("false")
 	}
-	if options.contactID != nil {
-		query = query.Where("contact_ids @> ?", database.List[uuid.UUID]{*options.contactID})
-	}
-	for _, word := range splitWords(options.text) {
+	for _, word := range words {
 		query = query.Where("search_text LIKE ?", "%"+word+"%")
 	}
-	var items []Correspondence
-	if err := query.Order("sent_at DESC, id DESC").Limit(maxSearchResultCount).Find(&items).Error; err != nil {
-		return nil, fmt.Errorf("search correspondence: %w", err)
+	return query.Omit(largeColumns...).Where("kind <> 'bulk' AND status <> 'dismissed'")
+}
+
+func filterList(query *gorm.DB, parameters url.Values) (*gorm.DB, error) {
+	if contactID := parameters.Get("bulkContactId"); contactID != "" {
+		query = query.Where("kind = 'bulk' AND contact_ids @> ?", database.List[string]{strings.ToLower(contactID)})
 	}
-	return items, nil
+	if parameters.Has("updatedSince") || parameters.Has("search") {
+		return query.Omit(largeColumns...), nil
+	}
+	return query.Omit("html", "search_text"), nil
 }

@@ -1,7 +1,9 @@
 const CHARACTERS_BY_ENTITY = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'", nbsp: ' ' };
 
 function decodeEntity(entity, name, codePoint) {
-  return codePoint ? String.fromCodePoint(Number(codePoint)) : (CHARACTERS_BY_ENTITY[name] ?? entity);
+  return codePoint
+    ? String.fromCodePoint(Number(codePoint))
+    : (CHARACTERS_BY_ENTITY[name] ?? entity);
 }
 
 function formatLink(_element, url, label) {

@@ -72,4 +72,9 @@ const signaturesEntity = {
   fields: { body: { label: 'Signature', format: convertHtmlToText } },
 };
 
-export const mailEntities = [signaturesEntity, bouncesEntity, outgoingMailsEntity, correspondenceEntity];
+export const mailEntities = [
+  signaturesEntity,
+  bouncesEntity,
+  outgoingMailsEntity,
+  correspondenceEntity,
+];

@@ -1,6 +1,12 @@
 import { differenceInCalendarDays } from 'date-fns';
 
-import { formatDate, formatDayMonth, formatMonthYear, formatTime, parseDate } from '../../utils/format';
+import {
+  formatDate,
+  formatDayMonth,
+  formatMonthYear,
+  formatTime,
+  parseDate,
+} from '../../utils/format';
 
 const KIND_BADGES = {
   automatic: { label: 'Automatic', tone: 'neutral', icon: 'robot-outline' },

@@ -69,9 +69,30 @@ export const mailFeature = {
     },
   ],
   notificationKinds: [
-    { key: 'mail_reply', order: 40, title: 'Replies', description: 'Someone answers your e-mail', icon: 'reply-outline', tone: 'primary' },
-    { key: 'mail_bounce', order: 41, title: 'Bounced addresses', description: 'A contact’s address no longer works', icon: 'email-alert-outline', tone: 'warning' },
-    { key: 'mail_failed', order: 42, title: 'Unsent e-mail', description: 'The mail server refused your e-mail', icon: 'email-remove-outline', tone: 'danger' },
+    {
+      key: 'mail_reply',
+      order: 40,
+      title: 'Replies',
+      description: 'Someone answers your e-mail',
+      icon: 'reply-outline',
+      tone: 'primary',
+    },
+    {
+      key: 'mail_bounce',
+      order: 41,
+      title: 'Bounced addresses',
+      description: 'A contact’s address no longer works',
+      icon: 'email-alert-outline',
+      tone: 'warning',
+    },
+    {
+      key: 'mail_failed',
+      order: 42,
+      title: 'Unsent e-mail',
+      description: 'The mail server refused your e-mail',
+      icon: 'email-remove-outline',
+      tone: 'danger',
+    },
   ],
   notificationRoutes: [
     { key: 'correspondence', route: 'MailThread' },

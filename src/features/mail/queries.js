@@ -1,6 +1,11 @@
 import { getContactName } from '../../components';
 import { selectRecords, selectRecordsByIds } from '../../database';
-import { defineLocalPagedQuery, defineLocalQuery, defineServerQuery } from '../../sync';
+import {
+  defineLocalPagedQuery,
+  defineLocalQuery,
+  defineServerPagedQuery,
+  defineServerQuery,
+} from '../../sync';
 
 /** @typedef {import('../../api/schema').components['schemas']['Correspondence']} Correspondence */
 
@@ -21,7 +26,12 @@ async function attachNames(database, items) {
   const listIds = (fieldName) => items.map((item) => item[fieldName]);
   const getName = (record) => record.name;
   const contactNames = await loadNames(database, 'contacts', listIds('contactId'), getContactName);
-  const organizationNames = await loadNames(database, 'organizations', listIds('organizationId'), getName);
+  const organizationNames = await loadNames(
+    database,
+    'organizations',
+    listIds('organizationId'),
+    getName,
+  );
   const userNames = await loadNames(database, 'users', listIds('userId'), getName);
   return items.map((item) => ({
     ...item,
@@ -31,8 +41,12 @@ async function attachNames(database, items) {
   }));
 }
 
+const useAttachedNames = defineLocalQuery({ entities: ['contacts'], run: attachNames });
+
 /** Returns `items`, such as the results of a server search, with their cached names. */
-export const useItemsWithNames = defineLocalQuery({ entities: ['contacts'], run: attachNames });
+export function useItemsWithNames(items) {
+  return useAttachedNames(items).currentData ?? items;
+}
 
 /** Returns the conditions that select the archived items of a list, for the table `alias`. */
 function buildScope(alias, { contactId, organizationId, saleId, userId, channel }) {
@@ -195,10 +209,13 @@ export const useMailContent = defineServerQuery({
   }),
 });
 
-/** Searches on the server, with the parameters of GET /correspondence/search. */
-export const useMailSearch = defineServerQuery({
+/** Lists the matches of `search`, or the mailings of `bulkContactId`, newest first. */
+export const useMailSearch = defineServerPagedQuery({
   entities: ['correspondence'],
-  request: (params) => ({ url: '/correspondence/search', params }),
+  request: ({ search = '', bulkContactId }, cursor) => ({
+    url: '/correspondence',
+    params: { search, bulkContactId, cursor, limit: PAGE_SIZE },
+  }),
 });
 
 export const useMailboxSettings = defineServerQuery({

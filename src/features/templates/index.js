@@ -19,7 +19,10 @@ const templatesEntity = {
   fields: {
     name: { label: 'Name' },
     subject: { label: 'Subject' },
-    body: { label: 'Text', format: (body, { kind }) => (kind === 'email' ? convertHtmlToText(body) : body) },
+    body: {
+      label: 'Text',
+      format: (body, { kind }) => (kind === 'email' ? convertHtmlToText(body) : body),
+    },
     shared: { label: 'Shared with the team' },
   },
 };

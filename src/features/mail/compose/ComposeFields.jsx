@@ -17,7 +17,8 @@ export function ComposeFields({ draft, errors, editorRef, onChange, onChangeForm
     emails: draft[name],
     typedText: draft.typedText[name] ?? '',
     error: errors[name],
-    onChange: (emails, text) => onChange({ [name]: emails, typedText: { ...draft.typedText, [name]: text } }),
+    onChange: (emails, text) =>
+      onChange({ [name]: emails, typedText: { ...draft.typedText, [name]: text } }),
   });
   const renderError = (message) =>
     message ? (
@@ -34,7 +35,12 @@ export function ComposeFields({ draft, errors, editorRef, onChange, onChangeForm
         autoFocus={draft.to.length === 0}
         trailing={
           showsCopies ? null : (
-            <Button title="Cc/Bcc" variant="text" size="small" onPress={() => setShowsCopies(true)} />
+            <Button
+              title="Cc/Bcc"
+              variant="text"
+              size="small"
+              onPress={() => setShowsCopies(true)}
+            />
           )
         }
         {...getRecipientProps('to')}

@@ -63,7 +63,9 @@ export function Composer({ initialDraft }) {
 
   function editFields(changes) {
     changeDraft(changes);
-    setErrors((current) => Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))));
+    setErrors((current) =>
+      Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))),
+    );
   }
 
   /** Calls `proceed(draft)` if the draft is complete, and marks its fields otherwise. */
@@ -92,7 +94,14 @@ export function Composer({ initialDraft }) {
         subtitle={sale?.title}
         backIcon="close"
         backLabel="Close"
-        actions={<IconButton icon="dots-horizontal" label="More actions" disabled={isSending} onPress={menu.open} />}
+        actions={
+          <IconButton
+            icon="dots-horizontal"
+            label="More actions"
+            disabled={isSending}
+            onPress={menu.open}
+          />
+        }
       />
       <KeyboardAwareScrollView
         bottomOffset={TOOLBAR_CLEARANCE}
@@ -120,8 +129,18 @@ export function Composer({ initialDraft }) {
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={styles.toolbar}>
             <RichTextToolbar editorRef={editorRef} activeFormats={activeFormats}>
-              <ToolbarButton label="Attach a file" icon="paperclip" color="primary" onPress={attachSheet.open} />
-              <ToolbarButton label="Use a template" icon="file-document-edit-outline" color="primary" onPress={templatePicker.open} />
+              <ToolbarButton
+                label="Attach a file"
+                icon="paperclip"
+                color="primary"
+                onPress={attachSheet.open}
+              />
+              <ToolbarButton
+                label="Use a template"
+                icon="file-document-edit-outline"
+                color="primary"
+                onPress={templatePicker.open}
+              />
             </RichTextToolbar>
           </View>
           <Button
@@ -135,8 +154,19 @@ export function Composer({ initialDraft }) {
         </View>
       </KeyboardStickyView>
 
-      <AttachSheet visible={attachSheet.isOpen} draft={draft} uploader={uploader} onAttach={addAttachment} onClose={attachSheet.close} />
-      <TemplatePicker visible={templatePicker.isOpen} kind="email" onSelect={insertTemplate} onClose={templatePicker.close} />
+      <AttachSheet
+        visible={attachSheet.isOpen}
+        draft={draft}
+        uploader={uploader}
+        onAttach={addAttachment}
+        onClose={attachSheet.close}
+      />
+      <TemplatePicker
+        visible={templatePicker.isOpen}
+        kind="email"
+        onSelect={insertTemplate}
+        onClose={templatePicker.close}
+      />
       <ActionSheet
         visible={menu.isOpen}
         title={getTitle(draft)}
@@ -148,7 +178,12 @@ export function Composer({ initialDraft }) {
             icon: 'open-in-new',
             onPress: () => checkDraft(handOff),
           },
-          { label: 'Discard draft', icon: 'trash-can-outline', destructive: true, onPress: discardDraft },
+          {
+            label: 'Discard draft',
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: discardDraft,
+          },
         ]}
       />
       <ConfirmSheet
@@ -167,7 +202,13 @@ export function Composer({ initialDraft }) {
 const useStyles = createThemedStyles(({ colors, motion, spacing }) => ({
   scrollView: { flex: 1 },
   locked: { pointerEvents: 'none', opacity: motion.disabledOpacity },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

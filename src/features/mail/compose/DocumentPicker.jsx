@@ -1,7 +1,15 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 
-import { createThemedStyles, EmptyState, ErrorState, ListRow, SearchField, Sheet, SkeletonList } from '../../../design-system';
+import {
+  createThemedStyles,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  SearchField,
+  Sheet,
+  SkeletonList,
+} from '../../../design-system';
 import { formatDay, formatFileSize, joinParts } from '../../../utils/format';
 import { getFileIcon, useDocuments } from '../../documents';
 
@@ -36,7 +44,11 @@ function DocumentList({ draft, onSelect, onClose }) {
       <ListRow
         {...getFileIcon(stored.mimeType)}
         title={stored.title}
-        subtitle={joinParts(stored.category, formatFileSize(stored.sizeBytes), formatDay(stored.uploadedAt))}
+        subtitle={joinParts(
+          stored.category,
+          formatFileSize(stored.sizeBytes),
+          formatDay(stored.uploadedAt),
+        )}
         style={styles.row}
         onPress={() => {
           onClose();
@@ -64,7 +76,12 @@ function DocumentList({ draft, onSelect, onClose }) {
 
   return (
     <>
-      <SearchField label="Search documents" value={searchText} onChangeText={setSearchText} style={styles.search} />
+      <SearchField
+        label="Search documents"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
       <BottomSheetFlatList
         data={[...documentsById.values()]}
         keyExtractor={(stored) => stored.id}

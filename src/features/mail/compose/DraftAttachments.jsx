@@ -1,7 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { showErrorToast } from '../../../components';
-import { ActionSheet, Field, IconButton, ListRow, RowGroup, useDisclosure } from '../../../design-system';
+import {
+  ActionSheet,
+  Field,
+  IconButton,
+  ListRow,
+  RowGroup,
+  useDisclosure,
+} from '../../../design-system';
 import { isTransferCancelled } from '../../../platform';
 import { useApiClient } from '../../../sync';
 import { formatFileSize, formatPercent } from '../../../utils/format';
@@ -30,7 +37,13 @@ export function useAttachmentUpload(onUploaded) {
     const onProgress = (progress) => setUpload({ file, progress });
     onProgress(0);
     try {
-      onUploaded(await apiClient.upload('/mail-uploads', { file, onProgress, signal: controllerRef.current.signal }));
+      onUploaded(
+        await apiClient.upload('/mail-uploads', {
+          file,
+          onProgress,
+          signal: controllerRef.current.signal,
+        }),
+      );
     } catch (error) {
       if (!isTransferCancelled(error)) {
         showErrorToast(error);
@@ -54,8 +67,17 @@ export function AttachSheet({ visible, draft, uploader, onAttach, onClose }) {
         title="Attach a file"
         onClose={onClose}
         actions={[
-          { label: 'From this phone', icon: 'cellphone', disabled: uploader.upload !== null, onPress: uploader.pickAndUpload },
-          { label: 'From Documents', icon: 'file-document-multiple-outline', onPress: documentPicker.open },
+          {
+            label: 'From this phone',
+            icon: 'cellphone',
+            disabled: uploader.upload !== null,
+            onPress: uploader.pickAndUpload,
+          },
+          {
+            label: 'From Documents',
+            icon: 'file-document-multiple-outline',
+            onPress: documentPicker.open,
+          },
         ]}
       />
       <DocumentPicker
@@ -68,7 +90,12 @@ export function AttachSheet({ visible, draft, uploader, onAttach, onClose }) {
   );
 }
 
-export function DraftAttachments({ attachments, uploader: { upload, cancelUpload }, error, onChange }) {
+export function DraftAttachments({
+  attachments,
+  uploader: { upload, cancelUpload },
+  error,
+  onChange,
+}) {
   if (attachments.length === 0 && !upload) {
     return null;
   }
@@ -96,7 +123,14 @@ export function DraftAttachments({ attachments, uploader: { upload, cancelUpload
             {...getFileIcon(upload.file.mimeType)}
             title={upload.file.name}
             subtitle={`Uploading · ${formatPercent(upload.progress)}`}
-            action={<IconButton variant="plain" icon="close" label="Cancel upload" onPress={cancelUpload} />}
+            action={
+              <IconButton
+                variant="plain"
+                icon="close"
+                label="Cancel upload"
+                onPress={cancelUpload}
+              />
+            }
           />
         ) : null}
       </RowGroup>

@@ -12,12 +12,21 @@ export function DraftNotices({ draft, mergeWarning }) {
   return (
     <>
       {isOnline ? null : (
-        <Banner tone="warning" icon="cloud-off-outline" message="You’re offline. Sending has to wait, and your draft is kept." />
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="You’re offline. Sending has to wait, and your draft is kept."
+        />
       )}
       {draft.failureReason ? <Banner tone="danger" message={draft.failureReason} /> : null}
       {mergeWarning ? <Banner tone="warning" message={mergeWarning} /> : null}
       {bounces.map(({ id, email }) => (
-        <Banner key={id} tone="warning" icon="email-alert-outline" message={`Earlier mail to ${email} bounced.`} />
+        <Banner
+          key={id}
+          tone="warning"
+          icon="email-alert-outline"
+          message={`Earlier mail to ${email} bounced.`}
+        />
       ))}
     </>
   );

@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 
 import { getErrorMessage } from '../../../api';
-import { EmptyState, ErrorState, Header, Screen, ScreenScrollView, SkeletonList } from '../../../design-system';
+import {
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  ScreenScrollView,
+  SkeletonList,
+} from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useAccount, useCurrentUser, useIsOnline } from '../../../sync';
 import { Composer } from './Composer';
@@ -13,7 +20,12 @@ import { loadDraft } from './loadDraft';
  */
 export function MailComposeScreen({ route }) {
   const { createUuid } = usePlatform();
-  const context = { account: useAccount(), user: useCurrentUser(), isOnline: useIsOnline(), createUuid };
+  const context = {
+    account: useAccount(),
+    user: useCurrentUser(),
+    isOnline: useIsOnline(),
+    createUuid,
+  };
   // The draft is built once, from the state in which the screen opened.
   const [draftPromise] = useState(() => loadDraft(context, route.params ?? {}));
   const [result, setResult] = useState(null);
@@ -36,7 +48,12 @@ export function MailComposeScreen({ route }) {
     return result.error ? (
       <ErrorState message={getErrorMessage(result.error)} />
     ) : (
-      <EmptyState icon="email-check-outline" tone="neutral" title="This draft is gone" message="It has been sent or discarded." />
+      <EmptyState
+        icon="email-check-outline"
+        tone="neutral"
+        title="This draft is gone"
+        message="It has been sent or discarded."
+      />
     );
   }
 

@@ -1,5 +1,14 @@
 import { convertHtmlToText, OfflineBanner, PagedList, showErrorToast } from '../../../components';
-import { Badge, EmptyState, Header, IconButton, ListRow, Screen, showToast, Stack } from '../../../design-system';
+import {
+  Badge,
+  EmptyState,
+  Header,
+  IconButton,
+  ListRow,
+  Screen,
+  showToast,
+  Stack,
+} from '../../../design-system';
 import { useRecordWriter } from '../../../sync';
 import { formatListDate, getSubject } from '../formatMail';
 import { EMPTY_DRAFT, pickMailFields } from './draftRules';
@@ -15,7 +24,12 @@ export function MailDraftsScreen({ navigation }) {
     if (!entry.status) {
       return entry;
     }
-    const draft = { ...EMPTY_DRAFT, ...pickMailFields(entry), id: entry.id, failureReason: entry.failureReason };
+    const draft = {
+      ...EMPTY_DRAFT,
+      ...pickMailFields(entry),
+      id: entry.id,
+      failureReason: entry.failureReason,
+    };
     await storeDraft(draft.id, draft);
     await writer.deleteRecord('outgoing-mails', entry);
     return draft;
@@ -29,14 +43,25 @@ export function MailDraftsScreen({ navigation }) {
   async function discardDraft(entry) {
     const draft = await ensureLocalDraft(entry);
     await storeDraft(draft.id, null);
-    showToast({ message: 'Draft discarded', onUndo: () => storeDraft(draft.id, draft).catch(showErrorToast) });
+    showToast({
+      message: 'Draft discarded',
+      onUndo: () => storeDraft(draft.id, draft).catch(showErrorToast),
+    });
   }
 
   function renderRow(entry) {
     const title = getSubject(entry);
     const subtitle = entry.to.length > 0 ? `To ${entry.to.join(', ')}` : 'No recipient yet';
     if (entry.status === 'queued' || entry.status === 'sending') {
-      return <ListRow icon="send-clock-outline" tone="info" title={title} subtitle={subtitle} trailing={<Badge label="Sending" tone="info" />} />;
+      return (
+        <ListRow
+          icon="send-clock-outline"
+          tone="info"
+          title={title}
+          subtitle={subtitle}
+          trailing={<Badge label="Sending" tone="info" />}
+        />
+      );
     }
     return (
       <ListRow
@@ -45,9 +70,20 @@ export function MailDraftsScreen({ navigation }) {
         title={title}
         subtitle={subtitle}
         detail={entry.failureReason || convertHtmlToText(entry.body).replace(/\s+/g, ' ')}
-        trailing={entry.failureReason ? <Badge label="Not sent" tone="danger" /> : formatListDate(entry.savedAt)}
+        trailing={
+          entry.failureReason ? (
+            <Badge label="Not sent" tone="danger" />
+          ) : (
+            formatListDate(entry.savedAt)
+          )
+        }
         action={
-          <IconButton variant="plain" icon="trash-can-outline" label={`Discard ${title}`} onPress={() => discardDraft(entry).catch(showErrorToast)} />
+          <IconButton
+            variant="plain"
+            icon="trash-can-outline"
+            label={`Discard ${title}`}
+            onPress={() => discardDraft(entry).catch(showErrorToast)}
+          />
         }
         onPress={() => openDraft(entry).catch(showErrorToast)}
       />

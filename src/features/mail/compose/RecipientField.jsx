@@ -34,13 +34,27 @@ const useSuggestions = defineLocalQuery({
  * One line of recipients as chips, with contact suggestions. `onChange(emails, typedText)` reports
  * the chips and what is typed after them.
  */
-export function RecipientField({ label, emails, typedText, error, organizationId, trailing, onChange, ...inputProps }) {
+export function RecipientField({
+  label,
+  emails,
+  typedText,
+  error,
+  organizationId,
+  trailing,
+  onChange,
+  ...inputProps
+}) {
   const { colors, isDark } = useTheme();
   const styles = useLineStyles();
   const contacts = useContactsByEmails(emails).data ?? [];
   const isSuggesting = typedText.trim() !== '' || Boolean(organizationId && emails.length === 0);
-  const { data: matches } = useSuggestions({ text: typedText, organizationId }, { skip: !isSuggesting });
-  const suggestions = isSuggesting ? (matches ?? []).filter(({ email }) => !emails.includes(email)) : [];
+  const { data: matches } = useSuggestions(
+    { text: typedText, organizationId },
+    { skip: !isSuggesting },
+  );
+  const suggestions = isSuggesting
+    ? (matches ?? []).filter(({ email }) => !emails.includes(email))
+    : [];
 
   const addEmails = (addedEmails) => onChange([...new Set([...emails, ...addedEmails])], '');
 
@@ -58,7 +72,11 @@ export function RecipientField({ label, emails, typedText, error, organizationId
   }
 
   function submitText() {
-    addEmails(isComplete(typedText) || !suggestions[0] ? parseRecipients(typedText) : [suggestions[0].email]);
+    addEmails(
+      isComplete(typedText) || !suggestions[0]
+        ? parseRecipients(typedText)
+        : [suggestions[0].email],
+    );
   }
 
   function removeLastOnBackspace({ nativeEvent }) {
@@ -78,7 +96,12 @@ export function RecipientField({ label, emails, typedText, error, organizationId
         selected={isEmailAddress(email)}
         icon={isEmailAddress(email) ? undefined : 'alert-circle-outline'}
         trailingIcon="close"
-        onPress={() => onChange(emails.filter((other) => other !== email), typedText)}
+        onPress={() =>
+          onChange(
+            emails.filter((other) => other !== email),
+            typedText,
+          )
+        }
       />
     );
   }

@@ -56,7 +56,9 @@ function findRecipientError(emails) {
   if (invalidEmail) {
     return `“${invalidEmail}” isn’t an e-mail address.`;
   }
-  return emails.length > MAX_RECIPIENT_COUNT ? 'Use a campaign to write to more than 50 people.' : null;
+  return emails.length > MAX_RECIPIENT_COUNT
+    ? 'Use a campaign to write to more than 50 people.'
+    : null;
 }
 
 function findAttachmentError(attachments) {
@@ -64,7 +66,9 @@ function findAttachmentError(attachments) {
     return 'Attach at most 20 files.';
   }
   const totalBytes = attachments.reduce((sum, attachment) => sum + attachment.sizeBytes, 0);
-  return totalBytes > MAX_ATTACHMENT_BYTES ? 'The attachments are larger than 25 MB together.' : null;
+  return totalBytes > MAX_ATTACHMENT_BYTES
+    ? 'The attachments are larger than 25 MB together.'
+    : null;
 }
 
 /** Returns the messages that block sending, by field name. */
@@ -82,13 +86,17 @@ export function validateDraft(draft) {
 /** Compares the body as text, because an editor rewrites HTML as soon as it loads it. */
 export function hasSameContent(first, second) {
   const serialize = (draft) =>
-    JSON.stringify({ ...pickMailFields(commitTypedText(draft)), body: convertHtmlToText(draft.body) });
+    JSON.stringify({
+      ...pickMailFields(commitTypedText(draft)),
+      body: convertHtmlToText(draft.body),
+    });
   return serialize(first) === serialize(second);
 }
 
 /** Returns the RFC 6068 link that opens `draft` in the phone's mail app, as plain text. */
 export function buildMailtoLink(draft) {
-  const encodeAddresses = (emails) => emails.map((email) => encodeURIComponent(email).replace('%40', '@')).join(',');
+  const encodeAddresses = (emails) =>
+    emails.map((email) => encodeURIComponent(email).replace('%40', '@')).join(',');
   const parameters = {
     cc: encodeAddresses(draft.cc),
     bcc: encodeAddresses(draft.bcc),

@@ -22,7 +22,9 @@ export function useDraftStore() {
       async function writeDraft() {
         const drafts = { ...(await readLocalValue(database, STORAGE_KEY)) };
         delete drafts[id];
-        await setValue(draft ? { ...drafts, [id]: { ...draft, savedAt: new Date().toISOString() } } : drafts);
+        await setValue(
+          draft ? { ...drafts, [id]: { ...draft, savedAt: new Date().toISOString() } } : drafts,
+        );
       }
       lastWrite = lastWrite.then(writeDraft, writeDraft);
       return lastWrite;
@@ -33,7 +35,8 @@ export function useDraftStore() {
 
 const useUnsentMails = defineLocalQuery({
   entities: ['outgoing-mails'],
-  run: (database) => selectRecords(database, `SELECT data FROM outgoing_mails WHERE status <> 'sent'`),
+  run: (database) =>
+    selectRecords(database, `SELECT data FROM outgoing_mails WHERE status <> 'sent'`),
 });
 
 /**

@@ -2,7 +2,14 @@ import { createThemedStyles } from '../../../design-system';
 
 /** The borderless lines at the top of the composer. */
 export const useLineStyles = createThemedStyles(({ colors, sizes, spacing, typography }) => ({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingLeft: 14, paddingRight: spacing.xs, paddingVertical: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xxs,
+  },
   label: { minWidth: 28, paddingTop: (sizes.touchTarget - typography.body.lineHeight) / 2 },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   input: {

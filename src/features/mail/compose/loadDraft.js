@@ -20,14 +20,25 @@ export async function mergeForRecipient({ apiClient, database }, text, draft) {
   if (!contact) {
     return null;
   }
-  const links = { contactId: contact.id, organizationId: draft.organizationId, saleId: draft.saleId };
-  return apiClient.request({ ...buildMergeRequest({ ...text, kind: 'email' }, links), idempotencyKey: null });
+  const links = {
+    contactId: contact.id,
+    organizationId: draft.organizationId,
+    saleId: draft.saleId,
+  };
+  return apiClient.request({
+    ...buildMergeRequest({ ...text, kind: 'email' }, links),
+    idempotencyKey: null,
+  });
 }
 
 async function buildNewMail(database, params) {
   const sale = await selectRecord(database, 'sales', params.saleId);
   const contact = await selectRecord(database, 'contacts', params.contactId ?? sale?.contactId);
-  const organization = await selectRecord(database, 'organizations', params.organizationId ?? sale?.organizationId);
+  const organization = await selectRecord(
+    database,
+    'organizations',
+    params.organizationId ?? sale?.organizationId,
+  );
   const documents = await selectRecordsByIds(database, 'documents', params.documentIds ?? []);
   const email = contact ? contact.email : organization?.email;
   return {
@@ -51,12 +62,20 @@ export async function loadDraft({ account, user, isOnline, createUuid }, params)
     return readDraft(database, params.draftId);
   }
   const parent = await selectRecord(database, 'correspondence', params.parentId);
-  const fields = parent ? buildResponse(parent, params.mode, user) : await buildNewMail(database, params);
+  const fields = parent
+    ? buildResponse(parent, params.mode, user)
+    : await buildNewMail(database, params);
   const draft = { ...EMPTY_DRAFT, ...fields, id: createUuid() };
   // If this fails, the tokens stay in the text and the server fills them when it sends.
   const merged =
-    isOnline && !parent && hasTokens(draft) ? await mergeForRecipient(account, draft, draft).catch(() => null) : null;
+    isOnline && !parent && hasTokens(draft)
+      ? await mergeForRecipient(account, draft, draft).catch(() => null)
+      : null;
   const { subject, body } = merged ?? draft;
   const signature = (await selectRecord(database, 'mail-signatures', user.id))?.body;
-  return { ...draft, subject, body: signature ? (body || BLANK_LINE) + BLANK_LINE + signature : body };
+  return {
+    ...draft,
+    subject,
+    body: signature ? (body || BLANK_LINE) + BLANK_LINE + signature : body,
+  };
 }

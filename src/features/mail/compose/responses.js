@@ -26,7 +26,11 @@ export function listResponseModes(item, user) {
   return [
     canReply && { mode: 'reply', label: 'Reply', icon: 'reply-outline' },
     canReply &&
-      listOtherRecipients(item, user).length > 0 && { mode: 'replyAll', label: 'Reply all', icon: 'reply-all-outline' },
+      listOtherRecipients(item, user).length > 0 && {
+        mode: 'replyAll',
+        label: 'Reply all',
+        icon: 'reply-all-outline',
+      },
     { mode: 'forward', label: 'Forward', icon: 'share-outline' },
   ].filter(Boolean);
 }

@@ -43,7 +43,10 @@ export function useDraftState(initialDraft) {
   /** `changes` holds fields, or is a function of the current draft that returns them. */
   function changeDraft(changes) {
     const { current } = state;
-    current.draft = { ...current.draft, ...(typeof changes === 'function' ? changes(current.draft) : changes) };
+    current.draft = {
+      ...current.draft,
+      ...(typeof changes === 'function' ? changes(current.draft) : changes),
+    };
     setDraft(current.draft);
     clearTimeout(current.timeout);
     current.timeout = setTimeout(flushDraft, SAVE_DELAY_MS);

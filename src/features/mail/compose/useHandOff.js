@@ -20,7 +20,10 @@ export function useHandOff({ draft, saveDraft, removeDraft }) {
 
   async function handOff(checkedDraft) {
     if (hasTokens(checkedDraft)) {
-      showToast({ message: 'Replace the {{fields}} first. Your mail app can’t fill them in.', tone: 'warning' });
+      showToast({
+        message: 'Replace the {{fields}} first. Your mail app can’t fill them in.',
+        tone: 'warning',
+      });
       return;
     }
     await saveDraft({ ...checkedDraft, isHandedOff: true });
@@ -42,7 +45,9 @@ export function useHandOff({ draft, saveDraft, removeDraft }) {
       subject: draft.subject,
       body: convertHtmlToText(draft.body),
       sentAt: new Date().toISOString(),
-      contactIds: [...new Set([...recipients.map(({ id }) => id), draft.contactId])].filter(Boolean),
+      contactIds: [...new Set([...recipients.map(({ id }) => id), draft.contactId])].filter(
+        Boolean,
+      ),
       organizationId: draft.organizationId,
       saleId: draft.saleId,
     });

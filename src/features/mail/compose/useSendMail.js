@@ -66,7 +66,9 @@ export function useSendMail({ saveDraft, removeDraft }, onFieldErrors) {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-    showToast({ message: isSettled(mail) ? 'E-mail sent' : 'Still sending. You’ll hear if it fails.' });
+    showToast({
+      message: isSettled(mail) ? 'E-mail sent' : 'Still sending. You’ll hear if it fails.',
+    });
   }
 
   async function sendDraft(draft) {

@@ -15,7 +15,9 @@ export function useTemplateInsertion({ draft, changeDraft }) {
   const insertedHtml = useRef('');
 
   async function insertTemplate({ subject, body }) {
-    const merged = isOnline ? await mergeForRecipient(account, { subject, body }, draft).catch(showErrorToast) : null;
+    const merged = isOnline
+      ? await mergeForRecipient(account, { subject, body }, draft).catch(showErrorToast)
+      : null;
     const text = merged ?? { subject, body };
     changeDraft((current) => ({
       // A reply keeps its subject, by which some mail programs group a thread.
@@ -24,7 +26,9 @@ export function useTemplateInsertion({ draft, changeDraft }) {
       body: text.body + current.body.replace(insertedHtml.current, '').replace(/^<p><br><\/p>/, ''),
     }));
     insertedHtml.current = text.body;
-    setMergeWarning(merged ? describeEmptyFields(merged.emptyFields) : hasTokens(text) && UNFILLED_WARNING);
+    setMergeWarning(
+      merged ? describeEmptyFields(merged.emptyFields) : hasTokens(text) && UNFILLED_WARNING,
+    );
   }
 
   return { insertTemplate, mergeWarning };

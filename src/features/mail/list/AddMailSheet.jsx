@@ -10,7 +10,9 @@ export function useMailFilePicker(links) {
   const { documentPicker } = usePlatform();
 
   return async function pickMailFile() {
-    const file = await documentPicker.pickFile({ extensions: ['eml', 'msg'] }).catch(showErrorToast);
+    const file = await documentPicker
+      .pickFile({ extensions: ['eml', 'msg'] })
+      .catch(showErrorToast);
     if (file) {
       navigation.navigate('MailImport', { file, links });
     }

@@ -25,7 +25,9 @@ function describeOutcome(item) {
   if (item.isDuplicate) {
     return 'This e-mail was already archived';
   }
-  return item.status === 'review' ? 'Archived. No contact has this address yet.' : 'E-mail archived';
+  return item.status === 'review'
+    ? 'Archived. No contact has this address yet.'
+    : 'E-mail archived';
 }
 
 /** Archives the route parameter `file` under the optional `links`, then shows its thread. */
@@ -79,7 +81,13 @@ export function MailImportScreen({ navigation, route }) {
       return <OfflineState message="This e-mail is archived as soon as you’re back online." />;
     }
     if (error) {
-      return <ErrorState title="Not archived" message={getErrorMessage(error)} onRetry={() => setError(null)} />;
+      return (
+        <ErrorState
+          title="Not archived"
+          message={getErrorMessage(error)}
+          onRetry={() => setError(null)}
+        />
+      );
     }
     return (
       <>

@@ -96,13 +96,17 @@ function ThreadList({ navigation, filter, onClear }) {
   const reviewCount = useReviewCount().data ?? 0;
   const { drafts } = useDraftList();
 
+  function refreshThreads() {
+    checkMailboxes();
+    query.refetch();
+  }
+
   return (
     <PagedList
-      query={query}
+      query={{ ...query, refetch: refreshThreads }}
       entity="correspondence"
       resetKey={filter.label}
       hasFloatingButton
-      onPullDown={checkMailboxes}
       header={
         reviewCount + drafts.length > 0 ? (
           <PendingRows navigation={navigation} reviewCount={reviewCount} drafts={drafts} />
@@ -157,7 +161,9 @@ function PendingRows({ navigation, reviewCount, drafts }) {
           tone="primary"
           title="Drafts"
           subtitle={formatCount(drafts.length, 'e-mail')}
-          trailing={failedCount > 0 ? <Badge label={`${failedCount} not sent`} tone="danger" /> : null}
+          trailing={
+            failedCount > 0 ? <Badge label={`${failedCount} not sent`} tone="danger" /> : null
+          }
           showChevron
           onPress={() => navigation.navigate('MailDrafts')}
         />

@@ -29,7 +29,13 @@ export function BounceSection({ contact }) {
 
   if (bounce.isAnswered) {
     return (
-      <Banner tone="warning" icon="email-alert-outline" message={summary} actionLabel="Clear" onAction={clearFlag} />
+      <Banner
+        tone="warning"
+        icon="email-alert-outline"
+        message={summary}
+        actionLabel="Clear"
+        onAction={clearFlag}
+      />
     );
   }
   return (

@@ -1,14 +1,15 @@
 import { getContactName, PagedList } from '../../../components';
 import { EmptyState, Header, Screen } from '../../../design-system';
 import { useRecord } from '../../../sync';
-import { useNamedSearch } from '../list/SearchResults';
 import { ThreadRow } from '../list/ThreadRow';
+import { useItemsWithNames, useMailSearch } from '../queries';
 
 /** Lists the bulk mail of the route parameter `contactId`, which only the server has. */
 export function ContactMailingsScreen({ navigation, route }) {
   const { contactId } = route.params;
   const contact = useRecord('contacts', contactId).data;
-  const { query, items } = useNamedSearch({ contactId, isBulk: true });
+  const query = useMailSearch({ bulkContactId: contactId });
+  const items = useItemsWithNames(query.items);
 
   return (
     <Screen>
@@ -17,7 +18,10 @@ export function ContactMailingsScreen({ navigation, route }) {
         query={query}
         items={items}
         renderRow={(item) => (
-          <ThreadRow item={item} onPress={() => navigation.navigate('MailMessage', { id: item.id })} />
+          <ThreadRow
+            item={item}
+            onPress={() => navigation.navigate('MailMessage', { id: item.id })}
+          />
         )}
         emptyState={
           <EmptyState

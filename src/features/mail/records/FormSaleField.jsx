@@ -9,6 +9,12 @@ export function FormSaleField() {
   const options = useSaleOptions({ organizationId, includedId }).data ?? [];
 
   return options.length > 0 ? (
-    <FormSelectField name="saleId" label="Sale" icon="handshake-outline" options={options} clearable />
+    <FormSelectField
+      name="saleId"
+      label="Sale"
+      icon="handshake-outline"
+      options={options}
+      clearable
+    />
   ) : null;
 }

@@ -25,7 +25,14 @@ const DIRECTION_OPTIONS = [
   { value: 'in', label: 'Received', icon: 'arrow-bottom-left' },
   { value: 'out', label: 'Sent', icon: 'arrow-top-right' },
 ];
-const EMPTY_LETTER = { direction: 'in', subject: '', body: '', contactId: null, organizationId: null, saleId: null };
+const EMPTY_LETTER = {
+  direction: 'in',
+  subject: '',
+  body: '',
+  contactId: null,
+  organizationId: null,
+  saleId: null,
+};
 
 const letterSchema = object({
   direction: string().required(),
@@ -59,7 +66,13 @@ export function LetterEditorScreen({ route }) {
   ) : (
     <RecordLoader entity="sales" id={initialValues?.saleId} title="Register a letter" noun="sale">
       {(sale) => (
-        <LetterForm initialValues={{ contactId: sale?.contactId, organizationId: sale?.organizationId, ...initialValues }} />
+        <LetterForm
+          initialValues={{
+            contactId: sale?.contactId,
+            organizationId: sale?.organizationId,
+            ...initialValues,
+          }}
+        />
       )}
     </RecordLoader>
   );
@@ -68,7 +81,9 @@ export function LetterEditorScreen({ route }) {
 function StoredLetterForm({ letter }) {
   const query = useItemContent(letter);
   if (!query.data) {
-    return <RecordFallback entity="correspondence" query={query} title="Edit letter" noun="letter" />;
+    return (
+      <RecordFallback entity="correspondence" query={query} title="Edit letter" noun="letter" />
+    );
   }
   const body = [query.data.text, query.data.quotedText].filter(Boolean).join('\n\n');
   return <LetterForm letter={{ ...letter, body }} />;
@@ -84,7 +99,10 @@ function LetterForm({ letter = null, initialValues }) {
   const storedDate = letter ? toDateString(letter.sentAt) : null;
   const form = useEditorForm({
     schema: letterSchema,
-    defaultValues: { ...pickFormValues(EMPTY_LETTER, letter ?? initialValues), date: storedDate ?? getToday() },
+    defaultValues: {
+      ...pickFormValues(EMPTY_LETTER, letter ?? initialValues),
+      date: storedDate ?? getToday(),
+    },
   });
 
   async function uploadScan({ subject, contactId, organizationId }) {
@@ -93,7 +111,10 @@ function LetterForm({ letter = null, initialValues }) {
     const link = contactId
       ? { linkedType: 'contact', linkedId: contactId }
       : { linkedType: 'org', linkedId: organizationId };
-    return upload('/documents', { file: scanFile, fields: { title: subject, category: 'Correspondence', ...link } });
+    return upload('/documents', {
+      file: scanFile,
+      fields: { title: subject, category: 'Correspondence', ...link },
+    });
   }
 
   async function submitLetter(values) {
@@ -119,12 +140,21 @@ function LetterForm({ letter = null, initialValues }) {
   }
 
   return (
-    <FormScreen title={letter ? 'Edit letter' : 'Register a letter'} form={form} onSubmit={submitLetter}>
+    <FormScreen
+      title={letter ? 'Edit letter' : 'Register a letter'}
+      form={form}
+      onSubmit={submitLetter}
+    >
       <FormChipsField name="direction" label="This letter was" options={DIRECTION_OPTIONS} />
       <FormTextField name="subject" label="Subject" />
       <FormDateField name="date" label="Date" />
       <FormRecordField name="contactId" entity="contacts" label="Contact" clearable />
-      <FormRecordField name="organizationId" entity="organizations" label="Organization" clearable />
+      <FormRecordField
+        name="organizationId"
+        entity="organizations"
+        label="Organization"
+        clearable
+      />
       <FormSaleField />
       <SelectField
         label="Scan"

@@ -20,8 +20,11 @@ import { FormSaleField } from './FormSaleField';
 const EMPTY_LINKS = { contactIds: [], organizationId: null, saleId: null };
 
 const linksSchema = object({
-  contactIds: array().test('linked', 'Choose a contact or an organization.', (contactIds, { parent }) =>
-    Boolean(contactIds.length > 0 || parent.organizationId || parent.saleId),
+  contactIds: array().test(
+    'linked',
+    'Choose a contact or an organization.',
+    (contactIds, { parent }) =>
+      Boolean(contactIds.length > 0 || parent.organizationId || parent.saleId),
   ),
   organizationId: string().nullable(),
   saleId: string().nullable(),
@@ -39,7 +42,10 @@ export function MailLinksScreen({ route }) {
 function LinksForm({ item }) {
   const writer = useRecordWriter();
   const thread = useThread(item.id).data ?? [];
-  const form = useEditorForm({ schema: linksSchema, defaultValues: pickFormValues(EMPTY_LINKS, item) });
+  const form = useEditorForm({
+    schema: linksSchema,
+    defaultValues: pickFormValues(EMPTY_LINKS, item),
+  });
 
   async function submitLinks(links) {
     await writer.updateRecord('correspondence', item, { ...links, status: 'archived' });
@@ -54,7 +60,12 @@ function LinksForm({ item }) {
   return (
     <FormScreen title="Filed under" subtitle={getSubject(item)} form={form} onSubmit={submitLinks}>
       <ContactsField />
-      <FormRecordField name="organizationId" entity="organizations" label="Organization" clearable />
+      <FormRecordField
+        name="organizationId"
+        entity="organizations"
+        label="Organization"
+        clearable
+      />
       <FormSaleField />
     </FormScreen>
   );
@@ -62,7 +73,9 @@ function LinksForm({ item }) {
 
 function ContactsField() {
   const { value: contactIds, error, setValue } = useFormField('contactIds');
-  const contacts = useRecordsByIds('contacts', contactIds).filter(({ id }) => contactIds.includes(id));
+  const contacts = useRecordsByIds('contacts', contactIds).filter(({ id }) =>
+    contactIds.includes(id),
+  );
   const picker = useDisclosure();
 
   return (

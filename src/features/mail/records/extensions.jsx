@@ -12,7 +12,11 @@ export function EmailQuickAction({ contact, organization }) {
   const links = contact ? { contactId: contact.id } : { organizationId: organization.id };
 
   return (
-    <QuickAction icon="email-outline" label="E-mail" onPress={() => navigation.push('MailCompose', links)} />
+    <QuickAction
+      icon="email-outline"
+      label="E-mail"
+      onPress={() => navigation.push('MailCompose', links)}
+    />
   );
 }
 
@@ -38,7 +42,11 @@ export function MailRow() {
       tone="primary"
       title="Mail"
       subtitle="E-mail and letters"
-      trailing={reviewCount ? <Badge label={`${formatNumber(reviewCount)} to review`} tone="warning" /> : null}
+      trailing={
+        reviewCount ? (
+          <Badge label={`${formatNumber(reviewCount)} to review`} tone="warning" />
+        ) : null
+      }
       showChevron
       onPress={() => navigation.navigate('Mail')}
     />

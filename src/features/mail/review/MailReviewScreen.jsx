@@ -1,7 +1,15 @@
 import { View } from 'react-native';
 
 import { OfflineBanner, PagedList } from '../../../components';
-import { createThemedStyles, EmptyState, Header, RowGroup, Screen, Stack, Text } from '../../../design-system';
+import {
+  createThemedStyles,
+  EmptyState,
+  Header,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { ThreadRow } from '../list/ThreadRow';
 import { useReviewItems } from '../queries';
 import { getCounterpartEmail } from './counterpart';

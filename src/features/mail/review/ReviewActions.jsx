@@ -53,11 +53,16 @@ export function ReviewActions({ item, onDismissed }) {
   }
 
   async function dismissItem() {
-    const dismissedItem = await writer.updateRecord('correspondence', item, { status: 'dismissed' });
+    const dismissedItem = await writer.updateRecord('correspondence', item, {
+      status: 'dismissed',
+    });
     onDismissed?.();
     showToast({
       message: 'Dismissed',
-      onUndo: () => writer.updateRecord('correspondence', dismissedItem, { status: 'review' }).catch(showErrorToast),
+      onUndo: () =>
+        writer
+          .updateRecord('correspondence', dismissedItem, { status: 'review' })
+          .catch(showErrorToast),
     });
   }
 
@@ -73,9 +78,20 @@ export function ReviewActions({ item, onDismissed }) {
       {!knownContact && contactFields ? (
         <Button title="New contact" size="small" onPress={() => runOnce(createContact)} />
       ) : null}
-      <Button title="Choose" aria-label="Choose a contact" size="small" variant="secondary" onPress={picker.open} />
+      <Button
+        title="Choose"
+        aria-label="Choose a contact"
+        size="small"
+        variant="secondary"
+        onPress={picker.open}
+      />
       {item.status === 'review' ? (
-        <Button title="Dismiss" size="small" variant="neutral" onPress={() => runOnce(dismissItem)} />
+        <Button
+          title="Dismiss"
+          size="small"
+          variant="neutral"
+          onPress={() => runOnce(dismissItem)}
+        />
       ) : null}
       <RecordPicker
         visible={picker.isOpen}

@@ -2,11 +2,16 @@ import { splitContactName } from '../../../components';
 
 /** Returns the address of the person on the other side of an item, or "". */
 export function getCounterpartEmail(item) {
-  return item.deliveryStatuses[0]?.recipient ?? (item.direction === 'in' ? item.from : item.to[0]) ?? '';
+  return (
+    item.deliveryStatuses[0]?.recipient ?? (item.direction === 'in' ? item.from : item.to[0]) ?? ''
+  );
 }
 
 function guessNameFromEmail(email) {
-  const words = email.split('@')[0].split(/[._-]+/).filter(Boolean);
+  const words = email
+    .split('@')[0]
+    .split(/[._-]+/)
+    .filter(Boolean);
   return words.map((word) => word[0].toUpperCase() + word.slice(1)).join(' ');
 }
 

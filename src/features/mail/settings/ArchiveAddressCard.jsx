@@ -36,7 +36,8 @@ export function ArchiveAddressCard({ address, onChanged }) {
     return (
       <Card>
         <Text color="textSecondary">
-          Once an administrator has connected an archive mailbox, you get an address here to Bcc or forward mail to.
+          Once an administrator has connected an archive mailbox, you get an address here to Bcc or
+          forward mail to.
         </Text>
       </Card>
     );
@@ -45,13 +46,19 @@ export function ArchiveAddressCard({ address, onChanged }) {
     <Card>
       <Stack gap="md">
         <Text variant="caption" color="textSecondary">
-          Put it in Bcc, or forward mail to it, from Outlook or any other program. Keep it to yourself: what is sent to it is archived in your name.
+          Put it in Bcc, or forward mail to it, from Outlook or any other program. Keep it to
+          yourself: what is sent to it is archived in your name.
         </Text>
         <Text variant="captionStrong" color="primary" selectable style={styles.address}>
           {address}
         </Text>
         <Inline gap="sm" wrap>
-          <Button title="Copy" icon="content-copy" size="small" onPress={() => copyAddress().catch(showErrorToast)} />
+          <Button
+            title="Copy"
+            icon="content-copy"
+            size="small"
+            onPress={() => copyAddress().catch(showErrorToast)}
+          />
           <Button title="Replace" size="small" variant="neutral" onPress={confirmation.open} />
         </Inline>
       </Stack>
@@ -69,5 +76,10 @@ export function ArchiveAddressCard({ address, onChanged }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  address: { overflow: 'hidden', padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.primaryContainer },
+  address: {
+    overflow: 'hidden',
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

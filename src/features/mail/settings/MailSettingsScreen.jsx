@@ -1,5 +1,15 @@
 import { convertHtmlToText, OfflineState } from '../../../components';
-import { Card, ErrorState, Header, ListRow, RowGroup, Screen, ScreenScrollView, Section, SkeletonList } from '../../../design-system';
+import {
+  Card,
+  ErrorState,
+  Header,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+  SkeletonList,
+} from '../../../design-system';
 import { useCurrentUser, useRecord } from '../../../sync';
 import { useMailboxSettings } from '../queries';
 import { ArchiveAddressCard } from './ArchiveAddressCard';
@@ -18,7 +28,9 @@ export function MailSettingsScreen({ navigation }) {
             icon="signature-freehand"
             tone="primary"
             title="Signature"
-            subtitle={convertHtmlToText(signature?.body ?? '').replace(/\s*\n\s*/g, ' · ') || 'None yet'}
+            subtitle={
+              convertHtmlToText(signature?.body ?? '').replace(/\s*\n\s*/g, ' · ') || 'None yet'
+            }
             showChevron
             onPress={() => navigation.navigate('MailSignature')}
           />
@@ -44,7 +56,11 @@ function MailboxSections({ isAdmin }) {
     return (
       <Card>
         {error.isNetworkError ? (
-          <OfflineState compact message="Your mailbox settings load once you’re back online." onRetry={refetch} />
+          <OfflineState
+            compact
+            message="Your mailbox settings load once you’re back online."
+            onRetry={refetch}
+          />
         ) : (
           <ErrorState compact message={error.message} onRetry={refetch} />
         )}

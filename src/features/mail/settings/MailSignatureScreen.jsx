@@ -1,6 +1,13 @@
 import { object, string } from 'yup';
 
-import { convertHtmlToText, FormRichTextField, FormScreen, RecordFallback, useEditorForm, useSaveRecord } from '../../../components';
+import {
+  convertHtmlToText,
+  FormRichTextField,
+  FormScreen,
+  RecordFallback,
+  useEditorForm,
+  useSaveRecord,
+} from '../../../components';
 import { showToast } from '../../../design-system';
 import { useCurrentUser, useHasPulled, useRecord } from '../../../sync';
 
@@ -12,14 +19,19 @@ export function MailSignatureScreen() {
   const hasPulled = useHasPulled('mail-signatures');
 
   if (query.isLoading || query.error || !hasPulled) {
-    return <RecordFallback entity="mail-signatures" query={query} title="Signature" noun="signature" />;
+    return (
+      <RecordFallback entity="mail-signatures" query={query} title="Signature" noun="signature" />
+    );
   }
   return <SignatureForm id={user.id} signature={query.data} />;
 }
 
 function SignatureForm({ id, signature }) {
   const saveSignature = useSaveRecord('mail-signatures', signature);
-  const form = useEditorForm({ schema: signatureSchema, defaultValues: { body: signature?.body ?? '' } });
+  const form = useEditorForm({
+    schema: signatureSchema,
+    defaultValues: { body: signature?.body ?? '' },
+  });
 
   async function submitSignature({ body }) {
     await saveSignature({ id, body: convertHtmlToText(body) ? body : '' });

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { showErrorToast } from '../../../components';
-import { Badge, Banner, ConfirmSheet, ListRow, RowGroup, showToast, useDisclosure } from '../../../design-system';
+import {
+  Badge,
+  Banner,
+  ConfirmSheet,
+  ListRow,
+  RowGroup,
+  showToast,
+  useDisclosure,
+} from '../../../design-system';
 import { useApiClient } from '../../../sync';
 import { formatCount, formatRelativeTime } from '../../../utils/format';
 import { useMailboxRefresh } from './useMailboxRefresh';
@@ -10,7 +18,8 @@ const INVITATIONS = {
   personal: {
     icon: 'email-sync-outline',
     title: 'Connect my mailbox',
-    subtitle: 'Archive by dragging mail into a folder, and find what you send here in your Sent folder.',
+    subtitle:
+      'Archive by dragging mail into a folder, and find what you send here in your Sent folder.',
   },
   archive: {
     icon: 'archive-outline',
@@ -36,19 +45,31 @@ export function MailboxCard({ kind, mailbox, onChanged }) {
   if (!mailbox) {
     return (
       <RowGroup>
-        <ListRow {...INVITATIONS[kind]} tone="primary" subtitleLines={3} showChevron onPress={openEditor} />
+        <ListRow
+          {...INVITATIONS[kind]}
+          tone="primary"
+          subtitleLines={3}
+          showChevron
+          onPress={openEditor}
+        />
       </RowGroup>
     );
   }
   return (
     <>
-      {mailbox.lastError ? <Banner tone="danger" message={mailbox.lastError} actionLabel="Fix" onAction={openEditor} /> : null}
+      {mailbox.lastError ? (
+        <Banner tone="danger" message={mailbox.lastError} actionLabel="Fix" onAction={openEditor} />
+      ) : null}
       <RowGroup>
         <ListRow
           icon={INVITATIONS[kind].icon}
           tone={mailbox.lastError ? 'danger' : 'success'}
           title={mailbox.address}
-          subtitle={mailbox.lastSyncAt ? `Last checked ${formatRelativeTime(mailbox.lastSyncAt)}` : 'Not checked yet'}
+          subtitle={
+            mailbox.lastSyncAt
+              ? `Last checked ${formatRelativeTime(mailbox.lastSyncAt)}`
+              : 'Not checked yet'
+          }
           detail={
             mailbox.skippedCount > 0
               ? `${formatCount(mailbox.skippedCount, 'message')} skipped as too large or unreadable`
@@ -59,7 +80,13 @@ export function MailboxCard({ kind, mailbox, onChanged }) {
           onPress={openEditor}
         />
         <ListRow icon="refresh" tone="primary" title="Check now" onPress={checkMailboxes} />
-        <ListRow icon="link-variant-off" tone="danger" title="Disconnect" titleColor="danger" onPress={confirmation.open} />
+        <ListRow
+          icon="link-variant-off"
+          tone="danger"
+          title="Disconnect"
+          titleColor="danger"
+          onPress={confirmation.open}
+        />
       </RowGroup>
       <ConfirmSheet
         visible={confirmation.isOpen}

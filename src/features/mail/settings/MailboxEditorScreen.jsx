@@ -30,8 +30,10 @@ import { DEFAULT_PORTS, isMicrosoftHost, mailboxSchema, suggestHost } from './pr
 
 const TITLES = { personal: 'My mailbox', archive: 'Archive mailbox' };
 const INTRODUCTIONS = {
-  personal: 'Entente adds a folder called “Entente” and archives what you drag into it. It never deletes mail or marks it as read.',
-  archive: 'Use a mailbox that serves only this purpose, and that also takes mail for name+anything@ addresses. Everyone can see what arrives in it.',
+  personal:
+    'Entente adds a folder called “Entente” and archives what you drag into it. It never deletes mail or marks it as read.',
+  archive:
+    'Use a mailbox that serves only this purpose, and that also takes mail for name+anything@ addresses. Everyone can see what arrives in it.',
 };
 const SECURITY_OPTIONS = [
   { value: 'tls', label: 'SSL/TLS' },
@@ -53,12 +55,23 @@ export function MailboxEditorScreen({ route }) {
 
   function renderState() {
     if (!isAllowed) {
-      return <EmptyState icon="lock-outline" tone="neutral" title="For administrators" message="Ask an administrator to connect the archive mailbox." />;
+      return (
+        <EmptyState
+          icon="lock-outline"
+          tone="neutral"
+          title="For administrators"
+          message="Ask an administrator to connect the archive mailbox."
+        />
+      );
     }
     if (!error) {
       return <SkeletonList rowCount={4} />;
     }
-    return error.isNetworkError ? <OfflineState onRetry={refetch} /> : <ErrorState message={error.message} onRetry={refetch} />;
+    return error.isNetworkError ? (
+      <OfflineState onRetry={refetch} />
+    ) : (
+      <ErrorState message={error.message} onRetry={refetch} />
+    );
   }
 
   return (
@@ -136,19 +149,37 @@ function MailboxForm({ kind, mailbox }) {
       submitDisabled={!isOnline}
       onSubmit={connectMailbox}
     >
-      {isOnline ? null : <Banner tone="warning" icon="cloud-off-outline" message="Connecting a mailbox needs a connection." />}
+      {isOnline ? null : (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="Connecting a mailbox needs a connection."
+        />
+      )}
       <Text color="textSecondary">{INTRODUCTIONS[kind]}</Text>
-      <FormTextField name="address" type="email" label="E-mail address" onValueChange={followAddress} />
+      <FormTextField
+        name="address"
+        type="email"
+        label="E-mail address"
+        onValueChange={followAddress}
+      />
       <FormTextField
         name="password"
         type="password"
         label="Password"
-        hint={mailbox ? 'Leave it empty to keep the saved one.' : 'Gmail, iCloud and Yahoo need an app password.'}
+        hint={
+          mailbox
+            ? 'Leave it empty to keep the saved one.'
+            : 'Gmail, iCloud and Yahoo need an app password.'
+        }
       />
       <FormTextField name="username" type="email" label="User name" />
       <FormTextField name="host" type="url" label="IMAP server" />
       {isMicrosoftHost(host) ? (
-        <Banner tone="warning" message="Microsoft 365 and Outlook.com refuse IMAP with a password. Use your archive address or mail files instead." />
+        <Banner
+          tone="warning"
+          message="Microsoft 365 and Outlook.com refuse IMAP with a password. Use your archive address or mail files instead."
+        />
       ) : null}
       <FormChipsField
         name="security"

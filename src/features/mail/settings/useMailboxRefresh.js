@@ -8,7 +8,9 @@ export function useMailboxRefresh() {
 
   return async function checkMailboxes() {
     if (isOnline) {
-      await apiClient.post('/mailboxes/sync', undefined, { idempotencyKey: null }).catch(showErrorToast);
+      await apiClient
+        .post('/mailboxes/sync', undefined, { idempotencyKey: null })
+        .catch(showErrorToast);
     }
   };
 }

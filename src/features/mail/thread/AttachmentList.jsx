@@ -30,12 +30,16 @@ function AttachmentRow({ item, attachment }) {
   const fileIcon = getFileIcon(attachment.mimeType ?? stored?.mimeType);
 
   if (!stored) {
-    return <ListRow {...fileIcon} muted title={name} subtitle={isLoading ? ' ' : 'Not available'} />;
+    return (
+      <ListRow {...fileIcon} muted title={name} subtitle={isLoading ? ' ' : 'Not available'} />
+    );
   }
 
   // A stored document that was mailed may have had newer versions since.
   const { version } =
-    [...stored.previousVersions, stored].findLast(({ uploadedAt }) => uploadedAt <= item.createdAt) ?? stored;
+    [...stored.previousVersions, stored].findLast(
+      ({ uploadedAt }) => uploadedAt <= item.createdAt,
+    ) ?? stored;
 
   function openAttachment() {
     if (attachment.isMessage) {
@@ -55,7 +59,12 @@ function AttachmentRow({ item, attachment }) {
           : `Downloading · ${formatPercent(downloadProgress)}`
       }
       action={
-        <IconButton variant="plain" icon="share-variant-outline" label={`Share ${name}`} onPress={() => shareDocument(stored, version)} />
+        <IconButton
+          variant="plain"
+          icon="share-variant-outline"
+          label={`Share ${name}`}
+          onPress={() => shareDocument(stored, version)}
+        />
       }
       onPress={openAttachment}
     />

@@ -55,7 +55,11 @@ function MissingContent({ query: { error, refetch } }) {
   if (!error) {
     return <SkeletonList rowCount={4} />;
   }
-  return error.isNetworkError ? <OfflineState onRetry={refetch} /> : <ErrorState message={error.message} onRetry={refetch} />;
+  return error.isNetworkError ? (
+    <OfflineState onRetry={refetch} />
+  ) : (
+    <ErrorState message={error.message} onRetry={refetch} />
+  );
 }
 
 function FullContent({ content }) {

@@ -33,10 +33,17 @@ export function MailThreadScreen({ navigation, route }) {
   const items = query.data ?? [];
 
   if (items.length === 0) {
-    return <RecordFallback entity="correspondence" query={query} title="Conversation" noun="message" />;
+    return (
+      <RecordFallback entity="correspondence" query={query} title="Conversation" noun="message" />
+    );
   }
-  const openedIndex = Math.max(items.findIndex((item) => item.id === id), 0);
-  const hiddenCount = showsAll ? 0 : Math.max(Math.min(items.length - RECENT_MESSAGE_COUNT, openedIndex), 0);
+  const openedIndex = Math.max(
+    items.findIndex((item) => item.id === id),
+    0,
+  );
+  const hiddenCount = showsAll
+    ? 0
+    : Math.max(Math.min(items.length - RECENT_MESSAGE_COUNT, openedIndex), 0);
   const lastItem = items.findLast((item) => item.kind === 'personal') ?? items.at(-1);
 
   function leaveDeletedItem(deletedItem) {
@@ -105,16 +112,27 @@ function useLinkedRecords(entity, ids) {
 }
 
 function LinkChips({ navigation, items }) {
-  const contacts = useLinkedRecords('contacts', items.flatMap((item) => item.contactIds));
-  const organizations = useLinkedRecords('organizations', items.map((item) => item.organizationId));
-  const sales = useLinkedRecords('sales', items.map((item) => item.saleId));
+  const contacts = useLinkedRecords(
+    'contacts',
+    items.flatMap((item) => item.contactIds),
+  );
+  const organizations = useLinkedRecords(
+    'organizations',
+    items.map((item) => item.organizationId),
+  );
+  const sales = useLinkedRecords(
+    'sales',
+    items.map((item) => item.saleId),
+  );
   const renderChip = (id, label, icon, routeName) => (
     <Chip key={id} label={label} icon={icon} onPress={() => navigation.push(routeName, { id })} />
   );
 
   return (
     <ChipGroup>
-      {contacts.map((contact) => renderChip(contact.id, getContactName(contact), 'account-outline', 'ContactDetail'))}
+      {contacts.map((contact) =>
+        renderChip(contact.id, getContactName(contact), 'account-outline', 'ContactDetail'),
+      )}
       {organizations.map(({ id, name }) => renderChip(id, name, 'domain', 'OrganizationDetail'))}
       {sales.map(({ id, title }) => renderChip(id, title, 'handshake-outline', 'SaleDetail'))}
     </ChipGroup>
@@ -129,7 +147,12 @@ function ResponseBar({ navigation, item }) {
   return mainMode ? (
     <ScreenFooter>
       <Inline gap="sm">
-        <Button title={mainMode.label} icon={mainMode.icon} style={styles.mainButton} onPress={() => openComposer(mainMode.mode)} />
+        <Button
+          title={mainMode.label}
+          icon={mainMode.icon}
+          style={styles.mainButton}
+          onPress={() => openComposer(mainMode.mode)}
+        />
         {otherModes.map(({ mode, label, icon }) => (
           <IconButton key={mode} label={label} icon={icon} onPress={() => openComposer(mode)} />
         ))}

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, Chip, ChipGroup, Skeleton, Stack, Text, useDisclosure } from '../../../design-system';
+import {
+  Banner,
+  Chip,
+  ChipGroup,
+  Skeleton,
+  Stack,
+  Text,
+  useDisclosure,
+} from '../../../design-system';
 import { describeDeliveryStatus } from '../formatMail';
 import { LinkedText } from './LinkedText';
 import { useItemContent } from './useItemContent';
@@ -34,7 +42,11 @@ function MessageText({ item }) {
       <>
         {item.snippet ? <Text color="textSecondary">{`${item.snippet}…`}</Text> : null}
         {error.isNetworkError ? (
-          <Banner tone="warning" icon="cloud-off-outline" message="The rest loads when you’re back online." />
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message="The rest loads when you’re back online."
+          />
         ) : (
           <Banner tone="danger" message={error.message} actionLabel="Retry" onAction={refetch} />
         )}
@@ -42,18 +54,24 @@ function MessageText({ item }) {
     );
   }
   if (!content) {
-    return ['92%', '100%', '60%'].map((width) => <Skeleton key={width} width={width} height={14} />);
+    return ['92%', '100%', '60%'].map((width) => (
+      <Skeleton key={width} width={width} height={14} />
+    ));
   }
   const isShortened = content.text.length > MAX_TEXT_LENGTH;
   const hasFullView = isShortened || content.html !== '';
   return (
     <>
       {content.text ? (
-        <LinkedText text={isShortened ? `${content.text.slice(0, MAX_TEXT_LENGTH)}…` : content.text} />
+        <LinkedText
+          text={isShortened ? `${content.text.slice(0, MAX_TEXT_LENGTH)}…` : content.text}
+        />
       ) : (
         <Text color="textTertiary">No text</Text>
       )}
-      {quote.isOpen ? <LinkedText text={content.quotedText.slice(0, MAX_TEXT_LENGTH)} color="textSecondary" /> : null}
+      {quote.isOpen ? (
+        <LinkedText text={content.quotedText.slice(0, MAX_TEXT_LENGTH)} color="textSecondary" />
+      ) : null}
       {hasFullView || content.quotedText ? (
         <ChipGroup>
           {content.quotedText ? (

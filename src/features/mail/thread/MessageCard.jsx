@@ -52,7 +52,10 @@ export function MessageCard({ item, isInitiallyExpanded, onDeleted }) {
           onPress={() => setIsExpanded(!isExpanded)}
           style={({ pressed }) => [styles.header, pressed && styles.pressed]}
         >
-          <Avatar id={(item.direction === 'out' ? item.userId : item.contactId) ?? name} name={name} />
+          <Avatar
+            id={(item.direction === 'out' ? item.userId : item.contactId) ?? name}
+            name={name}
+          />
           <View style={styles.fill}>
             <Inline gap="xs">
               <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
@@ -71,7 +74,12 @@ export function MessageCard({ item, isInitiallyExpanded, onDeleted }) {
           </View>
         </Pressable>
         {isExpanded ? (
-          <IconButton variant="plain" icon="dots-horizontal" label="Message actions" onPress={menu.open} />
+          <IconButton
+            variant="plain"
+            icon="dots-horizontal"
+            label="Message actions"
+            onPress={menu.open}
+          />
         ) : null}
       </View>
       {isExpanded ? (

@@ -8,7 +8,11 @@ export function useShareMail() {
   const { share } = usePlatform();
 
   return function shareMail({ id, subject }) {
-    const title = subject.replace(/[\\/:*?"<>|\s]+/g, ' ').trim().slice(0, 80) || 'Message';
+    const title =
+      subject
+        .replace(/[\\/:*?"<>|\s]+/g, ' ')
+        .trim()
+        .slice(0, 80) || 'Message';
     return apiClient
       .download(`/correspondence/${id}/eml`, { name: `${title}.eml`, mimeType: 'message/rfc822' })
       .then((file) => share.shareFile(file))

@@ -26,7 +26,11 @@ export function TemplateEditorScreen({ route }) {
   return (
     <RecordLoader entity="templates" id={id} title="Edit template" noun="template">
       {(template) => (
-        <TemplateForm template={template} kind={template?.kind ?? kind} initialValues={initialValues} />
+        <TemplateForm
+          template={template}
+          kind={template?.kind ?? kind}
+          initialValues={initialValues}
+        />
       )}
     </RecordLoader>
   );
@@ -115,7 +119,13 @@ function TemplateForm({ template, kind, initialValues }) {
           size="small"
           onPress={fieldSheet.open}
         />
-        <Button title="Preview" icon="eye-outline" variant="secondary" size="small" onPress={openPreview} />
+        <Button
+          title="Preview"
+          icon="eye-outline"
+          variant="secondary"
+          size="small"
+          onPress={openPreview}
+        />
       </Inline>
       {kind === 'email' ? (
         <FormRichTextField
@@ -137,9 +147,17 @@ function TemplateForm({ template, kind, initialValues }) {
         />
       )}
       {canShareTemplates(user) && isAuthor ? (
-        <FormSwitchField name="shared" label="Share with the team" description="Everyone can use it" />
+        <FormSwitchField
+          name="shared"
+          label="Share with the team"
+          description="Everyone can use it"
+        />
       ) : null}
-      <MergeFieldSheet visible={fieldSheet.isOpen} onSelect={insertToken} onClose={fieldSheet.close} />
+      <MergeFieldSheet
+        visible={fieldSheet.isOpen}
+        onSelect={insertToken}
+        onClose={fieldSheet.close}
+      />
     </FormScreen>
   );
 }

@@ -38,7 +38,9 @@ export function TemplatePreviewScreen({ navigation, route }) {
   return (
     <Screen>
       <Header title={template.name || 'Preview'} />
-      <View style={[styles.content, { paddingBottom: spacing.lg + (offersCopy ? 0 : bottomInset) }]}>
+      <View
+        style={[styles.content, { paddingBottom: spacing.lg + (offersCopy ? 0 : bottomInset) }]}
+      >
         <RecordField
           entity="contacts"
           label="Preview for"
@@ -82,7 +84,9 @@ function MergeResult({ kind, query }) {
       ) : (
         <ScrollView>
           <Card style={kind === 'label' && styles.label}>
-            <Text selectable>{kind === 'label' ? body.trim().replace(/\n\s*\n/g, '\n') : body}</Text>
+            <Text selectable>
+              {kind === 'label' ? body.trim().replace(/\n\s*\n/g, '\n') : body}
+            </Text>
           </Card>
         </ScrollView>
       )}

@@ -78,7 +78,9 @@ export function TemplatesScreen({ navigation, route }) {
           />
         }
       />
-      {query.data?.length > 0 ? <FloatingButton label="New template" onPress={addTemplate} /> : null}
+      {query.data?.length > 0 ? (
+        <FloatingButton label="New template" onPress={addTemplate} />
+      ) : null}
     </Screen>
   );
 }
