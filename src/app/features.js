@@ -8,6 +8,7 @@ import { employmentsFeature } from '../features/employments';
 import { gettingStartedFeature } from '../features/gettingStarted';
 import { homeFeature } from '../features/home';
 import { jobsFeature } from '../features/jobs';
+import { mailFeature } from '../features/mail';
 import { moreFeature } from '../features/more';
 import { notificationsFeature } from '../features/notifications';
 import { organizationsFeature } from '../features/organizations';
@@ -19,6 +20,7 @@ import { salesFeature } from '../features/sales';
 import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
+import { templatesFeature } from '../features/templates';
 
 /**
  * What a feature adds to the app. Any other property is a list for the extension point of that
@@ -55,4 +57,6 @@ export const features = [
   aboutFeature,
   gettingStartedFeature,
   socialFeature,
+  templatesFeature,
+  mailFeature,
 ];

@@ -3,6 +3,7 @@ import { relationsMigration } from './002-relations';
 import { salesMigration } from './003-sales';
 import { documentsMigration } from './003-documents';
 import { socialMigration } from './004-social';
+import { mailMigration } from './004-mail';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -15,4 +16,5 @@ export const migrations = [
   salesMigration,
   documentsMigration,
   socialMigration,
+  mailMigration,
 ];
