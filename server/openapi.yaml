@@ -710,6 +710,13 @@ paths:
         - $ref: "#/components/parameters/UpdatedSince"
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Search"
+        - name: bulkContactId
+          in: query
+          description: Lists only the bulk mail that this contact got.
+          schema:
+            type: string
+            format: uuid
       responses:
         "200":
           description: One page.
@@ -928,43 +935,6 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Correspondence"
-        default:
-          $ref: "#/components/responses/Error"
-  /correspondence/search:
-    get:
-      operationId: searchCorrespondence
-      summary: Lists up to 100 matches without their bodies, newest first.
-      parameters:
-        - name: query
-          in: query
-          description: Words that must all occur in the subject, addresses, file names or text.
-          schema:
-            type: string
-            maxLength: 200
-        - name: contactId
-          in: query
-          schema:
-            type: string
-            format: uuid
-        - name: isBulk
-          in: query
-          description: Lists a contact's bulk mail instead of one-to-one correspondence.
-          schema:
-            type: boolean
-      responses:
-        "200":
-          description: The matches.
-          content:
-            application/json:
-              schema:
-                type: object
-                required:
-                  - items
-                properties:
-                  items:
-                    type: array
-                    items:
-                      $ref: "#/components/schemas/Correspondence"
         default:
           $ref: "#/components/responses/Error"
   /correspondence/{id}/content:
@@ -5735,6 +5705,7 @@ components:
         - saleId
         - campaignId
         - documentId
+        - sortKey
         - threadId
         - attachments
         - deliveryStatuses
@@ -5799,7 +5770,7 @@ components:
           maxLength: 998
         body:
           type: string
-          description: Plain text; left out of a pull.
+          description: Plain text; left out of a pull and a search.
         snippet:
           type: string
           readOnly: true
@@ -5870,6 +5841,10 @@ components:
           format: uuid
           nullable: true
           description: The original file or the scan of a letter.
+        sortKey:
+          type: string
+          readOnly: true
+          description: Orders a search newest first.
         threadId:
           type: string
           format: uuid
@@ -5944,7 +5919,7 @@ components:
           nullable: true
         body:
           type: string
-          description: Plain text; left out of a pull.
+          description: Plain text; left out of a pull and a search.
           nullable: true
         from:
           type: string
@@ -6019,7 +5994,7 @@ components:
           nullable: true
         body:
           type: string
-          description: Plain text; left out of a pull.
+          description: Plain text; left out of a pull and a search.
           nullable: true
         sentAt:
           type: string
