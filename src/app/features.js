@@ -5,6 +5,8 @@ import { authFeature } from '../features/auth';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
+import { externalLinksFeature } from '../features/externalLinks';
+import { favoursFeature } from '../features/favours';
 import { gettingStartedFeature } from '../features/gettingStarted';
 import { homeFeature } from '../features/home';
 import { jobsFeature } from '../features/jobs';
@@ -59,4 +61,6 @@ export const features = [
   socialFeature,
   templatesFeature,
   mailFeature,
+  favoursFeature,
+  externalLinksFeature,
 ];

@@ -4,6 +4,8 @@ import { salesMigration } from './003-sales';
 import { documentsMigration } from './003-documents';
 import { socialMigration } from './004-social';
 import { mailMigration } from './004-mail';
+import { favoursMigration } from './020-favours';
+import { externalLinksMigration } from './021-externalLinks';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -17,4 +19,6 @@ export const migrations = [
   documentsMigration,
   socialMigration,
   mailMigration,
+  favoursMigration,
+  externalLinksMigration,
 ];
