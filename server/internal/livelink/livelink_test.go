@@ -87,7 +87,7 @@ func TestALinkEndsWithItsUsersAccess(t *testing.T) {
 			tenant.Manager.UpdateRecord("queries", saved, object{"shared": false})
 		},
 		"user deactivated, and activated again": func(tenant *testutil.Tenant, _, _ object) {
-			tenant.Admin.Post("/users/"+tenant.Sales.GetUserID()+"/deactivate", object{}).RequireStatus(http.StatusOK)
+			tenant.Admin.Post("/users/"+tenant.Sales.GetUserID()+"/deactivate", object{"successorId": tenant.Admin.GetUserID()}).RequireStatus(http.StatusAccepted)
 			tenant.Admin.Post("/users/"+tenant.Sales.GetUserID()+"/reactivate", nil).RequireStatus(http.StatusOK)
 		},
 	} {

@@ -56,6 +56,6 @@ func validate(tx *record.Tx, change record.Change[Query]) error {
 	if query.Name = strings.TrimSpace(query.Name); query.Name == "" {
 		return apperror.InvalidField("name", "Enter a name.")
 	}
-	_, err := selection.Compile(query.Entity, query.Criteria, nil, tx.Now.Time)
+	_, err := selection.Compile(query.Entity, query.Criteria, nil, selection.Environment{TenantID: tx.Principal.TenantID, Now: tx.Now.Time})
 	return err
 }

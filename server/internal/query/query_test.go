@@ -27,7 +27,7 @@ func createFixture(t *testing.T) fixture {
 	client := tenant.Admin
 	label := client.CreateRecord("labels", object{"name": "Customer", "color": "success"})
 	kade := client.CreateRecord("organizations", object{"name": "Kade", "city": "Delft", "labels": []string{label.GetID()}})
-	molen := client.CreateRecord("organizations", object{"name": "Molen", "city": "Gouda"})
+	molen := client.CreateRecord("organizations", object{"name": "Molen", "city": "Gouda", "parentId": kade.GetID()})
 	berg := client.CreateRecord("contacts", object{"lastName": "Berg", "city": "Düsseldorf", "country": "DE", "email": "berg@kade.example"})
 	smit := client.CreateRecord("contacts", object{"lastName": "Smit", "city": "Delft", "labels": []string{label.GetID()}, "optOut": true})
 	client.CreateRecord("contacts", object{"lastName": "Vos", "city": "100% Ede"})
@@ -77,13 +77,14 @@ func TestPreviewReturnsTheRecordsThatMeetAllCriteria(t *testing.T) {
 		"employed on the end date": {"contact", []object{
 			buildCriterion("employedOn", "equals", "2020-06-30"), buildCriterion("organizationId", "in", []string{data.kade.GetID()}),
 		}, []string{"smit"}},
-		"an organization with an open sale": {"org", []object{buildCriterion("hasOpenSale", "equals", true)}, []string{"kade"}},
-		"an organization that has no buyer": {"org", []object{buildCriterion("roleTitle", "notContains", "buy")}, []string{"molen"}},
-		"an organization's last activity":   {"org", []object{buildCriterion("lastActivityAt", "isEmpty", nil)}, []string{"molen"}},
-		"an amount range":                   {"sale", []object{buildCriterion("amount", "between", []string{"1000", "5000"})}, []string{"pumps"}},
-		"a date bound":                      {"sale", []object{buildCriterion("expectedClose", "after", "2030-02-28")}, []string{"pumps"}},
-		"an instant bound":                  {"sale", []object{buildCriterion("closedAt", "after", "2020-01-01")}, []string{"sails"}},
-		"the city of a sale's organization": {"sale", []object{buildCriterion("organizationCity", "startsWith", "go")}, []string{"sails"}},
+		"an organization with an open sale":   {"org", []object{buildCriterion("hasOpenSale", "equals", true)}, []string{"kade"}},
+		"an organization that has no buyer":   {"org", []object{buildCriterion("roleTitle", "notContains", "buy")}, []string{"molen"}},
+		"an organization's last activity":     {"org", []object{buildCriterion("lastActivityAt", "isEmpty", nil)}, []string{"molen"}},
+		"a concern includes its subsidiaries": {"sale", []object{buildCriterion("concernId", "in", []string{data.kade.GetID()})}, []string{"pumps", "sails"}},
+		"an amount range":                     {"sale", []object{buildCriterion("amount", "between", []string{"1000", "5000"})}, []string{"pumps"}},
+		"a date bound":                        {"sale", []object{buildCriterion("expectedClose", "after", "2030-02-28")}, []string{"pumps"}},
+		"an instant bound":                    {"sale", []object{buildCriterion("closedAt", "after", "2020-01-01")}, []string{"sails"}},
+		"the city of a sale's organization":   {"sale", []object{buildCriterion("organizationCity", "startsWith", "go")}, []string{"sails"}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			page := data.Sales.ForTest(t).Post("/queries/preview", object{"entity": testCase.entity, "criteria": testCase.criteria}).

@@ -44,7 +44,7 @@ func Resolve(reader record.Reader, selected selection.Selection) (*Matches, erro
 		return nil, err
 	}
 	now := time.Now().In(workspace.GetLocation())
-	filter, err := selection.Compile(selected.Entity, selected.Criteria, selected.IDs, now)
+	filter, err := selection.Compile(selected.Entity, selected.Criteria, selected.IDs, selection.Environment{TenantID: workspace.TenantID, Now: now})
 	if err != nil {
 		return nil, err
 	}

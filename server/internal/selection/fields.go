@@ -11,6 +11,8 @@ const (
 	kindText kind = iota
 	kindChoice
 	kindReference
+	// kindConcern is a reference to an organization that also matches those under it.
+	kindConcern
 	kindLabels
 	kindNumber
 	kindBoolean
@@ -61,6 +63,7 @@ var sources = map[Entity]source{
 		"employmentStartDate": {kindDate, "employments.start_date", true},
 		"employedOn":          {kindEmploymentDate, "", true},
 		"organizationId":      {kindReference, "employments.organization_id", true},
+		"concernId":           {kindConcern, "employments.organization_id", true},
 		"organizationName":    {kindText, "employer.name", true},
 		"organizationCity":    {kindText, "employer.city", true},
 		"organizationCountry": {kindChoice, "employer.country", true},
@@ -71,6 +74,7 @@ var sources = map[Entity]source{
 		"name":        {kindText, "organizations.name", false},
 		"regNo":       {kindText, "organizations.reg_no", false},
 		"website":     {kindText, "organizations.website", false},
+		"concernId":   {kindConcern, "organizations.id", false},
 		"parentId":    {kindReference, "organizations.parent_id", false},
 		"hasOpenSale": {kindBoolean, "EXISTS (SELECT " + organizationSales + " AND " + isOpenSale + ")", false},
 		"lastWonAt":   {kindInstant, "(SELECT max(sales.closed_at) " + organizationSales + " AND sales.stage = 'won')", false},
@@ -98,6 +102,7 @@ var sources = map[Entity]source{
 		"createdAt":      {kindInstant, "sales.created_at", false},
 
 		"organizationId":      {kindReference, "sales.organization_id", false},
+		"concernId":           {kindConcern, "sales.organization_id", false},
 		"organizationName":    {kindText, selectFromCustomer("name"), false},
 		"organizationCity":    {kindText, selectFromCustomer("city"), false},
 		"organizationCountry": {kindChoice, selectFromCustomer("country"), false},

@@ -4,7 +4,6 @@ import (
 	"errors"
 	"strconv"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -17,6 +16,11 @@ const (
 	maxValueLength = 500
 	// textArray binds a database.List[string] as text[].
 	textArray = "ARRAY(SELECT jsonb_array_elements_text(?::jsonb))"
+	// concernMembers binds organization ids and the tenant id.
+	concernMembers = `WITH RECURSIVE member (id) AS (
+		SELECT unnest(?::uuid[])
+		UNION SELECT child.id FROM organizations AS child JOIN member ON child.tenant_id = ? AND child.parent_id = member.id
+	) SELECT id FROM member`
 )
 
 // Both errors complete the user's message "Condition 2 …".
@@ -39,7 +43,7 @@ func splitNegation(operator string) (positiveOperator string, isNegated bool) {
 	return operator, false
 }
 
-func (field field) buildCondition(operator string, value any, now time.Time) (Condition, error) {
+func (field field) buildCondition(operator string, value any, environment Environment) (Condition, error) {
 	if operator == "isNotEmpty" && field.kind != kindEmploymentDate {
 		return field.buildPresenceCondition(), nil
 	}
@@ -53,9 +57,9 @@ func (field field) buildCondition(operator string, value any, now time.Time) (Co
 	case kindNumber:
 		return buildNumberCondition(field.expression, operator, values)
 	case kindDate, kindInstant, kindEmploymentDate:
-		return field.buildDateCondition(operator, values, now)
+		return field.buildDateCondition(operator, values, environment.Now)
 	default:
-		return field.buildMembershipCondition(operator, values)
+		return field.buildMembershipCondition(operator, values, environment.TenantID)
 	}
 }
 
@@ -133,7 +137,7 @@ func buildNumberCondition(expression, operator string, values []string) (Conditi
 	}
 }
 
-func (field field) buildMembershipCondition(operator string, values []string) (Condition, error) {
+func (field field) buildMembershipCondition(operator string, values []string, tenantID uuid.UUID) (Condition, error) {
 	isAnyOf := operator == "equals" || operator == "in"
 	if !isAnyOf && (field.kind != kindLabels || operator != "containsAll" && operator != "contains") {
 		return Condition{}, errUnsupportedOperator
@@ -162,6 +166,8 @@ func (field field) buildMembershipCondition(operator string, values []string) (C
 	switch {
 	case field.kind == kindReference:
 		return Condition{field.expression + " = ANY(?)", []any{database.UUIDArray(ids)}}, nil
+	case field.kind == kindConcern:
+		return Condition{field.expression + " IN (" + concernMembers + ")", []any{database.UUIDArray(ids), tenantID}}, nil
 	case isAnyOf:
 		return Condition{"jsonb_exists_any(" + field.expression + ", " + textArray + ")", []any{database.List[uuid.UUID](ids)}}, nil
 	default:

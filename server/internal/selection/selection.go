@@ -54,9 +54,15 @@ type Filter struct {
 	TableName string
 }
 
-// Compile returns the filter for criteria, or a 422. now is the current time in the workspace's
-// time zone, from which relative dates are counted.
-func Compile(entity Entity, criteria []Criterion, ids []uuid.UUID, now time.Time) (Filter, error) {
+// Environment is what criteria depend on besides their values.
+type Environment struct {
+	TenantID uuid.UUID
+	// Now is in the workspace's time zone. Relative dates are counted from it.
+	Now time.Time
+}
+
+// Compile returns the filter for criteria, or a 422.
+func Compile(entity Entity, criteria []Criterion, ids []uuid.UUID, environment Environment) (Filter, error) {
 	source, isKnown := sources[entity]
 	if !isKnown {
 		return Filter{}, apperror.InvalidField("entity", "Choose contacts, organizations or sales.")
@@ -66,14 +72,14 @@ func Compile(entity Entity, criteria []Criterion, ids []uuid.UUID, now time.Time
 		conditions = append(conditions, Condition{source.tableName + ".id = ANY(?)", []any{database.UUIDArray(ids)}})
 	}
 
-	employment := employmentFilter{activeCondition: buildCurrentEmploymentCondition(now)}
+	employment := employmentFilter{activeCondition: buildCurrentEmploymentCondition(environment.Now)}
 	for index, criterion := range criteria {
 		field, isKnown := source.fields[criterion.Field]
 		if !isKnown {
 			return Filter{}, newCriterionError(index, "has a field that doesn't exist")
 		}
 		operator, isNegated := splitNegation(criterion.Operator)
-		condition, err := field.buildCondition(operator, criterion.Value, now)
+		condition, err := field.buildCondition(operator, criterion.Value, environment)
 		if err != nil {
 			return Filter{}, newCriterionError(index, err.Error())
 		}

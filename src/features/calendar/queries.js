@@ -1,0 +1,6 @@
+import { defineServerQuery } from '../../sync';
+
+export const useMeetingInvitation = defineServerQuery({
+  entities: ['meeting-invitations', 'activities', 'contacts'],
+  request: (activityId) => ({ url: `/activities/${activityId}/invitation` }),
+});

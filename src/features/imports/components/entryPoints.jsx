@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Button, ListRow } from '../../../design-system';
+import { useIsOnline } from '../../../sync';
+import { getRecordKind } from '../../../utils/recordKinds';
+
+export function ImportsRow() {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon="tray-arrow-down"
+      tone="success"
+      title="Import"
+      subtitle="From Excel, CSV or an address book"
+      showChevron
+      onPress={() => navigation.navigate('Imports')}
+    />
+  );
+}
+
+export function EmptyListImportButton({ entity }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+
+  return (
+    <Button
+      title="Import"
+      icon="tray-arrow-down"
+      variant="secondary"
+      disabled={!isOnline}
+      onPress={() => navigation.navigate('Imports', { entity: getRecordKind(entity) })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 132 } });

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getContactName } from '../../../components';
+import { ActionRow, ListRow } from '../../../design-system';
+import { formatCount } from '../../../utils/format';
+import { getRecordKind, RECORD_KINDS } from '../../../utils/recordKinds';
+
+export function WordTemplatesRow() {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow icon="file-word-outline" tone="info" title="Word templates" subtitle="Letters and proposals in your own style" showChevron onPress={() => navigation.navigate('WordTemplates')} />
+  );
+}
+
+function MergeAction({ label = 'Make a Word document', description, name, selection, onClose }) {
+  const navigation = useNavigation();
+
+  function openMerge() {
+    onClose();
+    navigation.navigate('WordMerge', { name, selection });
+  }
+
+  return <ActionRow label={label} description={description} icon="file-word-outline" onPress={openMerge} />;
+}
+
+export function ContactMergeAction({ contact, onClose }) {
+  return <MergeAction name={getContactName(contact)} selection={{ entity: 'contact', ids: [contact.id] }} onClose={onClose} />;
+}
+
+export function OrganizationMergeAction({ organization, onClose }) {
+  return <MergeAction name={organization.name} selection={{ entity: 'org', ids: [organization.id] }} onClose={onClose} />;
+}
+
+export function SaleMergeAction({ sale, onClose }) {
+  return <MergeAction description="With the lines of the latest proposal" name={sale.title} selection={{ entity: 'sale', ids: [sale.id] }} onClose={onClose} />;
+}
+
+export function SelectionMergeAction({ entity, ids, onClose }) {
+  const kind = getRecordKind(entity);
+  return <MergeAction label="Make Word documents" name={formatCount(ids.length, RECORD_KINDS[kind].noun)} selection={{ entity: kind, ids }} onClose={onClose} />;
+}
+
+export function QueryMergeAction({ name, selection, onClose }) {
+  return <MergeAction label="Word documents" description="One for each, from your own template" name={name} selection={selection} onClose={onClose} />;
+}
