@@ -11,7 +11,9 @@ export const calendarFeature = {
       key: 'calendar',
       order: 40,
       getRoute: (share) =>
-        isSharedFileOfType(share, ['ics'], ['text/calendar']) ? { name: 'CalendarFile', params: { file: share.file } } : null,
+        isSharedFileOfType(share, ['ics'], ['text/calendar'])
+          ? { name: 'CalendarFile', params: { file: share.file } }
+          : null,
     },
   ],
 };

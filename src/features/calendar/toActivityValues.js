@@ -9,7 +9,8 @@ export function toActivityValues(event) {
   const [contactId = null, ...attendeeIds] = event.contactIds;
   const details = [
     event.location && `Location: ${event.location}`,
-    event.unknownAttendees.length > 0 && `Also invited: ${event.unknownAttendees.slice(0, 10).join(', ')}`,
+    event.unknownAttendees.length > 0 &&
+      `Also invited: ${event.unknownAttendees.slice(0, 10).join(', ')}`,
   ].filter(Boolean);
 
   return {

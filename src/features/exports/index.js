@@ -1,4 +1,8 @@
-import { ExportListButton, ExportSelectionActions, ShareContactAction } from './components/exportActions';
+import {
+  ExportListButton,
+  ExportSelectionActions,
+  ShareContactAction,
+} from './components/exportActions';
 import { ExportSheetHost } from './components/ExportSheet';
 
 export { useExport } from './useExport';

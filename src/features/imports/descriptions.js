@@ -59,16 +59,31 @@ export function listAnswerOptions({ option, value }) {
   if (option === 'dateOrder') {
     const [first, second] = value.match(/\d+/g).map(Number);
     const formatDayMonth = (day, month) =>
-      new Date(2000, month - 1, day).toLocaleDateString(undefined, { day: 'numeric', month: 'long' });
+      new Date(2000, month - 1, day).toLocaleDateString(undefined, {
+        day: 'numeric',
+        month: 'long',
+      });
     return [
-      { value: 'dayFirst', label: formatDayMonth(first, second), description: 'The day comes first' },
-      { value: 'monthFirst', label: formatDayMonth(second, first), description: 'The month comes first' },
+      {
+        value: 'dayFirst',
+        label: formatDayMonth(first, second),
+        description: 'The day comes first',
+      },
+      {
+        value: 'monthFirst',
+        label: formatDayMonth(second, first),
+        description: 'The month comes first',
+      },
     ];
   }
   const [, whole, separator, fraction] = value.match(/(\d+)([.,])(\d+)/);
   const [decimalValue, groupingValue] = separator === '.' ? ['point', 'comma'] : ['comma', 'point'];
   return [
     { value: groupingValue, label: whole + fraction, description: 'It separates thousands' },
-    { value: decimalValue, label: `${whole} and ${fraction} thousandths`, description: 'Decimals follow it' },
+    {
+      value: decimalValue,
+      label: `${whole} and ${fraction} thousandths`,
+      description: 'Decimals follow it',
+    },
   ];
 }

@@ -115,7 +115,9 @@ const OTHER_RELATION_FIELDS = {
 
 const defineOrganizationFields = (noun) => ({
   organizationId: defineField(noun, 'domain', 'organization'),
-  organizationLabels: defineField(`${noun}’s labels`, 'tag-outline', 'labels', { source: 'labels' }),
+  organizationLabels: defineField(`${noun}’s labels`, 'tag-outline', 'labels', {
+    source: 'labels',
+  }),
   organizationCity: defineField(`${noun}’s city`, 'city-variant-outline', 'text'),
   organizationCountry: defineField(`${noun}’s country`, 'earth', 'choice', { source: 'countries' }),
   organizationName: defineField(`${noun}’s name`, 'domain', 'text'),
@@ -130,7 +132,9 @@ export const FIELDS_BY_ENTITY = {
     ...COMMON_RELATION_FIELDS,
     roleTitle: defineField('Role', 'briefcase-outline', 'text'),
     ...defineOrganizationFields('Employer'),
-    employedOn: defineField('Employed', 'briefcase-clock-outline', 'employmentDate', { description: EMPLOYED_DESCRIPTION }),
+    employedOn: defineField('Employed', 'briefcase-clock-outline', 'employmentDate', {
+      description: EMPLOYED_DESCRIPTION,
+    }),
     employmentStartDate: defineField('Start of employment', 'briefcase-plus-outline', 'date'),
     optOut: defineField('Opted out', 'email-off-outline', 'boolean'),
     name: defineField('Full name', 'account-outline', 'text'),
@@ -145,7 +149,9 @@ export const FIELDS_BY_ENTITY = {
     concernId: CONCERN,
     parentId: defineField('Parent organization', 'file-tree-outline', 'organization'),
     roleTitle: defineField('Role of a contact', 'briefcase-outline', 'text'),
-    employedOn: defineField('Had contacts', 'briefcase-clock-outline', 'employmentDate', { description: EMPLOYED_DESCRIPTION }),
+    employedOn: defineField('Had contacts', 'briefcase-clock-outline', 'employmentDate', {
+      description: EMPLOYED_DESCRIPTION,
+    }),
     lastWonAt: defineField('Last won sale', 'trophy-outline', 'date'),
     regNo: defineField('Registration number', 'identifier', 'text'),
     website: defineField('Website', 'web', 'text'),

@@ -18,7 +18,13 @@ const INPUTS = {
   textList: {
     initial: '',
     toDraft: (value) => toList(value).join(', '),
-    toValue: (text) => requireAll(text.split(',').map((part) => part.trim()).filter(Boolean)),
+    toValue: (text) =>
+      requireAll(
+        text
+          .split(',')
+          .map((part) => part.trim())
+          .filter(Boolean),
+      ),
   },
   choices: { initial: [], toDraft: toList, toValue: requireAll },
   organizations: { initial: [], toDraft: toList, toValue: requireAll },
@@ -31,9 +37,14 @@ const INPUTS = {
   days: {
     initial: '30',
     toDraft: String,
-    toValue: (text) => (/^\d+$/.test(text.trim()) && Number(text) <= MAX_DAY_COUNT ? Number(text) : undefined),
+    toValue: (text) =>
+      /^\d+$/.test(text.trim()) && Number(text) <= MAX_DAY_COUNT ? Number(text) : undefined,
   },
-  boolean: { initial: true, toDraft: (value) => String(value) === 'true', toValue: (value) => value },
+  boolean: {
+    initial: true,
+    toDraft: (value) => String(value) === 'true',
+    toValue: (value) => value,
+  },
   period: { initial: 'thisMonth', toValue: (value) => value },
   date: { initial: null, toValue: (value) => value ?? undefined },
   dateRange: { initial: [null, null], toValue: requireAll },
@@ -49,7 +60,10 @@ export function listOperators(entity, fieldName) {
 /** Returns the operator of `criterion`, or undefined if this version of the app has no such one. */
 export function findOperator(entity, { field, op }) {
   const operators = listOperators(entity, field);
-  return operators.find((operator) => operator.op === op) ?? operators.find((operator) => operator.op === LIST_OPERATORS[op]);
+  return (
+    operators.find((operator) => operator.op === op) ??
+    operators.find((operator) => operator.op === LIST_OPERATORS[op])
+  );
 }
 
 export function createDraft(entity, field) {
@@ -59,8 +73,11 @@ export function createDraft(entity, field) {
 
 /** Keeps the value when the new operator is edited with the same control, or with text. */
 export function changeOperator(entity, draft, op) {
-  const [previousInput, input] = [draft.op, op].map((each) => findOperator(entity, { ...draft, op: each }).input);
-  const keepsValue = previousInput === input || [previousInput, input].every((name) => name.startsWith('text'));
+  const [previousInput, input] = [draft.op, op].map(
+    (each) => findOperator(entity, { ...draft, op: each }).input,
+  );
+  const keepsValue =
+    previousInput === input || [previousInput, input].every((name) => name.startsWith('text'));
   return { ...draft, op, value: keepsValue ? draft.value : INPUTS[input].initial };
 }
 

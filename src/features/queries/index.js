@@ -17,7 +17,10 @@ const queriesEntity = {
   defaults: { criteria: [], shared: false },
   fields: {
     name: { label: 'Name' },
-    criteria: { label: 'Conditions', format: (criteria) => formatCount(criteria.length, 'condition') },
+    criteria: {
+      label: 'Conditions',
+      format: (criteria) => formatCount(criteria.length, 'condition'),
+    },
     shared: { label: 'Shared' },
     ownerId: { label: 'Owner', entity: 'users' },
   },
@@ -25,7 +28,11 @@ const queriesEntity = {
 
 export const queriesFeature = {
   entities: [queriesEntity],
-  screens: { Queries: QueriesScreen, QueryEditor: QueryEditorScreen, QueryResults: QueryResultsScreen },
+  screens: {
+    Queries: QueriesScreen,
+    QueryEditor: QueryEditorScreen,
+    QueryResults: QueryResultsScreen,
+  },
   links: { Queries: 'queries', QueryResults: 'queries/:id' },
   moreRows: [{ key: 'queries', order: 50, group: 'marketing', Component: QueriesRow }],
 };

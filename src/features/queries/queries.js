@@ -5,7 +5,12 @@ const PAGE_SIZE = 50;
 const SOURCE_ENTITIES = ['queries', 'contacts', 'organizations', 'employments', 'sales'];
 
 // Screens send the criteria, not the id, so that an edit shows before it has synced.
-const buildRequest = (selection, params) => ({ method: 'post', url: '/queries/preview', data: selection, params });
+const buildRequest = (selection, params) => ({
+  method: 'post',
+  url: '/queries/preview',
+  data: selection,
+  params,
+});
 
 /** Takes a QuerySelection. `firstPage.totalCount` is the number of matches. */
 export const useQueryResults = defineServerPagedQuery({

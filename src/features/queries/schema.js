@@ -15,8 +15,18 @@ export const querySchema = object({
   shared: boolean(),
 });
 
-export function toFormValues({ name = '', entity = 'contact', criteria = [], shared = false } = {}) {
-  return { name, entity, criteria: criteria.map((criterion) => toDraft(entity, criterion)), shared };
+export function toFormValues({
+  name = '',
+  entity = 'contact',
+  criteria = [],
+  shared = false,
+} = {}) {
+  return {
+    name,
+    entity,
+    criteria: criteria.map((criterion) => toDraft(entity, criterion)),
+    shared,
+  };
 }
 
 /** Leaves out the incomplete criteria, so that a count can follow the form as it is filled in. */

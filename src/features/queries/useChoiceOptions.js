@@ -4,7 +4,12 @@ import { COUNTRY_OPTIONS } from '../../utils/countries';
 import { CURRENCY_OPTIONS } from '../../utils/currencies';
 import { STAGE_DETAILS } from '../sales';
 
-const STAGE_OPTIONS = Object.entries(STAGE_DETAILS).map(([value, { label, icon, tone }]) => ({ value, label, icon, tone }));
+const STAGE_OPTIONS = Object.entries(STAGE_DETAILS).map(([value, { label, icon, tone }]) => ({
+  value,
+  label,
+  icon,
+  tone,
+}));
 
 /** Returns the options of each `source` in the field catalogue. */
 export function useChoiceOptions() {

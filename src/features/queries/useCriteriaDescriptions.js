@@ -5,7 +5,8 @@ import { FIELDS_BY_ENTITY, PERIOD_OPTIONS } from './catalogue';
 import { findOperator } from './criteria';
 import { useChoiceOptions } from './useChoiceOptions';
 
-const findLabel = (options, value) => options.find((option) => option.value === value)?.label ?? 'a deleted item';
+const findLabel = (options, value) =>
+  options.find((option) => option.value === value)?.label ?? 'a deleted item';
 
 const FORMATTERS_BY_INPUT = {
   none: () => '',
@@ -31,8 +32,15 @@ function describeCriterion(entity, criterion, optionsBySource) {
     return `${field.label}: ${String(criterion.value) === 'true' ? 'yes' : 'no'}`;
   }
   const options = optionsBySource[field.source ?? 'organizations'];
-  const texts = [criterion.value].flat().map((value) => FORMATTERS_BY_INPUT[operator.input](value, options));
-  const singularLabels = { 'is one of': 'is', 'is none of': 'is not', 'include any of': 'include', 'include all of': 'include' };
+  const texts = [criterion.value]
+    .flat()
+    .map((value) => FORMATTERS_BY_INPUT[operator.input](value, options));
+  const singularLabels = {
+    'is one of': 'is',
+    'is none of': 'is not',
+    'include any of': 'include',
+    'include all of': 'include',
+  };
   const operatorLabel = (texts.length === 1 && singularLabels[operator.label]) || operator.label;
   return `${field.label} ${operatorLabel} ${texts.join(operator.input.endsWith('Range') ? ' and ' : ', ')}`.trim();
 }

@@ -1,4 +1,11 @@
-import { ContactMergeAction, OrganizationMergeAction, QueryMergeAction, SaleMergeAction, SelectionMergeAction, WordTemplatesRow } from './components/entryPoints';
+import {
+  ContactMergeAction,
+  OrganizationMergeAction,
+  QueryMergeAction,
+  SaleMergeAction,
+  SelectionMergeAction,
+  WordTemplatesRow,
+} from './components/entryPoints';
 import { WordFieldsScreen } from './screens/WordFieldsScreen';
 import { WordMergeScreen } from './screens/WordMergeScreen';
 import { WordTemplateEditorScreen } from './screens/WordTemplateEditorScreen';

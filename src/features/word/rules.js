@@ -15,5 +15,8 @@ export function countUnmappedFields({ fieldNames, mapping }) {
 }
 
 export function describeTemplate(template) {
-  return joinParts(formatCount(template.fieldNames.length, 'field'), template.shared ? 'Shared' : 'Only you');
+  return joinParts(
+    formatCount(template.fieldNames.length, 'field'),
+    template.shared ? 'Shared' : 'Only you',
+  );
 }

@@ -29,7 +29,8 @@ export function useTemplateUpload({ replacedId, onSaved }) {
   const uploadFile = usePickFile(['docx', 'dotx'], (file) =>
     saveTemplate(() => apiClient.upload('/word-templates/upload', { file, fields })),
   );
-  const addStarter = (kind) => saveTemplate(() => apiClient.post('/word-templates/starter', { kind }));
+  const addStarter = (kind) =>
+    saveTemplate(() => apiClient.post('/word-templates/starter', { kind }));
 
   return { uploadFile, addStarter, isSaving };
 }

@@ -11,6 +11,11 @@ export function InvitationAction({ activity, onClose }) {
   }
 
   return activity.type === 'meeting' ? (
-    <ActionRow label="Calendar invitation" description="Put this meeting in the attendees’ calendars" icon="calendar-account-outline" onPress={openInvitation} />
+    <ActionRow
+      label="Calendar invitation"
+      description="Put this meeting in the attendees’ calendars"
+      icon="calendar-account-outline"
+      onPress={openInvitation}
+    />
   ) : null;
 }

@@ -1,10 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { getContactName, PagedList, UploadFallback, usePickFile, useUploadResult } from '../../../components';
-import { Badge, Banner, Button, Card, Header, Icon, IconTile, Inline, Screen, Stack, Text } from '../../../design-system';
+import {
+  getContactName,
+  PagedList,
+  UploadFallback,
+  usePickFile,
+  useUploadResult,
+} from '../../../components';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  Header,
+  Icon,
+  IconTile,
+  Inline,
+  Screen,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { useRecordsByIds } from '../../../sync';
-import { formatDateTime, formatDay, formatDuration, formatNumber, joinParts } from '../../../utils/format';
+import {
+  formatDateTime,
+  formatDay,
+  formatDuration,
+  formatNumber,
+  joinParts,
+} from '../../../utils/format';
 import { toActivityValues } from '../toActivityValues';
 
 /** Shows the appointments of the route parameter `file`, an .ics file. */
@@ -22,7 +46,13 @@ export function CalendarFileScreen({ navigation, route }) {
           query={{ data: items, refetch: upload.retry }}
           keyExtractor={(_event, index) => String(index)}
           grouped={false}
-          header={totalCount > items.length ? <Banner message={`Showing ${items.length} of ${formatNumber(totalCount)} appointments.`} /> : null}
+          header={
+            totalCount > items.length ? (
+              <Banner
+                message={`Showing ${items.length} of ${formatNumber(totalCount)} appointments.`}
+              />
+            ) : null
+          }
           renderRow={(event) => <EventCard event={event} isOnlyEvent={totalCount === 1} />}
         />
       ) : (
@@ -59,9 +89,17 @@ function EventCard({ event, isOnlyEvent }) {
         <EventDetail icon="map-marker-outline" text={event.location} />
         <EventDetail icon="account-multiple-outline" text={names} />
         <EventDetail icon="text" text={event.notes} />
-        <EventDetail icon="repeat" text={event.isRecurring ? 'This repeats. Only this date is added.' : ''} />
+        <EventDetail
+          icon="repeat"
+          text={event.isRecurring ? 'This repeats. Only this date is added.' : ''}
+        />
         {event.existingActivityId ? (
-          <Button title="Already in your planner" icon="check" variant="secondary" onPress={() => openRoute('ActivityDetail', { id: event.existingActivityId })} />
+          <Button
+            title="Already in your planner"
+            icon="check"
+            variant="secondary"
+            onPress={() => openRoute('ActivityDetail', { id: event.existingActivityId })}
+          />
         ) : (
           <Button
             title="Add to planner"

@@ -1,15 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { object } from 'yup';
 
-import { createTextSchema, FormScreen, FormTextField, OfflineBanner, OfflineState, RecordFallback, showErrorToast, useEditorForm } from '../../../components';
-import { Banner, Button, ConfirmSheet, EmptyState, ErrorState, Header, ListRow, RowGroup, Screen, ScreenScrollView, showToast, SkeletonList, useDisclosure } from '../../../design-system';
+import {
+  createTextSchema,
+  FormScreen,
+  FormTextField,
+  OfflineBanner,
+  OfflineState,
+  RecordFallback,
+  showErrorToast,
+  useEditorForm,
+} from '../../../components';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  EmptyState,
+  ErrorState,
+  Header,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  showToast,
+  SkeletonList,
+  useDisclosure,
+} from '../../../design-system';
 import { useApiClient, useIsOnline, useRecord, useRecordSyncStatus } from '../../../sync';
 import { formatDateTime, formatDuration, joinParts } from '../../../utils/format';
 import { AttendeeList } from '../components/AttendeeList';
 import { useMeetingInvitation } from '../queries';
 
 const TITLE = 'Calendar invitation';
-const invitationSchema = object({ location: createTextSchema(500), message: createTextSchema(5000) });
+const invitationSchema = object({
+  location: createTextSchema(500),
+  message: createTextSchema(5000),
+});
 
 export function MeetingInvitationScreen({ navigation, route }) {
   const { id } = route.params;
@@ -33,14 +59,27 @@ export function MeetingInvitationScreen({ navigation, route }) {
     if (!isOnline) {
       return <OfflineState message="Invitations need a connection." />;
     }
-    return query.error && !isUnsynced ? <ErrorState message={query.error.message} onRetry={query.refetch} /> : <SkeletonList rowCount={3} />;
+    return query.error && !isUnsynced ? (
+      <ErrorState message={query.error.message} onRetry={query.refetch} />
+    ) : (
+      <SkeletonList rowCount={3} />
+    );
   }
 
   if (!activityQuery.data) {
-    return <RecordFallback entity="activities" query={activityQuery} title={TITLE} noun="meeting" />;
+    return (
+      <RecordFallback entity="activities" query={activityQuery} title={TITLE} noun="meeting" />
+    );
   }
   if (query.currentData?.attendees.length > 0) {
-    return <InvitationForm activity={activityQuery.data} invitation={query.currentData} canSend={isOnline && !isUnsynced} onCancelled={query.refetch} />;
+    return (
+      <InvitationForm
+        activity={activityQuery.data}
+        invitation={query.currentData}
+        canSend={isOnline && !isUnsynced}
+        onCancelled={query.refetch}
+      />
+    );
   }
   return (
     <Screen>
@@ -76,7 +115,16 @@ function InvitationForm({ activity, invitation, canSend, onCancelled }) {
       submitLabel={isSent ? 'Send update' : 'Send invitation'}
       submitIcon="send-outline"
       submitDisabled={!canSend || !attendees.some((attendee) => attendee.email)}
-      footer={isSent ? <Button title="Cancel the invitation" variant="text" disabled={!canSend} onPress={cancelSheet.open} /> : null}
+      footer={
+        isSent ? (
+          <Button
+            title="Cancel the invitation"
+            variant="text"
+            disabled={!canSend}
+            onPress={cancelSheet.open}
+          />
+        ) : null
+      }
       onSubmit={(values) => apiClient.post(path, values)}
       onSaved={leaveForm}
     >
@@ -87,17 +135,28 @@ function InvitationForm({ activity, invitation, canSend, onCancelled }) {
           tone="primary"
           title={activity.subject}
           titleLines={2}
-          subtitle={joinParts(formatDateTime(activity.startAt), formatDuration(activity.durationMin))}
+          subtitle={joinParts(
+            formatDateTime(activity.startAt),
+            formatDuration(activity.durationMin),
+          )}
         />
       </RowGroup>
       {status === 'cancelled' ? (
         <Banner tone="warning" message="This invitation was cancelled. You can send it again." />
       ) : (
-        <Banner icon="calendar-sync-outline" message="If you move or delete the meeting later, their calendars follow." />
+        <Banner
+          icon="calendar-sync-outline"
+          message="If you move or delete the meeting later, their calendars follow."
+        />
       )}
       <AttendeeList attendees={attendees} />
       <FormTextField name="location" label="Location" placeholder="An address or a video link" />
-      <FormTextField name="message" label="Message" hint="Your own notes on the meeting are never sent." multiline />
+      <FormTextField
+        name="message"
+        label="Message"
+        hint="Your own notes on the meeting are never sent."
+        multiline
+      />
       <ConfirmSheet
         visible={cancelSheet.isOpen}
         title="Cancel the invitation?"

@@ -7,9 +7,24 @@ import { useApiClient, useOutbox } from '../../../sync';
 import { subscribeToExportRequests } from '../useExport';
 
 const FORMATS = {
-  xlsx: { title: 'Excel workbook', subtitle: 'With filters, ready to work in', icon: 'file-excel-outline', tone: 'success' },
-  csv: { title: 'CSV', subtitle: 'Plain text for other programs', icon: 'file-delimited-outline', tone: 'neutral' },
-  vcf: { title: 'vCard', subtitle: 'For an address book, without notes', icon: 'card-account-details-outline', tone: 'info' },
+  xlsx: {
+    title: 'Excel workbook',
+    subtitle: 'With filters, ready to work in',
+    icon: 'file-excel-outline',
+    tone: 'success',
+  },
+  csv: {
+    title: 'CSV',
+    subtitle: 'Plain text for other programs',
+    icon: 'file-delimited-outline',
+    tone: 'neutral',
+  },
+  vcf: {
+    title: 'vCard',
+    subtitle: 'For an address book, without notes',
+    icon: 'card-account-details-outline',
+    tone: 'info',
+  },
 };
 
 /** Shows the sheet that useExport opens. */
@@ -18,7 +33,12 @@ export function ExportSheetHost() {
   useEffect(() => subscribeToExportRequests(setRequest), []);
 
   return (
-    <Sheet visible={request !== null} title={request?.format === 'vcf' ? 'Share as vCard' : 'Export'} subtitle={request?.name} onClose={() => setRequest(null)}>
+    <Sheet
+      visible={request !== null}
+      title={request?.format === 'vcf' ? 'Share as vCard' : 'Export'}
+      subtitle={request?.name}
+      onClose={() => setRequest(null)}
+    >
       {request ? <ExportContent request={request} /> : null}
     </Sheet>
   );
@@ -45,18 +65,37 @@ function ExportContent({ request }) {
   }, [attempt]);
 
   if (error) {
-    return <Banner tone="danger" message={getErrorMessage(error)} actionLabel="Retry" onAction={retryExport} />;
+    return (
+      <Banner
+        tone="danger"
+        message={getErrorMessage(error)}
+        actionLabel="Retry"
+        onAction={retryExport}
+      />
+    );
   }
   if (attempt.format) {
-    return jobId ? <JobProgress jobId={jobId} title={FORMATS[attempt.format].title} onRetry={retryExport} /> : <SkeletonList rowCount={1} />;
+    return jobId ? (
+      <JobProgress jobId={jobId} title={FORMATS[attempt.format].title} onRetry={retryExport} />
+    ) : (
+      <SkeletonList rowCount={1} />
+    );
   }
-  const formats = request.selection?.entity === 'contact' ? ['xlsx', 'csv', 'vcf'] : ['xlsx', 'csv'];
+  const formats =
+    request.selection?.entity === 'contact' ? ['xlsx', 'csv', 'vcf'] : ['xlsx', 'csv'];
   return (
     <>
-      {hasUnsyncedChanges ? <Banner tone="warning" message="Changes that haven’t synced yet are not included." /> : null}
+      {hasUnsyncedChanges ? (
+        <Banner tone="warning" message="Changes that haven’t synced yet are not included." />
+      ) : null}
       <RowGroup>
         {formats.map((format) => (
-          <ListRow key={format} {...FORMATS[format]} showChevron onPress={() => setAttempt({ format })} />
+          <ListRow
+            key={format}
+            {...FORMATS[format]}
+            showChevron
+            onPress={() => setAttempt({ format })}
+          />
         ))}
       </RowGroup>
     </>

@@ -18,18 +18,33 @@ export function ShareContactAction({ contact, onClose }) {
   const openExport = useMenuExport(onClose);
   const selection = { entity: 'contact', ids: [contact.id] };
 
-  return <ActionRow {...VCARD_ACTION} onPress={() => openExport({ name: getContactName(contact), selection, format: 'vcf' })} />;
+  return (
+    <ActionRow
+      {...VCARD_ACTION}
+      onPress={() => openExport({ name: getContactName(contact), selection, format: 'vcf' })}
+    />
+  );
 }
 
 export function ExportSelectionActions({ entity, ids, onClose }) {
   const openExport = useMenuExport(onClose);
   const kind = getRecordKind(entity);
-  const request = { name: formatCount(ids.length, RECORD_KINDS[kind].noun), selection: { entity: kind, ids } };
+  const request = {
+    name: formatCount(ids.length, RECORD_KINDS[kind].noun),
+    selection: { entity: kind, ids },
+  };
 
   return (
     <>
-      <ActionRow label="Export" description="To Excel or CSV" icon="tray-arrow-up" onPress={() => openExport(request)} />
-      {kind === 'contact' ? <ActionRow {...VCARD_ACTION} onPress={() => openExport({ ...request, format: 'vcf' })} /> : null}
+      <ActionRow
+        label="Export"
+        description="To Excel or CSV"
+        icon="tray-arrow-up"
+        onPress={() => openExport(request)}
+      />
+      {kind === 'contact' ? (
+        <ActionRow {...VCARD_ACTION} onPress={() => openExport({ ...request, format: 'vcf' })} />
+      ) : null}
     </>
   );
 }
@@ -49,7 +64,9 @@ export function ExportListButton({ entity, filter: { labelIds, ownerId, concernI
       title="Export this list"
       icon="tray-arrow-up"
       variant="text"
-      onPress={() => openExport({ name: RECORD_KINDS[kind].title, selection: { entity: kind, criteria } })}
+      onPress={() =>
+        openExport({ name: RECORD_KINDS[kind].title, selection: { entity: kind, criteria } })
+      }
     />
   );
 }

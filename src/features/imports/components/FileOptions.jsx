@@ -7,7 +7,9 @@ import { ENCODING_OPTIONS } from '../fileTypes';
 /** The choices that decide how a file is read: its kind of record, its sheet and its encoding. */
 export function FileOptions({ entity, options, preview, onChange }) {
   const { role } = useCurrentUser();
-  const entityOptions = RECORD_KIND_OPTIONS.filter(({ value }) => value !== 'sale' || role !== 'marketing');
+  const entityOptions = RECORD_KIND_OPTIONS.filter(
+    ({ value }) => value !== 'sale' || role !== 'marketing',
+  );
   const changeOptions = (changes) => onChange({ entity, options: { ...options, ...changes } });
 
   return (

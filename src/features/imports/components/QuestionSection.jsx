@@ -10,7 +10,13 @@ export function QuestionSection({ question, answer, onAnswer }) {
       </Text>
       <RowGroup>
         {listAnswerOptions(question).map(({ value, label, description }) => (
-          <OptionRow key={value} title={label} subtitle={description} checked={answer === value} onPress={() => onAnswer(value)} />
+          <OptionRow
+            key={value}
+            title={label}
+            subtitle={description}
+            checked={answer === value}
+            onPress={() => onAnswer(value)}
+          />
         ))}
       </RowGroup>
     </Section>

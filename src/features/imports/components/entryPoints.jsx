@@ -36,4 +36,4 @@ export function EmptyListImportButton({ entity }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 132 } });
+const styles = StyleSheet.create({ button: { minWidth: 132 } });

@@ -14,7 +14,14 @@ export function SkippedRowsSection({ title, errors, skippedCount, children }) {
       {children}
       <RowGroup>
         {listedErrors.map(({ row, reason }) => (
-          <ListRow key={row} icon="debug-step-over" tone="warning" title={`Row ${row}`} subtitle={reason} subtitleLines={4} />
+          <ListRow
+            key={row}
+            icon="debug-step-over"
+            tone="warning"
+            title={`Row ${row}`}
+            subtitle={reason}
+            subtitleLines={4}
+          />
         ))}
       </RowGroup>
       {skippedCount > listedErrors.length ? (
@@ -38,7 +45,11 @@ export function WarningsSection({ warnings }) {
             key={message}
             icon="information-outline"
             tone="info"
-            title={rowCount > 1 ? `Row ${firstRow} and ${formatCount(rowCount - 1, 'other')}` : `Row ${firstRow}`}
+            title={
+              rowCount > 1
+                ? `Row ${firstRow} and ${formatCount(rowCount - 1, 'other')}`
+                : `Row ${firstRow}`
+            }
             subtitle={message}
             subtitleLines={4}
           />

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { OfflineBanner, UploadFallback, usePickFile, useUploadResult } from '../../../components';
-import { Banner, Button, Header, Screen, ScreenFooter, ScreenScrollView, SkeletonList } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  Header,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  SkeletonList,
+} from '../../../design-system';
 import { useIsOnline } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 import { RECORD_KINDS } from '../../../utils/recordKinds';
@@ -18,9 +26,15 @@ export function ImportColumnsScreen({ navigation, route }) {
   const { file, entity, isShared } = route.params;
   const fields = useMemo(() => (entity ? { entity } : {}), [entity]);
   const upload = useUploadResult('/imports', file, fields);
-  const pickFile = usePickFile(IMPORT_EXTENSIONS, (nextFile) => navigation.setParams({ file: nextFile }));
+  const pickFile = usePickFile(IMPORT_EXTENSIONS, (nextFile) =>
+    navigation.setParams({ file: nextFile }),
+  );
   const documentButton = isShared ? (
-    <Button title="Keep as a document" variant="text" onPress={() => navigation.replace('DocumentUpload', { file })} />
+    <Button
+      title="Keep as a document"
+      variant="text"
+      onPress={() => navigation.replace('DocumentUpload', { file })}
+    />
   ) : null;
 
   return (
@@ -55,10 +69,22 @@ function ColumnsForm({ uploaded, secondaryAction }) {
 
   function renderColumns() {
     if (query.error) {
-      return <Banner tone="danger" message={query.error.message} actionLabel="Retry" onAction={query.refetch} />;
+      return (
+        <Banner
+          tone="danger"
+          message={query.error.message}
+          actionLabel="Retry"
+          onAction={query.refetch}
+        />
+      );
     }
     return current ? (
-      <ColumnList columns={current.preview.columns} fields={current.preview.fields} mapping={mapping} onChange={setEditedMapping} />
+      <ColumnList
+        columns={current.preview.columns}
+        fields={current.preview.fields}
+        mapping={mapping}
+        onChange={setEditedMapping}
+      />
     ) : (
       <SkeletonList />
     );
@@ -69,9 +95,17 @@ function ColumnsForm({ uploaded, secondaryAction }) {
       <ScreenScrollView>
         <ImportSteps currentIndex={0} />
         <OfflineBanner />
-        <FileOptions entity={settings.entity} options={settings.options} preview={(current ?? uploaded).preview} onChange={changeSettings} />
+        <FileOptions
+          entity={settings.entity}
+          options={settings.options}
+          preview={(current ?? uploaded).preview}
+          onChange={changeSettings}
+        />
         {missingField ? (
-          <Banner tone="warning" message={`A new ${RECORD_KINDS[settings.entity].noun} needs ${missingField}. Tap the column that holds it.`} />
+          <Banner
+            tone="warning"
+            message={`A new ${RECORD_KINDS[settings.entity].noun} needs ${missingField}. Tap the column that holds it.`}
+          />
         ) : null}
         {renderColumns()}
       </ScreenScrollView>

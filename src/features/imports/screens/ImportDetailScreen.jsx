@@ -3,7 +3,20 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner, OfflineState, showErrorToast } from '../../../components';
-import { Button, Card, ErrorState, Header, IconTile, ProgressBar, Screen, ScreenFooter, ScreenScrollView, SkeletonList, Stack, Text } from '../../../design-system';
+import {
+  Button,
+  Card,
+  ErrorState,
+  Header,
+  IconTile,
+  ProgressBar,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  SkeletonList,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { formatCount, formatDateTime, formatNumber } from '../../../utils/format';
@@ -26,7 +39,9 @@ const STATES_BY_STATUS = {
 
 export function ImportDetailScreen({ route }) {
   const [isRunning, setIsRunning] = useState(false);
-  const query = useImport(route.params.id, { pollingInterval: isRunning ? POLLING_INTERVAL_MS : 0 });
+  const query = useImport(route.params.id, {
+    pollingInterval: isRunning ? POLLING_INTERVAL_MS : 0,
+  });
   const item = query.currentData;
   if (isRunning !== (item?.status === 'running')) {
     setIsRunning(!isRunning);
@@ -36,14 +51,20 @@ export function ImportDetailScreen({ route }) {
     if (query.error?.isNetworkError) {
       return <OfflineState onRetry={query.refetch} />;
     }
-    return query.error ? <ErrorState message={query.error.message} onRetry={query.refetch} /> : <SkeletonList />;
+    return query.error ? (
+      <ErrorState message={query.error.message} onRetry={query.refetch} />
+    ) : (
+      <SkeletonList />
+    );
   }
 
   return (
     <Screen>
       <Header title="Import" subtitle={item?.fileName} />
       <ScreenScrollView>{item ? <ImportSummary item={item} /> : renderFallback()}</ScreenScrollView>
-      {item?.status === 'done' || item?.status === 'failed' ? <NextStep item={item} onResumed={query.refetch} /> : null}
+      {item?.status === 'done' || item?.status === 'failed' ? (
+        <NextStep item={item} onResumed={query.refetch} />
+      ) : null}
     </Screen>
   );
 }
@@ -70,7 +91,11 @@ function ImportSummary({ item }) {
             {item.status === 'done' ? describeCounts(item) : progressText}
           </Text>
           {item.status === 'running' ? (
-            <ProgressBar progress={processedCount / Math.max(item.rowCount, 1)} label="Import" style={styles.progress} />
+            <ProgressBar
+              progress={processedCount / Math.max(item.rowCount, 1)}
+              label="Import"
+              style={styles.progress}
+            />
           ) : null}
           <Text variant="caption" color="textTertiary" align="center">
             {notesByStatus[item.status] ?? formatDateTime(item.createdAt)}
@@ -105,7 +130,14 @@ function ShareSkippedRowsButton({ item }) {
   }
 
   return (
-    <Button title="Share as a file to correct" icon="share-variant-outline" variant="secondary" loading={isLoading} disabled={!isOnline} onPress={shareSkippedRows} />
+    <Button
+      title="Share as a file to correct"
+      icon="share-variant-outline"
+      variant="secondary"
+      loading={isLoading}
+      disabled={!isOnline}
+      onPress={shareSkippedRows}
+    />
   );
 }
 
@@ -114,14 +146,23 @@ function NextStep({ item, onResumed }) {
   const apiClient = useApiClient();
   const isOnline = useIsOnline();
   const { entity } = RECORD_KINDS[item.entity];
-  const resumeImport = () => apiClient.post(`/imports/${item.id}/run`, {}).then(onResumed, showErrorToast);
+  const resumeImport = () =>
+    apiClient.post(`/imports/${item.id}/run`, {}).then(onResumed, showErrorToast);
   const openList = () =>
-    navigation.popTo('Main', entity === 'sales' ? { screen: 'Sales' } : { screen: 'Relations', params: { entity } });
+    navigation.popTo(
+      'Main',
+      entity === 'sales' ? { screen: 'Sales' } : { screen: 'Relations', params: { entity } },
+    );
 
   return (
     <ScreenFooter>
       {item.status === 'failed' && item.hasFile ? (
-        <Button title="Continue where it stopped" icon="play-outline" disabled={!isOnline} onPress={resumeImport} />
+        <Button
+          title="Continue where it stopped"
+          icon="play-outline"
+          disabled={!isOnline}
+          onPress={resumeImport}
+        />
       ) : (
         <Button title={`Show ${entity}`} onPress={openList} />
       )}

@@ -3,7 +3,18 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '../../../api';
 import { OfflineBanner } from '../../../components';
-import { Banner, Button, ErrorState, Header, Screen, ScreenFooter, ScreenScrollView, Section, SkeletonList, Text } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  ErrorState,
+  Header,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  Section,
+  SkeletonList,
+  Text,
+} from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 import { RECORD_KINDS } from '../../../utils/recordKinds';
@@ -33,7 +44,11 @@ export function ImportPreviewScreen({ navigation, route }) {
   async function startImport() {
     setStart({ isPending: true, error: null });
     try {
-      await apiClient.post(`/imports/${id}/run`, { entity, mapping, options: { ...options, labelId: labelId ?? undefined } });
+      await apiClient.post(`/imports/${id}/run`, {
+        entity,
+        mapping,
+        options: { ...options, labelId: labelId ?? undefined },
+      });
     } catch (error) {
       setStart({ isPending: false, error });
       return;
@@ -47,7 +62,11 @@ export function ImportPreviewScreen({ navigation, route }) {
 
   function renderPreview() {
     if (!preview) {
-      return query.error ? <ErrorState message={query.error.message} onRetry={query.refetch} /> : <SkeletonList />;
+      return query.error ? (
+        <ErrorState message={query.error.message} onRetry={query.refetch} />
+      ) : (
+        <SkeletonList />
+      );
     }
     return (
       <>
@@ -63,13 +82,23 @@ export function ImportPreviewScreen({ navigation, route }) {
         <PreviewNotes preview={preview} />
         {entity === 'sale' ? null : <ImportLabelField value={labelId} onChange={setLabelId} />}
         <WarningsSection warnings={preview.warnings} />
-        <Section title={query.data.rowCount > preview.rows.length ? `First ${preview.rows.length} rows` : 'As it will be saved'}>
+        <Section
+          title={
+            query.data.rowCount > preview.rows.length
+              ? `First ${preview.rows.length} rows`
+              : 'As it will be saved'
+          }
+        >
           {preview.rows.map((row) => (
             <PreviewRowCard key={row.row} row={row} fields={preview.fields} />
           ))}
         </Section>
         {query.data.rowCount > preview.rows.length ? (
-          <SkippedRowsSection title="Rows to skip" errors={preview.errors} skippedCount={preview.skipped} />
+          <SkippedRowsSection
+            title="Rows to skip"
+            errors={preview.errors}
+            skippedCount={preview.skipped}
+          />
         ) : null}
       </>
     );
@@ -91,7 +120,9 @@ export function ImportPreviewScreen({ navigation, route }) {
           </Text>
         ) : null}
         <Button
-          title={preview ? `Import ${formatCount(importedCount, RECORD_KINDS[entity].noun)}` : 'Import'}
+          title={
+            preview ? `Import ${formatCount(importedCount, RECORD_KINDS[entity].noun)}` : 'Import'
+          }
           icon="tray-arrow-down"
           loading={start.isPending}
           disabled={!isOnline || !query.currentData || hasOpenQuestion || importedCount === 0}
@@ -106,10 +137,15 @@ function PreviewNotes({ preview: { newOrganizationCount, footerRowCount } }) {
   return (
     <>
       {newOrganizationCount > 0 ? (
-        <Banner icon="domain" message={`Also adds ${formatCount(newOrganizationCount, 'new organization')}.`} />
+        <Banner
+          icon="domain"
+          message={`Also adds ${formatCount(newOrganizationCount, 'new organization')}.`}
+        />
       ) : null}
       {footerRowCount > 0 ? (
-        <Banner message={`Leaves out ${formatCount(footerRowCount, 'line')} of text under the table.`} />
+        <Banner
+          message={`Leaves out ${formatCount(footerRowCount, 'line')} of text under the table.`}
+        />
       ) : null}
     </>
   );

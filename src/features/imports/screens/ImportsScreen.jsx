@@ -1,7 +1,19 @@
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner, PagedList, usePickFile } from '../../../components';
-import { Badge, Button, Card, Header, IconTile, Inline, ListRow, Screen, SectionHeader, Stack, Text } from '../../../design-system';
+import {
+  Badge,
+  Button,
+  Card,
+  Header,
+  IconTile,
+  Inline,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { useAllRecords, useCurrentUser, useIsOnline } from '../../../sync';
 import { formatDateTime, joinParts } from '../../../utils/format';
 import { RECORD_KINDS } from '../../../utils/recordKinds';
@@ -9,7 +21,16 @@ import { describeCounts } from '../descriptions';
 import { IMPORT_EXTENSIONS } from '../fileTypes';
 import { useImports } from '../queries';
 
-const SOURCE_NAMES = ['Excel', 'CSV', 'vCard', 'Outlook', 'Google', 'HubSpot', 'Pipedrive', 'Salesforce'];
+const SOURCE_NAMES = [
+  'Excel',
+  'CSV',
+  'vCard',
+  'Outlook',
+  'Google',
+  'HubSpot',
+  'Pipedrive',
+  'Salesforce',
+];
 
 const BADGES_BY_STATUS = {
   running: { label: 'Running', tone: 'primary' },
@@ -22,7 +43,9 @@ export function ImportsScreen({ navigation, route }) {
   const query = useImports();
   const users = useAllRecords('users');
   const currentUser = useCurrentUser();
-  const pickFile = usePickFile(IMPORT_EXTENSIONS, (file) => navigation.navigate('ImportColumns', { file, entity }));
+  const pickFile = usePickFile(IMPORT_EXTENSIONS, (file) =>
+    navigation.navigate('ImportColumns', { file, entity }),
+  );
 
   function renderImport(item) {
     const { icon, tone } = RECORD_KINDS[item.entity];
@@ -74,7 +97,8 @@ function StartCard({ entity, onPickFile }) {
             Bring in your {entity ? RECORD_KINDS[entity].entity : 'relations and sales'}
           </Text>
           <Text color="textSecondary">
-            You see what will change before anything is saved. What you already have is updated, not doubled.
+            You see what will change before anything is saved. What you already have is updated, not
+            doubled.
           </Text>
         </Stack>
         <Inline wrap gap="xs">
@@ -82,7 +106,12 @@ function StartCard({ entity, onPickFile }) {
             <Badge key={name} label={name} />
           ))}
         </Inline>
-        <Button title="Choose a file" icon="folder-open-outline" disabled={!isOnline} onPress={onPickFile} />
+        <Button
+          title="Choose a file"
+          icon="folder-open-outline"
+          disabled={!isOnline}
+          onPress={onPickFile}
+        />
         <Text variant="caption" color="textTertiary" align="center">
           Up to 5 MB and 10,000 rows
         </Text>

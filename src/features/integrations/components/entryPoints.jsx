@@ -6,7 +6,14 @@ export function IntegrationsRow() {
   const navigation = useNavigation();
 
   return (
-    <ListRow icon="puzzle-outline" tone="primary" title="Integrations" subtitle="Mail, calendar, Excel and Word" showChevron onPress={() => navigation.navigate('Integrations')} />
+    <ListRow
+      icon="puzzle-outline"
+      tone="primary"
+      title="Integrations"
+      subtitle="Mail, calendar, Excel and Word"
+      showChevron
+      onPress={() => navigation.navigate('Integrations')}
+    />
   );
 }
 
@@ -19,5 +26,12 @@ export function LiveLinkAction({ query, onClose }) {
     navigation.navigate('LiveLink', { queryId: query.id });
   }
 
-  return query ? <ActionRow label="A live link" description="Excel refreshes these results by itself" icon="table-refresh" onPress={openLink} /> : null;
+  return query ? (
+    <ActionRow
+      label="A live link"
+      description="Excel refreshes these results by itself"
+      icon="table-refresh"
+      onPress={openLink}
+    />
+  ) : null;
 }

@@ -1,12 +1,26 @@
 import { OfflineBanner, usePickFile } from '../../../components';
-import { ActionSheet, Badge, Header, ListRow, RowGroup, Screen, ScreenScrollView, Section, SelectSheet, useDisclosure } from '../../../design-system';
+import {
+  ActionSheet,
+  Badge,
+  Header,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+  SelectSheet,
+  useDisclosure,
+} from '../../../design-system';
 import { useAllRecords } from '../../../sync';
 import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { useExport } from '../../exports';
 import { WordTemplatesRow } from '../../word';
 import { useLiveLinks } from '../queries';
 
-const EXPORT_LISTS = { ...RECORD_KINDS, activity: { title: 'Activities', icon: 'calendar-outline', tone: 'warning' } };
+const EXPORT_LISTS = {
+  ...RECORD_KINDS,
+  activity: { title: 'Activities', icon: 'calendar-outline', tone: 'warning' },
+};
 
 export function IntegrationsScreen({ navigation }) {
   const links = useLiveLinks().data?.items;
@@ -14,7 +28,9 @@ export function IntegrationsScreen({ navigation }) {
   const querySheet = useDisclosure();
   const exportSheet = useDisclosure();
   const openExport = useExport();
-  const pickCalendarFile = usePickFile(['ics'], (file) => navigation.navigate('CalendarFile', { file }));
+  const pickCalendarFile = usePickFile(['ics'], (file) =>
+    navigation.navigate('CalendarFile', { file }),
+  );
   const hasLink = (queryId) => links?.some((link) => link.queryId === queryId);
   const linkedQueryCount = links?.filter((link) => link.queryId).length;
 
@@ -25,7 +41,13 @@ export function IntegrationsScreen({ navigation }) {
         <OfflineBanner />
         <Section title="Mail">
           <RowGroup>
-            <IntegrationRow icon="email-sync-outline" tone="primary" title="Outlook, Gmail and others" subtitle="File mail by Bcc, or connect your mailbox" onPress={() => navigation.navigate('MailSettings')} />
+            <IntegrationRow
+              icon="email-sync-outline"
+              tone="primary"
+              title="Outlook, Gmail and others"
+              subtitle="File mail by Bcc, or connect your mailbox"
+              onPress={() => navigation.navigate('MailSettings')}
+            />
           </RowGroup>
         </Section>
         <Section title="Calendar">
@@ -38,7 +60,13 @@ export function IntegrationsScreen({ navigation }) {
               trailing={links ? <StatusBadge isOn={hasLink(null)} /> : null}
               onPress={() => navigation.navigate('LiveLink')}
             />
-            <IntegrationRow icon="calendar-import-outline" tone="warning" title="Open an invitation" subtitle="Turn an .ics file into a meeting" onPress={pickCalendarFile} />
+            <IntegrationRow
+              icon="calendar-import-outline"
+              tone="warning"
+              title="Open an invitation"
+              subtitle="Turn an .ics file into a meeting"
+              onPress={pickCalendarFile}
+            />
           </RowGroup>
         </Section>
         <Section title="Spreadsheets">
@@ -48,11 +76,29 @@ export function IntegrationsScreen({ navigation }) {
               tone="success"
               title="Live links"
               subtitle="Let Excel refresh a query by itself"
-              trailing={links ? <StatusBadge isOn={linkedQueryCount > 0} onLabel={`${linkedQueryCount} on`} /> : null}
-              onPress={savedQueries.length > 0 ? querySheet.open : () => navigation.navigate('Queries')}
+              trailing={
+                links ? (
+                  <StatusBadge isOn={linkedQueryCount > 0} onLabel={`${linkedQueryCount} on`} />
+                ) : null
+              }
+              onPress={
+                savedQueries.length > 0 ? querySheet.open : () => navigation.navigate('Queries')
+              }
             />
-            <IntegrationRow icon="tray-arrow-up" tone="success" title="Export" subtitle="Edit in Excel, then import it again" onPress={exportSheet.open} />
-            <IntegrationRow icon="tray-arrow-down" tone="success" title="Import" subtitle="From Excel, CSV or another CRM" onPress={() => navigation.navigate('Imports')} />
+            <IntegrationRow
+              icon="tray-arrow-up"
+              tone="success"
+              title="Export"
+              subtitle="Edit in Excel, then import it again"
+              onPress={exportSheet.open}
+            />
+            <IntegrationRow
+              icon="tray-arrow-down"
+              tone="success"
+              title="Import"
+              subtitle="From Excel, CSV or another CRM"
+              onPress={() => navigation.navigate('Imports')}
+            />
           </RowGroup>
         </Section>
         <Section title="Word and address books">
@@ -63,7 +109,9 @@ export function IntegrationsScreen({ navigation }) {
               tone="info"
               title="Contacts as vCard"
               subtitle="For your phone, Outlook or Google"
-              onPress={() => openExport({ name: 'Contacts', selection: { entity: 'contact' }, format: 'vcf' })}
+              onPress={() =>
+                openExport({ name: 'Contacts', selection: { entity: 'contact' }, format: 'vcf' })
+              }
             />
           </RowGroup>
         </Section>

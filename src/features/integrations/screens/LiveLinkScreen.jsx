@@ -1,7 +1,24 @@
 import { useState } from 'react';
 
 import { OfflineBanner, OfflineState, showErrorToast } from '../../../components';
-import { Badge, Banner, Button, Card, ConfirmSheet, ErrorState, Header, IconTile, Inline, Screen, ScreenFooter, ScreenScrollView, SkeletonList, Stack, Text, useDisclosure } from '../../../design-system';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  ConfirmSheet,
+  ErrorState,
+  Header,
+  IconTile,
+  Inline,
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+  SkeletonList,
+  Stack,
+  Text,
+  useDisclosure,
+} from '../../../design-system';
 import { useApiClient, useIsOnline, useRecord } from '../../../sync';
 import { formatRelativeTime } from '../../../utils/format';
 import { LinkInstructions } from '../components/LinkInstructions';
@@ -32,7 +49,8 @@ export function LiveLinkScreen({ route }) {
       setIsChanging(false);
     }
   }
-  const createLink = () => changeLink(() => apiClient.post('/live-links', queryId ? { queryId } : {}));
+  const createLink = () =>
+    changeLink(() => apiClient.post('/live-links', queryId ? { queryId } : {}));
   const revokeLink = () => changeLink(() => apiClient.delete(`/live-links/${link.id}`));
 
   function renderContent() {
@@ -42,14 +60,26 @@ export function LiveLinkScreen({ route }) {
           <OfflineBanner />
           <LinkSummary kind={kind} link={link} />
           {link ? <LinkInstructions url={link.url} programs={kind.programs} /> : null}
-          <Banner tone={link ? 'warning' : 'info'} icon="lock-outline" message={link ? kind.warning : 'You get a private address, and can turn it off again at any time.'} />
+          <Banner
+            tone={link ? 'warning' : 'info'}
+            icon="lock-outline"
+            message={
+              link
+                ? kind.warning
+                : 'You get a private address, and can turn it off again at any time.'
+            }
+          />
         </>
       );
     }
     if (!isOnline) {
       return <OfflineState />;
     }
-    return query.error ? <ErrorState message={query.error.message} onRetry={query.refetch} /> : <SkeletonList rowCount={3} />;
+    return query.error ? (
+      <ErrorState message={query.error.message} onRetry={query.refetch} />
+    ) : (
+      <SkeletonList rowCount={3} />
+    );
   }
 
   return (
@@ -58,7 +88,13 @@ export function LiveLinkScreen({ route }) {
       <ScreenScrollView>{renderContent()}</ScreenScrollView>
       {query.data ? (
         <ScreenFooter>
-          <Button title={link ? 'Turn off' : 'Turn on'} variant={link ? 'dangerSecondary' : 'primary'} loading={isChanging} disabled={!isOnline} onPress={link ? revokeSheet.open : createLink} />
+          <Button
+            title={link ? 'Turn off' : 'Turn on'}
+            variant={link ? 'dangerSecondary' : 'primary'}
+            loading={isChanging}
+            disabled={!isOnline}
+            onPress={link ? revokeSheet.open : createLink}
+          />
         </ScreenFooter>
       ) : null}
       <ConfirmSheet
@@ -75,7 +111,9 @@ export function LiveLinkScreen({ route }) {
 }
 
 function LinkSummary({ kind, link }) {
-  const usageText = link?.lastUsedAt ? `Last fetched ${formatRelativeTime(link.lastUsedAt)}` : 'Not fetched yet';
+  const usageText = link?.lastUsedAt
+    ? `Last fetched ${formatRelativeTime(link.lastUsedAt)}`
+    : 'Not fetched yet';
 
   return (
     <Card>

@@ -12,17 +12,21 @@ import { CriterionCard } from './CriterionCard';
 export function CriteriaBuilder({ entity }) {
   const { value: drafts, error, setValue } = useFormField('criteria');
   const fieldSheet = useDisclosure();
-  const fieldOptions = Object.entries(FIELDS_BY_ENTITY[entity]).map(([value, { label, icon, description }]) => ({
-    value,
-    label,
-    icon,
-    description,
-  }));
+  const fieldOptions = Object.entries(FIELDS_BY_ENTITY[entity]).map(
+    ([value, { label, icon, description }]) => ({
+      value,
+      label,
+      icon,
+      description,
+    }),
+  );
 
   return (
     <Section title="Conditions">
       {drafts.length === 0 ? (
-        <Text color="textSecondary">Without conditions, this query finds all {RECORD_KINDS[entity].entity}.</Text>
+        <Text color="textSecondary">
+          Without conditions, this query finds all {RECORD_KINDS[entity].entity}.
+        </Text>
       ) : null}
       {drafts.map((draft, index) => (
         <Fragment key={index}>
@@ -34,8 +38,12 @@ export function CriteriaBuilder({ entity }) {
           <CriterionCard
             entity={entity}
             draft={draft}
-            error={error && !toCriterion(entity, draft) ? 'Fill this in, or remove the condition.' : null}
-            onChange={(changed) => setValue(drafts.map((each) => (each === draft ? changed : each)))}
+            error={
+              error && !toCriterion(entity, draft) ? 'Fill this in, or remove the condition.' : null
+            }
+            onChange={(changed) =>
+              setValue(drafts.map((each) => (each === draft ? changed : each)))
+            }
             onRemove={() => setValue(drafts.filter((each) => each !== draft))}
           />
         </Fragment>

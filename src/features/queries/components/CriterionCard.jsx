@@ -1,6 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Chip, FieldError, IconButton, IconTile, Inline, SelectSheet, Stack, Text, useDisclosure } from '../../../design-system';
+import {
+  Card,
+  Chip,
+  FieldError,
+  IconButton,
+  IconTile,
+  Inline,
+  SelectSheet,
+  Stack,
+  Text,
+  useDisclosure,
+} from '../../../design-system';
 import { FIELDS_BY_ENTITY } from '../catalogue';
 import { changeOperator, findOperator, listOperators } from '../criteria';
 import { CriterionValue } from './CriterionValue';
@@ -21,14 +32,29 @@ export function CriterionCard({ entity, draft, error, onChange, onRemove }) {
           <Inline wrap style={styles.title}>
             <Text variant="bodyStrong">{field.label}</Text>
             {operator && operators.length > 1 ? (
-              <Chip label={operator.label} selected trailingIcon="chevron-down" onPress={operatorSheet.open} />
+              <Chip
+                label={operator.label}
+                selected
+                trailingIcon="chevron-down"
+                onPress={operatorSheet.open}
+              />
             ) : null}
           </Inline>
-          <IconButton variant="plain" icon="close" label={`Remove the condition on ${field.label}`} onPress={onRemove} />
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={`Remove the condition on ${field.label}`}
+            onPress={onRemove}
+          />
         </Inline>
         {operator && operator.input !== 'none' ? (
           <Stack gap="sm" style={styles.value}>
-            <CriterionValue field={field} input={operator.input} value={draft.value} onChange={(value) => onChange({ ...draft, value })} />
+            <CriterionValue
+              field={field}
+              input={operator.input}
+              value={draft.value}
+              onChange={(value) => onChange({ ...draft, value })}
+            />
             {error ? <FieldError message={error} /> : null}
           </Stack>
         ) : null}

@@ -1,7 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { DateField, OptionField, RecordPicker } from '../../../components';
-import { Chip, ChipGroup, Inline, SegmentedControl, TextField, useDisclosure } from '../../../design-system';
+import {
+  Chip,
+  ChipGroup,
+  Inline,
+  SegmentedControl,
+  TextField,
+  useDisclosure,
+} from '../../../design-system';
 import { useRecordsByIds } from '../../../sync';
 import { PERIOD_OPTIONS } from '../catalogue';
 import { useChoiceOptions } from '../useChoiceOptions';
@@ -15,8 +22,15 @@ const RANGE_LABELS = ['From', 'To'];
 /** The control for the value of a criterion; `input` comes from its operator. */
 export function CriterionValue({ field, input, value, onChange }) {
   const optionsBySource = useChoiceOptions();
-  const textProps = { label: field.label, value, maxLength: 200, autoCorrect: false, onChangeText: onChange };
-  const changeBound = (index, bound) => onChange(value.map((each, eachIndex) => (eachIndex === index ? bound : each)));
+  const textProps = {
+    label: field.label,
+    value,
+    maxLength: 200,
+    autoCorrect: false,
+    onChangeText: onChange,
+  };
+  const changeBound = (index, bound) =>
+    onChange(value.map((each, eachIndex) => (eachIndex === index ? bound : each)));
 
   switch (input) {
     case 'text':
@@ -28,26 +42,55 @@ export function CriterionValue({ field, input, value, onChange }) {
     case 'days':
       return <TextField {...textProps} label="Days" inputMode="numeric" />;
     case 'boolean':
-      return <SegmentedControl label={field.label} options={BOOLEAN_OPTIONS} value={value} onChange={onChange} />;
+      return (
+        <SegmentedControl
+          label={field.label}
+          options={BOOLEAN_OPTIONS}
+          value={value}
+          onChange={onChange}
+        />
+      );
     case 'period':
-      return <OptionField label="Period" options={PERIOD_OPTIONS} value={value} onChange={onChange} />;
+      return (
+        <OptionField label="Period" options={PERIOD_OPTIONS} value={value} onChange={onChange} />
+      );
     case 'date':
       return <DateField label="Date" value={value} onChange={onChange} />;
     case 'choices':
-      return <OptionField label={field.label} options={optionsBySource[field.source]} value={value} multiple onChange={onChange} />;
+      return (
+        <OptionField
+          label={field.label}
+          options={optionsBySource[field.source]}
+          value={value}
+          multiple
+          onChange={onChange}
+        />
+      );
     case 'organizations':
       return <OrganizationChips ids={value} onChange={onChange} />;
     case 'numberRange':
       return (
         <Inline align="flex-start">
           {RANGE_LABELS.map((label, index) => (
-            <TextField key={label} label={label} value={value[index]} inputMode="decimal" onChangeText={(text) => changeBound(index, text)} style={styles.bound} />
+            <TextField
+              key={label}
+              label={label}
+              value={value[index]}
+              inputMode="decimal"
+              onChangeText={(text) => changeBound(index, text)}
+              style={styles.bound}
+            />
           ))}
         </Inline>
       );
     case 'dateRange':
       return RANGE_LABELS.map((label, index) => (
-        <DateField key={label} label={label} value={value[index]} onChange={(date) => changeBound(index, date)} />
+        <DateField
+          key={label}
+          label={label}
+          value={value[index]}
+          onChange={(date) => changeBound(index, date)}
+        />
       ));
     default:
       return null;
@@ -61,9 +104,18 @@ function OrganizationChips({ ids, onChange }) {
   return (
     <ChipGroup>
       {ids.map((id) => {
-        const name = organizations.find((organization) => organization.id === id)?.name ?? 'Deleted organization';
+        const name =
+          organizations.find((organization) => organization.id === id)?.name ??
+          'Deleted organization';
         return (
-          <Chip key={id} label={name} aria-label={`Remove ${name}`} selected trailingIcon="close" onPress={() => onChange(ids.filter((other) => other !== id))} />
+          <Chip
+            key={id}
+            label={name}
+            aria-label={`Remove ${name}`}
+            selected
+            trailingIcon="close"
+            onPress={() => onChange(ids.filter((other) => other !== id))}
+          />
         );
       })}
       <Chip label="Add organization" icon="plus" onPress={picker.open} />

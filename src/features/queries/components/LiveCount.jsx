@@ -26,7 +26,8 @@ export function LiveCount() {
       </Text>
     );
   }
-  const countText = query.data && formatCount(query.data.totalCount, RECORD_KINDS[countedSelection.entity].noun);
+  const countText =
+    query.data && formatCount(query.data.totalCount, RECORD_KINDS[countedSelection.entity].noun);
   return (
     <Button
       title={countText ? `Show ${countText}` : 'Counting…'}

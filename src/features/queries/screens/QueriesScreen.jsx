@@ -1,7 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner, PagedList, UnsyncedMarker } from '../../../components';
-import { Badge, EmptyState, FloatingButton, Header, Icon, RowGroup, Screen, Section } from '../../../design-system';
+import {
+  Badge,
+  EmptyState,
+  FloatingButton,
+  Header,
+  Icon,
+  RowGroup,
+  Screen,
+  Section,
+} from '../../../design-system';
 import { useCurrentUser, useIsReadOnly } from '../../../sync';
 import { QueryRow } from '../components/QueryRow';
 import { useSavedQueries } from '../queries';
@@ -12,7 +21,9 @@ export function QueriesScreen({ navigation }) {
   const isReadOnly = useIsReadOnly();
   const query = useSavedQueries(user.id);
   const openEditor = (initialValues) => navigation.navigate('QueryEditor', { initialValues });
-  const suggestions = SUGGESTED_QUERIES.filter(({ name }) => query.data?.every((saved) => saved.name !== name));
+  const suggestions = SUGGESTED_QUERIES.filter(({ name }) =>
+    query.data?.every((saved) => saved.name !== name),
+  );
 
   function renderQuery(saved) {
     return (
@@ -41,14 +52,25 @@ export function QueriesScreen({ navigation }) {
         getSectionTitle={(saved) => (saved.ownerId === user.id ? 'Mine' : 'From colleagues')}
         renderRow={renderQuery}
         emptyState={
-          <EmptyState compact icon="filter-outline" title="No queries yet" message="Save a selection once, then export it or write to it whenever you like." />
+          <EmptyState
+            compact
+            icon="filter-outline"
+            title="No queries yet"
+            message="Save a selection once, then export it or write to it whenever you like."
+          />
         }
         footer={
           suggestions.length > 0 && !isReadOnly ? (
             <Section title="Start from an idea" style={styles.suggestions}>
               <RowGroup>
                 {suggestions.map((suggestion) => (
-                  <QueryRow key={suggestion.name} query={suggestion} tone="neutral" trailing={<Icon name="plus" color="primary" />} onPress={() => openEditor(suggestion)} />
+                  <QueryRow
+                    key={suggestion.name}
+                    query={suggestion}
+                    tone="neutral"
+                    trailing={<Icon name="plus" color="primary" />}
+                    onPress={() => openEditor(suggestion)}
+                  />
                 ))}
               </RowGroup>
             </Section>

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 
-import { FormChipsField, FormScreen, FormSwitchField, FormTextField, RecordLoader, useEditorForm, useSaveRecord } from '../../../components';
+import {
+  FormChipsField,
+  FormScreen,
+  FormSwitchField,
+  FormTextField,
+  RecordLoader,
+  useEditorForm,
+  useSaveRecord,
+} from '../../../components';
 import { useCurrentUser } from '../../../sync';
 import { RECORD_KIND_OPTIONS } from '../../../utils/recordKinds';
 import { FIELDS_BY_ENTITY } from '../catalogue';
@@ -24,12 +32,18 @@ function QueryForm({ query, initialValues }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const saveQuery = useSaveRecord('queries', query);
-  const form = useEditorForm({ schema: querySchema, defaultValues: toFormValues(query ?? initialValues) });
+  const form = useEditorForm({
+    schema: querySchema,
+    defaultValues: toFormValues(query ?? initialValues),
+  });
   const entity = useWatch({ control: form.control, name: 'entity' });
 
   function keepSharedCriteria(nextEntity) {
     const drafts = form.getValues('criteria');
-    form.setValue('criteria', drafts.filter((draft) => FIELDS_BY_ENTITY[nextEntity][draft.field]));
+    form.setValue(
+      'criteria',
+      drafts.filter((draft) => FIELDS_BY_ENTITY[nextEntity][draft.field]),
+    );
   }
 
   return (
@@ -37,13 +51,26 @@ function QueryForm({ query, initialValues }) {
       title={query ? 'Edit query' : 'New query'}
       form={form}
       footer={<LiveCount />}
-      onSubmit={(values) => saveQuery({ ...values, ...toSelection(values), ownerId: query?.ownerId ?? user.id })}
+      onSubmit={(values) =>
+        saveQuery({ ...values, ...toSelection(values), ownerId: query?.ownerId ?? user.id })
+      }
       onSaved={query ? undefined : ({ id }) => navigation.replace('QueryResults', { id })}
     >
       <FormTextField name="name" label="Name" placeholder="Buyers in Rotterdam" isLast />
-      {query ? null : <FormChipsField name="entity" label="Find" options={RECORD_KIND_OPTIONS} onValueChange={keepSharedCriteria} />}
+      {query ? null : (
+        <FormChipsField
+          name="entity"
+          label="Find"
+          options={RECORD_KIND_OPTIONS}
+          onValueChange={keepSharedCriteria}
+        />
+      )}
       <CriteriaBuilder entity={entity} />
-      <FormSwitchField name="shared" label="Share with colleagues" description="They can use it, but not change it" />
+      <FormSwitchField
+        name="shared"
+        label="Share with colleagues"
+        description="They can use it, but not change it"
+      />
     </FormScreen>
   );
 }

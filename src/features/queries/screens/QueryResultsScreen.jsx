@@ -2,7 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner, RecordFallback, useDeleteRecord } from '../../../components';
-import { ActionSheet, Badge, Button, Card, Header, IconButton, IconTile, Inline, Screen, ScreenFooter, Stack, Text, useDisclosure } from '../../../design-system';
+import {
+  ActionSheet,
+  Badge,
+  Button,
+  Card,
+  Header,
+  IconButton,
+  IconTile,
+  Inline,
+  Screen,
+  ScreenFooter,
+  Stack,
+  Text,
+  useDisclosure,
+} from '../../../design-system';
 import { Extensions } from '../../../extensions';
 import { useCurrentUser, useIsOnline, useIsReadOnly, useRecord } from '../../../sync';
 import { formatCount } from '../../../utils/format';
@@ -19,13 +33,25 @@ export function QueryResultsScreen({ route }) {
   const savedQuery = useRecord('queries', id);
 
   if (selection) {
-    return <QueryResults query={null} name={name ?? RECORD_KINDS[selection.entity].title} selection={selection} />;
+    return (
+      <QueryResults
+        query={null}
+        name={name ?? RECORD_KINDS[selection.entity].title}
+        selection={selection}
+      />
+    );
   }
   if (!savedQuery.data) {
     return <RecordFallback entity="queries" query={savedQuery} title="Query" noun="query" />;
   }
   const { entity, criteria } = savedQuery.data;
-  return <QueryResults query={savedQuery.data} name={savedQuery.data.name} selection={{ entity, criteria }} />;
+  return (
+    <QueryResults
+      query={savedQuery.data}
+      name={savedQuery.data.name}
+      selection={{ entity, criteria }}
+    />
+  );
 }
 
 function QueryResults({ query, name, selection }) {
@@ -49,11 +75,34 @@ function QueryResults({ query, name, selection }) {
         }
       />
       <ScreenFooter style={styles.footer}>
-        <Button title="Export" icon="tray-arrow-up" variant="secondary" disabled={!isOnline || !totalCount} onPress={() => openExport({ name, selection })} style={styles.fill} />
-        <Button title="Use for…" disabled={!isOnline || totalCount === undefined} onPress={actionSheet.open} style={styles.fill} />
+        <Button
+          title="Export"
+          icon="tray-arrow-up"
+          variant="secondary"
+          disabled={!isOnline || !totalCount}
+          onPress={() => openExport({ name, selection })}
+          style={styles.fill}
+        />
+        <Button
+          title="Use for…"
+          disabled={!isOnline || totalCount === undefined}
+          onPress={actionSheet.open}
+          style={styles.fill}
+        />
       </ScreenFooter>
-      <ActionSheet visible={actionSheet.isOpen} title="Use these results for" onClose={actionSheet.close}>
-        <Extensions name="queryActions" query={query} name={name} selection={selection} totalCount={totalCount} onClose={actionSheet.close} />
+      <ActionSheet
+        visible={actionSheet.isOpen}
+        title="Use these results for"
+        onClose={actionSheet.close}
+      >
+        <Extensions
+          name="queryActions"
+          query={query}
+          name={name}
+          selection={selection}
+          totalCount={totalCount}
+          onClose={actionSheet.close}
+        />
       </ActionSheet>
     </Screen>
   );
@@ -90,7 +139,11 @@ function QueryButtons({ query }) {
   const isReadOnly = useIsReadOnly();
   const menu = useDisclosure();
   const deleteWithUndo = useDeleteRecord('queries');
-  const copyValues = { name: `Copy of ${query.name}`, entity: query.entity, criteria: query.criteria };
+  const copyValues = {
+    name: `Copy of ${query.name}`,
+    entity: query.entity,
+    criteria: query.criteria,
+  };
 
   async function deleteQuery() {
     if (await deleteWithUndo(query, 'Query deleted')) {
@@ -100,14 +153,29 @@ function QueryButtons({ query }) {
 
   return isReadOnly ? null : (
     <>
-      {canEdit ? <IconButton icon="pencil-outline" label="Edit" onPress={() => navigation.navigate('QueryEditor', { id: query.id })} /> : null}
+      {canEdit ? (
+        <IconButton
+          icon="pencil-outline"
+          label="Edit"
+          onPress={() => navigation.navigate('QueryEditor', { id: query.id })}
+        />
+      ) : null}
       <IconButton icon="dots-horizontal" label="More actions" onPress={menu.open} />
       <ActionSheet
         visible={menu.isOpen}
         title={query.name}
         actions={[
-          { label: 'Save a copy', icon: 'content-copy', onPress: () => navigation.navigate('QueryEditor', { initialValues: copyValues }) },
-          canEdit && { label: 'Delete', icon: 'trash-can-outline', destructive: true, onPress: deleteQuery },
+          {
+            label: 'Save a copy',
+            icon: 'content-copy',
+            onPress: () => navigation.navigate('QueryEditor', { initialValues: copyValues }),
+          },
+          canEdit && {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: deleteQuery,
+          },
         ]}
         onClose={menu.close}
       />

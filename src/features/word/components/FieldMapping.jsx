@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Banner, ListRow, RowGroup, Section, SelectSheet, SkeletonList, Text } from '../../../design-system';
+import {
+  Badge,
+  Banner,
+  ListRow,
+  RowGroup,
+  Section,
+  SelectSheet,
+  SkeletonList,
+  Text,
+} from '../../../design-system';
 import { useWordFields } from '../queries';
 
 const SPECIAL_OPTIONS = [
@@ -15,7 +24,11 @@ export function FieldMapping({ fieldNames, mapping, onChange }) {
   const [openName, setOpenName] = useState(null);
   const options = [
     ...SPECIAL_OPTIONS,
-    ...(query.data?.items ?? []).map(({ name, label, group }) => ({ value: name, label, description: group })),
+    ...(query.data?.items ?? []).map(({ name, label, group }) => ({
+      value: name,
+      label,
+      description: group,
+    })),
   ];
 
   function renderField(name) {
@@ -24,7 +37,14 @@ export function FieldMapping({ fieldNames, mapping, onChange }) {
       <ListRow
         key={name}
         title={name}
-        trailing={<Badge label={label ?? 'Choose'} tone={label ? 'primary' : 'warning'} icon={label ? undefined : 'alert-circle-outline'} style={styles.badge} />}
+        trailing={
+          <Badge
+            label={label ?? 'Choose'}
+            tone={label ? 'primary' : 'warning'}
+            icon={label ? undefined : 'alert-circle-outline'}
+            style={styles.badge}
+          />
+        }
         showChevron={Boolean(onChange)}
         onPress={onChange && (() => setOpenName(name))}
       />
@@ -33,12 +53,25 @@ export function FieldMapping({ fieldNames, mapping, onChange }) {
 
   function renderFields() {
     if (fieldNames.length === 0) {
-      return <Text color="textSecondary">{'None yet. Type one such as {{firstName}} in Word, and replace the file.'}</Text>;
+      return (
+        <Text color="textSecondary">
+          {'None yet. Type one such as {{firstName}} in Word, and replace the file.'}
+        </Text>
+      );
     }
     if (query.data) {
       return <RowGroup>{fieldNames.map(renderField)}</RowGroup>;
     }
-    return query.error ? <Banner tone="warning" message={query.error.message} actionLabel="Retry" onAction={query.refetch} /> : <SkeletonList rowCount={3} />;
+    return query.error ? (
+      <Banner
+        tone="warning"
+        message={query.error.message}
+        actionLabel="Retry"
+        onAction={query.refetch}
+      />
+    ) : (
+      <SkeletonList rowCount={3} />
+    );
   }
 
   return (

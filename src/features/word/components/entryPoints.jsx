@@ -9,7 +9,14 @@ export function WordTemplatesRow() {
   const navigation = useNavigation();
 
   return (
-    <ListRow icon="file-word-outline" tone="info" title="Word templates" subtitle="Letters and proposals in your own style" showChevron onPress={() => navigation.navigate('WordTemplates')} />
+    <ListRow
+      icon="file-word-outline"
+      tone="info"
+      title="Word templates"
+      subtitle="Letters and proposals in your own style"
+      showChevron
+      onPress={() => navigation.navigate('WordTemplates')}
+    />
   );
 }
 
@@ -21,26 +28,67 @@ function MergeAction({ label = 'Make a Word document', description, name, select
     navigation.navigate('WordMerge', { name, selection });
   }
 
-  return <ActionRow label={label} description={description} icon="file-word-outline" onPress={openMerge} />;
+  return (
+    <ActionRow
+      label={label}
+      description={description}
+      icon="file-word-outline"
+      onPress={openMerge}
+    />
+  );
 }
 
 export function ContactMergeAction({ contact, onClose }) {
-  return <MergeAction name={getContactName(contact)} selection={{ entity: 'contact', ids: [contact.id] }} onClose={onClose} />;
+  return (
+    <MergeAction
+      name={getContactName(contact)}
+      selection={{ entity: 'contact', ids: [contact.id] }}
+      onClose={onClose}
+    />
+  );
 }
 
 export function OrganizationMergeAction({ organization, onClose }) {
-  return <MergeAction name={organization.name} selection={{ entity: 'org', ids: [organization.id] }} onClose={onClose} />;
+  return (
+    <MergeAction
+      name={organization.name}
+      selection={{ entity: 'org', ids: [organization.id] }}
+      onClose={onClose}
+    />
+  );
 }
 
 export function SaleMergeAction({ sale, onClose }) {
-  return <MergeAction description="With the lines of the latest proposal" name={sale.title} selection={{ entity: 'sale', ids: [sale.id] }} onClose={onClose} />;
+  return (
+    <MergeAction
+      description="With the lines of the latest proposal"
+      name={sale.title}
+      selection={{ entity: 'sale', ids: [sale.id] }}
+      onClose={onClose}
+    />
+  );
 }
 
 export function SelectionMergeAction({ entity, ids, onClose }) {
   const kind = getRecordKind(entity);
-  return <MergeAction label="Make Word documents" name={formatCount(ids.length, RECORD_KINDS[kind].noun)} selection={{ entity: kind, ids }} onClose={onClose} />;
+  return (
+    <MergeAction
+      label="Make Word documents"
+      name={formatCount(ids.length, RECORD_KINDS[kind].noun)}
+      selection={{ entity: kind, ids }}
+      onClose={onClose}
+    />
+  );
 }
 
 export function QueryMergeAction({ name, selection, onClose }) {
-  return <MergeAction label="Word documents" description="One for each, from your own template" name={name} selection={selection} onClose={onClose} />;
+  return (
+    <MergeAction
+      label="Word documents"
+      description="One for each, from your own template"
+      name={name}
+      selection={selection}
+      onClose={onClose}
+    />
+  );
 }

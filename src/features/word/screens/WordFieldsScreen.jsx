@@ -9,8 +9,18 @@ export function WordFieldsScreen() {
 
   function renderField({ name, label }) {
     const token = `{{${name}}}`;
-    const copyToken = () => clipboard.setText(token).then(() => showToast({ message: `${token} copied` }), showErrorToast);
-    return <ListRow title={label} subtitle={token} trailing={<Icon name="content-copy" size={18} color="textTertiary" />} onPress={copyToken} />;
+    const copyToken = () =>
+      clipboard
+        .setText(token)
+        .then(() => showToast({ message: `${token} copied` }), showErrorToast);
+    return (
+      <ListRow
+        title={label}
+        subtitle={token}
+        trailing={<Icon name="content-copy" size={18} color="textTertiary" />}
+        onPress={copyToken}
+      />
+    );
   }
 
   return (
@@ -24,7 +34,9 @@ export function WordFieldsScreen() {
         renderRow={renderField}
         header={
           <Text color="textSecondary">
-            {'Type a field anywhere in your document. {{firstName|there}} writes “there” when the name is missing. A table row with a proposal line field repeats for every line.'}
+            {
+              'Type a field anywhere in your document. {{firstName|there}} writes “there” when the name is missing. A table row with a proposal line field repeats for every line.'
+            }
           </Text>
         }
       />

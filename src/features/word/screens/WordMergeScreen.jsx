@@ -1,7 +1,19 @@
 import { useState } from 'react';
 
 import { JobProgress, OfflineBanner, PagedList, showErrorToast } from '../../../components';
-import { Button, EmptyState, Header, IconButton, OptionRow, Screen, ScreenFooter, SectionHeader, Sheet, Text, useDisclosure } from '../../../design-system';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  OptionRow,
+  Screen,
+  ScreenFooter,
+  SectionHeader,
+  Sheet,
+  Text,
+  useDisclosure,
+} from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 import { useQueryCount } from '../../queries';
@@ -27,7 +39,14 @@ export function WordMergeScreen({ navigation, route }) {
       <Header
         title="Word document"
         subtitle={name}
-        actions={<IconButton icon="plus" label="Add a template" disabled={!isOnline || upload.isSaving} onPress={addSheet.open} />}
+        actions={
+          <IconButton
+            icon="plus"
+            label="Add a template"
+            disabled={!isOnline || upload.isSaving}
+            onPress={addSheet.open}
+          />
+        }
       />
       <PagedList
         entity="word-templates"
@@ -40,7 +59,14 @@ export function WordMergeScreen({ navigation, route }) {
           </>
         }
         renderRow={(each) => (
-          <OptionRow icon="file-word-outline" tone="info" title={each.name} subtitle={describeTemplate(each)} checked={each.id === template.id} onPress={() => setChosenId(each.id)} />
+          <OptionRow
+            icon="file-word-outline"
+            tone="info"
+            title={each.name}
+            subtitle={describeTemplate(each)}
+            checked={each.id === template.id}
+            onPress={() => setChosenId(each.id)}
+          />
         )}
         emptyState={
           <EmptyState
@@ -54,10 +80,16 @@ export function WordMergeScreen({ navigation, route }) {
       />
       {template && countUnmappedFields(template) > 0 ? (
         <ScreenFooter>
-          <Button title={`Match ${formatCount(countUnmappedFields(template), 'field')} first`} variant="secondary" onPress={() => navigation.navigate('WordTemplateEditor', { id: template.id })} />
+          <Button
+            title={`Match ${formatCount(countUnmappedFields(template), 'field')} first`}
+            variant="secondary"
+            onPress={() => navigation.navigate('WordTemplateEditor', { id: template.id })}
+          />
         </ScreenFooter>
       ) : null}
-      {template && countUnmappedFields(template) === 0 ? <MergeFooter template={template} selection={selection} onDone={navigation.goBack} /> : null}
+      {template && countUnmappedFields(template) === 0 ? (
+        <MergeFooter template={template} selection={selection} onDone={navigation.goBack} />
+      ) : null}
       <AddTemplateSheet visible={addSheet.isOpen} upload={upload} onClose={addSheet.close} />
     </Screen>
   );
@@ -74,7 +106,10 @@ function MergeFooter({ template, selection, onDone }) {
   async function startMerge(isPreview) {
     setMerge({ isPreview });
     try {
-      const job = await apiClient.post(`/word-templates/${template.id}/merge`, { selection, isPreview });
+      const job = await apiClient.post(`/word-templates/${template.id}/merge`, {
+        selection,
+        isPreview,
+      });
       setMerge({ isPreview, jobId: job.id });
     } catch (error) {
       setMerge(null);
@@ -92,7 +127,9 @@ function MergeFooter({ template, selection, onDone }) {
   return (
     <ScreenFooter>
       <Text variant="caption" color={isTooLarge ? 'danger' : 'textSecondary'} align="center">
-        {isTooLarge ? `Narrow the selection to at most ${MAX_DOCUMENT_COUNT}.` : 'Saved under Documents and archived as a letter.'}
+        {isTooLarge
+          ? `Narrow the selection to at most ${MAX_DOCUMENT_COUNT}.`
+          : 'Saved under Documents and archived as a letter.'}
       </Text>
       <Button
         title={totalCount > 1 ? `Make ${formatCount(totalCount, 'document')}` : 'Make document'}
@@ -101,11 +138,22 @@ function MergeFooter({ template, selection, onDone }) {
         disabled={!canStart || isTooLarge}
         onPress={() => startMerge(false)}
       />
-      <Button title={totalCount > 1 ? 'Preview the first' : 'Preview'} variant="text" disabled={!canStart} onPress={() => startMerge(true)} />
+      <Button
+        title={totalCount > 1 ? 'Preview the first' : 'Preview'}
+        variant="text"
+        disabled={!canStart}
+        onPress={() => startMerge(true)}
+      />
       <Sheet
         visible={Boolean(merge?.jobId)}
         title={merge?.isPreview ? 'Preview' : 'Word document'}
-        footer={<Button title={merge?.isPreview ? 'Close' : 'Done'} variant="text" onPress={closeResult} />}
+        footer={
+          <Button
+            title={merge?.isPreview ? 'Close' : 'Done'}
+            variant="text"
+            onPress={closeResult}
+          />
+        }
         onClose={closeResult}
       >
         <JobProgress jobId={merge?.jobId} onRetry={() => startMerge(merge.isPreview)} />

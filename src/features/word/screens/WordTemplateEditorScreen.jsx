@@ -2,9 +2,31 @@ import { StyleSheet } from 'react-native';
 import { boolean, object } from 'yup';
 
 import {
-  canDeleteRecord, createTextSchema, FormScreen, FormSwitchField, FormTextField, RecordLoader, useDeleteRecord, useEditorForm, useFileActions, useFormField, useSaveRecord,
+  canDeleteRecord,
+  createTextSchema,
+  FormScreen,
+  FormSwitchField,
+  FormTextField,
+  RecordLoader,
+  useDeleteRecord,
+  useEditorForm,
+  useFileActions,
+  useFormField,
+  useSaveRecord,
 } from '../../../components';
-import { Banner, Button, Card, Header, IconTile, Inline, Screen, ScreenScrollView, showToast, Stack, Text } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  Card,
+  Header,
+  IconTile,
+  Inline,
+  Screen,
+  ScreenScrollView,
+  showToast,
+  Stack,
+  Text,
+} from '../../../design-system';
 import { useCurrentUser, useIsOnline, useRecord } from '../../../sync';
 import { formatFileSize } from '../../../utils/format';
 import { FieldMapping } from '../components/FieldMapping';
@@ -23,8 +45,20 @@ export function WordTemplateEditorScreen({ route }) {
   const version = useRecord('word-templates', id).data?.version;
 
   return (
-    <RecordLoader key={version} entity="word-templates" id={id} title="Word template" noun="template">
-      {(template) => (canEditTemplate(user, template) ? <TemplateForm template={template} /> : <ReadOnlyTemplate template={template} />)}
+    <RecordLoader
+      key={version}
+      entity="word-templates"
+      id={id}
+      title="Word template"
+      noun="template"
+    >
+      {(template) =>
+        canEditTemplate(user, template) ? (
+          <TemplateForm template={template} />
+        ) : (
+          <ReadOnlyTemplate template={template} />
+        )
+      }
     </RecordLoader>
   );
 }
@@ -42,11 +76,17 @@ function TemplateForm({ template }) {
       form={form}
       draftKey={`word-template:${template.id}:${template.version}`}
       onSubmit={saveTemplate}
-      onDelete={canDeleteRecord(user, template) ? () => deleteWithUndo(template, 'Template deleted') : undefined}
+      onDelete={
+        canDeleteRecord(user, template)
+          ? () => deleteWithUndo(template, 'Template deleted')
+          : undefined
+      }
     >
       <FileCard template={template} canReplace />
       <FormTextField name="name" label="Name" isLast />
-      {canShareTemplates(user) ? <FormSwitchField name="shared" label="Share with colleagues" /> : null}
+      {canShareTemplates(user) ? (
+        <FormSwitchField name="shared" label="Share with colleagues" />
+      ) : null}
       <FormFieldMapping fieldNames={template.fieldNames} />
     </FormScreen>
   );
@@ -62,7 +102,10 @@ function ReadOnlyTemplate({ template }) {
     <Screen>
       <Header title={template.name} />
       <ScreenScrollView>
-        <Banner icon="lock-outline" message="Marketing, a sales lead or an administrator can change this shared template." />
+        <Banner
+          icon="lock-outline"
+          message="Marketing, a sales lead or an administrator can change this shared template."
+        />
         <FileCard template={template} />
         <FieldMapping fieldNames={template.fieldNames} mapping={template.mapping} />
       </ScreenScrollView>
@@ -73,7 +116,10 @@ function ReadOnlyTemplate({ template }) {
 function FileCard({ template, canReplace = false }) {
   const isOnline = useIsOnline();
   const { shareFile, download } = useFileActions();
-  const upload = useTemplateUpload({ replacedId: template.id, onSaved: () => showToast({ message: 'File replaced' }) });
+  const upload = useTemplateUpload({
+    replacedId: template.id,
+    onSaved: () => showToast({ message: 'File replaced' }),
+  });
 
   return (
     <Card>
@@ -96,11 +142,22 @@ function FileCard({ template, canReplace = false }) {
             variant="secondary"
             size="small"
             loading={Boolean(download)}
-            onPress={() => shareFile(`/word-templates/${template.id}/download-url?version=${template.version}`)}
+            onPress={() =>
+              shareFile(`/word-templates/${template.id}/download-url?version=${template.version}`)
+            }
             style={styles.fill}
           />
           {canReplace ? (
-            <Button title="Replace" icon="file-upload-outline" variant="secondary" size="small" loading={upload.isSaving} disabled={!isOnline} onPress={upload.uploadFile} style={styles.fill} />
+            <Button
+              title="Replace"
+              icon="file-upload-outline"
+              variant="secondary"
+              size="small"
+              loading={upload.isSaving}
+              disabled={!isOnline}
+              onPress={upload.uploadFile}
+              style={styles.fill}
+            />
           ) : null}
         </Inline>
       </Stack>

@@ -1,5 +1,15 @@
 import { OfflineBanner, PagedList, UnsyncedMarker } from '../../../components';
-import { Badge, Banner, EmptyState, FloatingButton, Header, IconButton, ListRow, Screen, useDisclosure } from '../../../design-system';
+import {
+  Badge,
+  Banner,
+  EmptyState,
+  FloatingButton,
+  Header,
+  IconButton,
+  ListRow,
+  Screen,
+  useDisclosure,
+} from '../../../design-system';
 import { useIsOnline } from '../../../sync';
 import { AddTemplateSheet } from '../components/AddTemplateSheet';
 import { useWordTemplates } from '../queries';
@@ -22,7 +32,13 @@ export function WordTemplatesScreen({ navigation }) {
         tone="info"
         title={template.name}
         subtitle={describeTemplate(template)}
-        trailing={unmappedCount > 0 ? <Badge label={`${unmappedCount} to match`} tone="warning" /> : <UnsyncedMarker id={template.id} />}
+        trailing={
+          unmappedCount > 0 ? (
+            <Badge label={`${unmappedCount} to match`} tone="warning" />
+          ) : (
+            <UnsyncedMarker id={template.id} />
+          )
+        }
         showChevron
         onPress={() => openTemplate(template)}
       />
@@ -31,11 +47,26 @@ export function WordTemplatesScreen({ navigation }) {
 
   return (
     <Screen>
-      <Header title="Word templates" actions={<IconButton icon="code-braces" label="Fields you can use" onPress={() => navigation.navigate('WordFields')} />} />
+      <Header
+        title="Word templates"
+        actions={
+          <IconButton
+            icon="code-braces"
+            label="Fields you can use"
+            onPress={() => navigation.navigate('WordFields')}
+          />
+        }
+      />
       <PagedList
         entity="word-templates"
         query={query}
-        header={upload.isSaving ? <Banner icon="file-upload-outline" message="Adding the template…" /> : <OfflineBanner />}
+        header={
+          upload.isSaving ? (
+            <Banner icon="file-upload-outline" message="Adding the template…" />
+          ) : (
+            <OfflineBanner />
+          )
+        }
         hasFloatingButton
         renderRow={renderTemplate}
         emptyState={
@@ -49,7 +80,9 @@ export function WordTemplatesScreen({ navigation }) {
           />
         }
       />
-      {canAdd && query.data?.length > 0 ? <FloatingButton label="Add a template" onPress={addSheet.open} /> : null}
+      {canAdd && query.data?.length > 0 ? (
+        <FloatingButton label="Add a template" onPress={addSheet.open} />
+      ) : null}
       <AddTemplateSheet visible={addSheet.isOpen} upload={upload} onClose={addSheet.close} />
     </Screen>
   );

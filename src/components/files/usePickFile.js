@@ -1,5 +1,5 @@
-import { usePlatform } from '../platform';
-import { showErrorToast } from './showErrorToast';
+import { usePlatform } from '../../platform';
+import { showErrorToast } from '../showErrorToast';
 
 /** Returns `pickFile()`, which passes the chosen file to `onPick` and does nothing on cancel. */
 export function usePickFile(extensions, onPick) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { getErrorMessage } from '../api';
-import { isTransferCancelled } from '../platform';
-import { useApiClient, useIsOnline } from '../sync';
+import { getErrorMessage } from '../../api';
+import { isTransferCancelled } from '../../platform';
+import { useApiClient, useIsOnline } from '../../sync';
 
 /**
  * Uploads `file` to `path` as soon as the device is online, and cancels when the screen closes.

@@ -7,9 +7,9 @@ import {
   SkeletonList,
   Stack,
   Text,
-} from '../design-system';
-import { useIsOnline } from '../sync';
-import { OfflineState } from './OfflineState';
+} from '../../design-system';
+import { useIsOnline } from '../../sync';
+import { OfflineState } from '../OfflineState';
 
 /** What a screen shows until `upload`, a result of useUploadResult, has data. */
 export function UploadFallback({ upload, onChooseAnother, children }) {
@@ -30,7 +30,9 @@ export function UploadFallback({ upload, onChooseAnother, children }) {
     );
   }
   if (!isOnline) {
-    return <OfflineState message="Reading a file needs a connection. It starts once you’re online." />;
+    return (
+      <OfflineState message="Reading a file needs a connection. It starts once you’re online." />
+    );
   }
   if (upload.error) {
     return <ErrorState message={upload.error.message} onRetry={upload.retry} />;
