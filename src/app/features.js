@@ -2,13 +2,17 @@ import { aboutFeature } from '../features/about';
 import { activitiesFeature } from '../features/activities';
 import { adminFeature } from '../features/admin';
 import { authFeature } from '../features/auth';
+import { calendarFeature } from '../features/calendar';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
+import { exportsFeature } from '../features/exports';
 import { externalLinksFeature } from '../features/externalLinks';
 import { favoursFeature } from '../features/favours';
 import { gettingStartedFeature } from '../features/gettingStarted';
 import { homeFeature } from '../features/home';
+import { importsFeature } from '../features/imports';
+import { integrationsFeature } from '../features/integrations';
 import { jobsFeature } from '../features/jobs';
 import { mailFeature } from '../features/mail';
 import { moreFeature } from '../features/more';
@@ -16,6 +20,7 @@ import { notificationsFeature } from '../features/notifications';
 import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
+import { queriesFeature } from '../features/queries';
 import { relationsFeature } from '../features/relations';
 import { remindersFeature } from '../features/reminders';
 import { salesFeature } from '../features/sales';
@@ -23,6 +28,7 @@ import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
 import { templatesFeature } from '../features/templates';
+import { wordFeature } from '../features/word';
 
 /**
  * What a feature adds to the app. Any other property is a list for the extension point of that
@@ -63,4 +69,10 @@ export const features = [
   mailFeature,
   favoursFeature,
   externalLinksFeature,
+  importsFeature,
+  exportsFeature,
+  queriesFeature,
+  wordFeature,
+  calendarFeature,
+  integrationsFeature,
 ];

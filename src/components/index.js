@@ -3,6 +3,9 @@ export { DetailLayout } from './detail/DetailLayout';
 export { DetailList, DetailScrollView } from './detail/DetailScrollView';
 export { FileButtons } from './files/FileButtons';
 export { JobProgress } from './files/JobProgress';
+export { UploadFallback } from './files/UploadFallback';
+export { isSharedFileOfType, usePickFile } from './files/usePickFile';
+export { useUploadResult } from './files/useUploadResult';
 export { useFileActions } from './files/useFileActions';
 export { isJobFinished, useJob } from './files/useJob';
 export {

@@ -116,6 +116,7 @@ func (f *fixtures) addOtherRecords() {
 	f.records["imports"] = f.Admin.Upload("/imports", map[string]string{"entity": "contact"}, "a.csv", []byte("lastName\n"+f.marker)).
 		RequireStatus(http.StatusCreated).GetObject()
 	f.records["live-links"] = f.Admin.Post("/live-links", object{}).RequireStatus(http.StatusCreated).GetObject()
+	f.records["word-templates"] = f.Admin.Post("/word-templates/starter", object{"kind": "letter"}).RequireStatus(http.StatusCreated).GetObject()
 	f.records["devices"] = f.Admin.Get("/devices").GetObject().GetObjects("items")[0]
 
 	f.records["jobs"] = f.Admin.Post("/exports", object{"format": "csv", "name": f.marker, "selection": object{"entity": "contact"}}).

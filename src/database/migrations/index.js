@@ -6,6 +6,7 @@ import { socialMigration } from './004-social';
 import { mailMigration } from './004-mail';
 import { favoursMigration } from './020-favours';
 import { externalLinksMigration } from './021-externalLinks';
+import { officeMigration } from './030-office';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -21,4 +22,5 @@ export const migrations = [
   mailMigration,
   favoursMigration,
   externalLinksMigration,
+  officeMigration,
 ];

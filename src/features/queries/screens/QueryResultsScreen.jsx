@@ -98,7 +98,7 @@ function QueryResults({ query, name, selection }) {
         <Extensions
           name="queryActions"
           query={query}
-          name={name}
+          title={name}
           selection={selection}
           totalCount={totalCount}
           onClose={actionSheet.close}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChipsField, OptionField, useLabelOptions, useUserOptions } from '../../../components';
 import { Button, Inline, Sheet } from '../../../design-system';
+import { Extensions } from '../../../extensions';
 import { RELATION_LISTS } from '../listOptions';
 import { useConcernOptions } from '../queries';
 
@@ -20,6 +21,12 @@ export function FilterSheet({ visible, onReset, onClose, ...props }) {
       }
     >
       <FilterFields {...props} />
+      <Extensions
+        name="relationListActions"
+        entity={props.entity}
+        filter={props.view.filter}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }

@@ -81,12 +81,12 @@ export function SelectionMergeAction({ entity, ids, onClose }) {
   );
 }
 
-export function QueryMergeAction({ name, selection, onClose }) {
+export function QueryMergeAction({ title, selection, onClose }) {
   return (
     <MergeAction
       label="Word documents"
       description="One for each, from your own template"
-      name={name}
+      name={title}
       selection={selection}
       onClose={onClose}
     />
