@@ -74,6 +74,7 @@ function ExternalLinkForm({ link }) {
             <Chip
               key={fieldName}
               icon="plus"
+              aria-label={`Insert ${label}`}
               label={label}
               onPress={() => insertToken(fieldName)}
             />
