@@ -12,7 +12,7 @@ async function openAdmin(page) {
 
 test.use({ role: 'admin' });
 
-test('users', async ({ page, capture }) => {
+test('users', async ({ page, api, capture }) => {
   await openAdmin(page);
   await capture('admin');
   await getButton(page, /^Users/).click();
@@ -25,6 +25,28 @@ test('users', async ({ page, capture }) => {
   await capture('user');
   await getButton(page, 'Deactivate').click();
   await capture('deactivate');
+
+  // The handover is answered here, so that Daan stays active for the other scenarios.
+  const { items: users } = await api.get('/users');
+  const job = {
+    id: 'handover',
+    title: 'Handover from Daan Mulder',
+    status: 'running',
+    totalCount: 0,
+  };
+  const user = users.find(({ name }) => name === 'Daan Mulder');
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route('**/deactivate', (route) => route.fulfill({ headers, json: { user, job } }));
+  await page.route('**/jobs/handover', (route) => route.fulfill({ headers, json: job }));
+  await getButton(page, /^Successor/).click();
+  await page.getByRole('radio', { name: 'Sanne Visser' }).click();
+  await getButton(page, 'Deactivate and hand over').click();
+  await expect(page.getByText('Working…')).toBeVisible();
+  await capture('handover-running');
+  const message = '412 records now belong to Sanne Visser.';
+  Object.assign(job, { status: 'done', message, finishedAt: new Date() });
+  await expect(page.getByText(message)).toBeVisible();
+  await capture('handover-done');
 });
 
 test('workspace lists', async ({ page, capture }) => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { createTransferCancelledError } from '../../platform/transferErrors';
 import { createFakeFile } from '../../testing/createFakePlatform';
+import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -64,6 +65,21 @@ test('leaves the files of archived mail out of the list', async () => {
   await screen.findByText('Report');
 
   expect(screen.queryByText('Mail')).not.toBeOnTheScreen();
+});
+
+test('lists documents from an index, without sorting', async () => {
+  let listPlanSteps;
+  const prepare = ({ platform }) => {
+    listPlanSteps = recordQueryPlans(platform);
+  };
+  await renderDocuments([contract], { prepare });
+  await press('Contract');
+  await screen.findByText(contract.title);
+
+  const steps = await listPlanSteps(/FROM documents WHERE linked_type/);
+
+  expect(steps).not.toHaveLength(0);
+  expect(steps.filter((step) => !step.includes('INDEX documents_'))).toEqual([]);
 });
 
 test('opens a document again offline without a second download', async () => {

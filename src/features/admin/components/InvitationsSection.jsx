@@ -83,6 +83,7 @@ function InvitationRow({ invitation, ...rowProps }) {
         getRoleName(invitation.role),
         `invited ${formatRelativeDay(invitation.sentAt)}`,
       )}
+      subtitleLines={2}
       trailing={hasExpired ? <Badge label="Expired" tone="danger" /> : null}
       showChevron
       {...rowProps}

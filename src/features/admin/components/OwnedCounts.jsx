@@ -14,7 +14,7 @@ export function OwnedCounts({ userId }) {
   const { data: counts } = useOwnedCounts(userId);
 
   return (
-    <Inline gap="sm" align="stretch">
+    <Inline gap="sm" align="stretch" wrap>
       {FIGURES.map(({ key, ...figure }) => (
         <StatCard
           key={key}
@@ -27,4 +27,5 @@ export function OwnedCounts({ userId }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' } });
+// With large text the cards move to a second line, so that no label breaks.
+const styles = StyleSheet.create({ card: { flexGrow: 1, flexShrink: 0, flexBasis: 'auto' } });

@@ -51,7 +51,12 @@ function DeactivationForm({ navigation, user }) {
           subtitle={user.email}
         />
       </RowGroup>
-      <OwnedCounts userId={user.id} />
+      {user.active ? (
+        <Banner
+          tone="warning"
+          message="They are signed out at once, and their phones remove the saved data, unsynced changes included. The handover can’t be undone."
+        />
+      ) : null}
       <FormSelectField
         name="successorId"
         label="Successor"
@@ -59,12 +64,7 @@ function DeactivationForm({ navigation, user }) {
         options={successorOptions}
         hint="Takes over their relations, activities, sales and everything else they own."
       />
-      {user.active ? (
-        <Banner
-          tone="warning"
-          message="They are signed out at once, and their phones remove the saved data, unsynced changes included. The handover can’t be undone."
-        />
-      ) : null}
+      <OwnedCounts userId={user.id} />
     </FormScreen>
   );
 }

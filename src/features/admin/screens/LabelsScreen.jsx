@@ -31,6 +31,7 @@ export function LabelsScreen({ navigation }) {
             tone={label.color}
             title={label.name}
             subtitle={describeUsage(label)}
+            subtitleLines={2}
             trailing={<UnsyncedMarker id={label.id} />}
             showChevron
             onPress={() => openEditor(label.id)}

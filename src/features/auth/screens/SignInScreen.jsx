@@ -1,6 +1,5 @@
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { FormTextField } from '../../../components';
 import {
@@ -15,11 +14,10 @@ import {
   useDisclosure,
 } from '../../../design-system';
 import { useSession } from '../../../sync';
-import { KEYBOARD_CLEARANCE } from '../components/AuthStep';
 import { EmailField } from '../components/EmailField';
 import { ServerLine, ServerSheet } from '../components/ServerLine';
 import { SessionNotices } from '../components/SessionNotices';
-import { SignInHero } from '../components/SignInHero';
+import { SignInLayout } from '../components/SignInLayout';
 import { signInSchema } from '../schema';
 import { useAuthForm } from '../useAuthForm';
 import { useAuthRequests } from '../useAuthRequests';
@@ -51,13 +49,7 @@ export function SignInScreen({ navigation }) {
   }
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      bounces={false}
-      style={styles.screen}
-    >
-      <SignInHero />
+    <SignInLayout>
       <View style={[styles.content, { marginBottom }]}>
         <SessionNotices />
         <Card style={styles.card}>
@@ -111,12 +103,11 @@ export function SignInScreen({ navigation }) {
         <ServerLine />
       </View>
       <ServerSheet visible={serverSheet.isOpen} onClose={serverSheet.close} />
-    </KeyboardAwareScrollView>
+    </SignInLayout>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.sm, padding: spacing.screen, paddingTop: 20 },
   card: { gap: spacing.md, padding: 20, paddingBottom: spacing.sm },
   actions: { marginTop: spacing.sm },

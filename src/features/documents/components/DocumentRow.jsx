@@ -28,6 +28,7 @@ export function DocumentRow({ document: record, showsLink = false }) {
       <ListRow
         {...getFileIcon(record.mimeType)}
         title={record.title}
+        titleLines={2}
         subtitle={linkedName ?? status}
         detail={linkedName ? status : undefined}
         trailing={<UnsyncedMarker id={record.id} />}
