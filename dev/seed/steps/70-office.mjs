@@ -7,7 +7,7 @@ Henrik,Dahl,henrik.dahl@,Fjord Kraftverk,Engineer,Bergen,Norway
 `;
 
 function listQueries(context) {
-  const { marketing, manager, sales } = context.clients;
+  const { marketing, manager, sanne } = context.clients;
   const getLabelIds = (name) => [context.findLabel(name).id];
 
   return [
@@ -24,7 +24,7 @@ function listQueries(context) {
     {
       name: 'Quiet contacts at customers',
       entity: 'contact',
-      ownerId: sales.user.id,
+      ownerId: sanne.user.id,
       shared: true,
       criteria: [
         { field: 'organizationLabels', op: 'in', value: getLabelIds('Customer') },
@@ -34,7 +34,7 @@ function listQueries(context) {
     {
       name: 'Dutch prospects',
       entity: 'org',
-      ownerId: sales.user.id,
+      ownerId: sanne.user.id,
       criteria: [
         { field: 'labels', op: 'in', value: getLabelIds('Prospect') },
         { field: 'country', op: 'in', value: ['NL'] },
@@ -54,7 +54,7 @@ function listQueries(context) {
 }
 
 export async function seed(context) {
-  const { marketing, sales } = context.clients;
+  const { marketing, sanne } = context.clients;
   context.queries = await context.createRecords('queries', listQueries(context));
 
   for (const kind of ['letter', 'proposal']) {
@@ -62,6 +62,6 @@ export async function seed(context) {
   }
 
   const file = new File([FAIR_VISITORS], 'Trade fair visitors.csv', { type: 'text/csv' });
-  const { id, mapping } = await sales.uploadFile('/imports', { entity: 'contact' }, file);
-  await sales.post(`/imports/${id}/run`, { mapping });
+  const { id, mapping } = await sanne.uploadFile('/imports', { entity: 'contact' }, file);
+  await sanne.post(`/imports/${id}/run`, { mapping });
 }
