@@ -98,6 +98,31 @@ test('a proposal is written, shared as a PDF, sent and accepted', async ({ page,
   await expect.poll(() => api.listRecords('documents')).toMatchObject([{ linkedId: sale.id }]);
 });
 
+test('mailing a draft attaches its PDF and marks it as sent', async ({
+  page,
+  api,
+  workspace,
+  mailSink,
+}) => {
+  const email = `bo@${workspace.domain}`;
+  const contact = await api.createRecord('contacts', { firstName: 'Bo', lastName: 'Berg', email });
+  const sale = await createSale(api, { contactId: contact.id });
+  const lines = [{ name: 'Sensor', quantity: '1', unitPrice: '10' }];
+  const draft = await api.createRecord('proposals', { saleId: sale.id, lines });
+  await openSales(page, 'List');
+  await getButton(page, /^Sensors/).click();
+  await page.getByRole('tab', { name: 'Proposal' }).click();
+  await getButton(page, /^Proposal \d/).click();
+
+  await getButton(page, 'Send by e-mail').click();
+  await getButton(page, /^Send$/).click();
+
+  const message = await mailSink.waitForMessage({ to: email });
+  expect(message.text).toContain('Dear Bo,');
+  expect(message.attachments).toMatchObject([{ contentType: 'application/pdf' }]);
+  await expect.poll(() => api.getRecord('proposals', draft.id)).toMatchObject({ status: 'sent' });
+});
+
 test.describe('in Auckland', () => {
   test.use({ timezoneId: 'Pacific/Auckland' });
 

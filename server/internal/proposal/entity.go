@@ -121,15 +121,23 @@ func guardContent(tx *record.Tx, change record.Change[Proposal]) error {
 	}
 }
 
+// copySubtotalToSale gives an open sale the subtotal of its draft or, once the draft is deleted, of
+// the version that was sent last.
 func copySubtotalToSale(tx *record.Tx, change record.Change[Proposal]) error {
-	draft := change.Current
-	if draft.Status != StatusDraft || change.Action == record.ActionDelete {
+	source := change.Current
+	if source.Status != StatusDraft {
 		return nil
 	}
-	proposedSale, err := record.Get[sale.Sale](tx, draft.SaleID)
-	if err != nil {
+	proposedSale, err := record.Get[sale.Sale](tx, source.SaleID)
+	if err != nil || proposedSale.Stage.IsClosed() {
 		return err
 	}
-	proposedSale.Amount, proposedSale.Currency = draft.Subtotal, draft.Currency
+	if change.Action == record.ActionDelete {
+		source, err = record.FindFirst[Proposal](tx, "sale_id = ? AND status = ?", source.SaleID, StatusSent)
+		if err != nil || source == nil {
+			return err
+		}
+	}
+	proposedSale.Amount, proposedSale.Currency = source.Subtotal, source.Currency
 	return record.Update(tx, proposedSale)
 }

@@ -136,6 +136,17 @@ func TestAcceptWinsTheSaleForTheSentAmount(t *testing.T) {
 	assert.Subset(t, client.GetRecord("sales", saleID), object{"stage": "won", "probability": 100.0, "amount": "25"})
 }
 
+func TestDeletingARevisionRestoresTheSentAmount(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	saleID := createSale(client).GetID()
+	createSentProposal(client, saleID, "10")
+
+	client.DeleteRecord("proposals", createDraft(client, saleID, "8").GetID())
+
+	assert.Equal(t, "25", client.GetRecord("sales", saleID)["amount"])
+}
+
 func TestDraftCannotBeAccepted(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales

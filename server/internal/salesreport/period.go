@@ -7,7 +7,10 @@ import (
 	"entente/server/internal/database"
 )
 
-const maximumPeriodYears = 200
+const (
+	earliestYear = 1900
+	latestYear   = 2199
+)
 
 // period is a range of days, both ends included.
 type period struct {
@@ -34,8 +37,8 @@ func newPeriod(from, to *database.Date, today database.Date) (period, error) {
 	if result.to.Before(result.from.Time) {
 		return period{}, apperror.InvalidField("to", "The end date can't be before the start date.")
 	}
-	if result.to.Year()-result.from.Year() > maximumPeriodYears {
-		return period{}, apperror.InvalidField("to", "Choose a shorter period.")
+	if result.from.Year() < earliestYear || result.to.Year() > latestYear {
+		return period{}, apperror.InvalidField("to", "Choose dates from 1900 to 2199.")
 	}
 	return result, nil
 }

@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 
 import { showErrorToast, useEditorForm } from '../../../components';
-import { Button, Sheet, Stack } from '../../../design-system';
+import { Button, ConfirmSheet, Sheet, Stack, useDisclosure } from '../../../design-system';
 
 /** A short form in a sheet that is open while mounted, and closes once `onSubmit` has resolved. */
 export function FormSheet({
@@ -15,6 +15,8 @@ export function FormSheet({
   ...sheetProps
 }) {
   const form = useEditorForm({ schema, defaultValues });
+  const { isDirty, isSubmitting } = form.formState;
+  const discardSheet = useDisclosure();
 
   async function finishWith(operation) {
     try {
@@ -25,15 +27,29 @@ export function FormSheet({
     }
   }
 
+  if (discardSheet.isOpen) {
+    return (
+      <ConfirmSheet
+        visible
+        title="Discard your changes?"
+        message="What you entered here has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={onClose}
+        onClose={discardSheet.close}
+      />
+    );
+  }
   return (
     <Sheet
       visible
-      onClose={onClose}
+      onClose={isDirty ? discardSheet.open : onClose}
       footer={
         <>
           <Button
             title={submitLabel}
-            loading={form.formState.isSubmitting}
+            loading={isSubmitting}
             onPress={form.handleSubmit((values) => finishWith(() => onSubmit(values)))}
           />
           {onRemove ? (

@@ -170,6 +170,17 @@ describe('the list', () => {
     },
   );
 
+  test('counts archived mail as activity', async () => {
+    const sale = buildSale({ openedAt });
+    const mail = { saleId: sale.id, kind: 'personal', sentAt: new Date().toISOString() };
+    const database = await createDatabase({
+      sales: [sale],
+      correspondence: [buildRecord('correspondence', mail)],
+    });
+
+    expect((await selectSalePage(database, { flag: 'inactive', today })).items).toEqual([]);
+  });
+
   test('finds a title without its accents', async () => {
     expect(getTitles(await selectSales({ searchText: 'cafe' }))).toEqual(['Café refit']);
   });
@@ -183,4 +194,31 @@ describe('the list', () => {
 
     expect(getTitles(actual)).toEqual(['Café refit', 'contactDeparture']);
   });
+});
+
+test.each([
+  ['the monitor', (database) => selectMonitorPage(database, { today, ownerId: TEST_COLLEAGUE.id })],
+  ['a board column', (database) => selectSalePage(database, { stages: ['lead'] })],
+  ['a column total', (database) => selectSaleTotals(database, { stages: ['lead'] })],
+  ['a search', (database) => selectSalePage(database, { searchText: 'mol', sort: 'amount' })],
+  [
+    'a contact’s sales',
+    (database) => selectSalePage(database, { contactId: 'id', sort: 'openFirst' }),
+  ],
+])('%s scans no large table', async (_name, runQuery) => {
+  const database = await createDatabase({});
+  const planSteps = [];
+
+  await runQuery({
+    async executeSql(sql, parameters) {
+      planSteps.push(...(await database.executeSql(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
+      return database.executeSql(sql, parameters);
+    },
+  });
+
+  const largeTableScan =
+    /^SCAN (sales|activities|correspondence|contacts|employments|organizations)\b/;
+  expect(
+    planSteps.map((step) => step.detail).filter((detail) => largeTableScan.test(detail)),
+  ).toEqual([]);
 });

@@ -7,14 +7,18 @@ export const SALE_ROW_ENTITIES = [
   'contacts',
   'employments',
   'activities',
+  'correspondence',
   'users',
 ];
 
 export const NEXT_ACTIVITY_SQL = `(SELECT min(start_at) FROM activities INDEXED BY activities_sale
   WHERE sale_id = sales.id AND done = 0)`;
 
-export const LAST_ACTIVITY_SQL = `(SELECT max(start_at) FROM activities INDEXED BY activities_sale
-  WHERE sale_id = sales.id AND done = 1)`;
+export const LAST_ACTIVITY_SQL = `(SELECT max(instant) FROM (
+  SELECT start_at AS instant FROM activities INDEXED BY activities_sale
+  WHERE sale_id = sales.id AND done = 1
+  UNION ALL
+  SELECT sent_at FROM correspondence WHERE sale_id = sales.id AND kind = 'personal'))`;
 
 /** Selects the day on which a contact's last employment at the sale's organization ends, or null. */
 export function buildEndDateSql(contactIdColumn) {

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { joinParts } from '../../../utils/format';
 import { shiftDate } from './dates';
 import { buildStageChange } from './stages';
@@ -30,6 +32,14 @@ export function suggestSendDates(draft, today) {
   };
 }
 
+/**
+ * Returns the fields that give a sale the amount of a proposal. The server copies them too, but
+ * without a write of its own, the phone's later offline edits of the sale would conflict.
+ */
+export function buildAmountChange({ subtotal, currency }) {
+  return { amount: Big(subtotal).toFixed(), currency };
+}
+
 const toEffect = (entity, { id }, fields) => ({ entity, id, type: 'update', fields });
 
 /** Returns the outbox action that freezes `draft`, with what it shows until the server has run it. */
@@ -48,8 +58,7 @@ export function buildMarkSentAction({ draft, versions, sale, now, validUntil, fo
       ),
       toEffect('sales', sale, {
         ...(sale.stage === 'lead' && buildStageChange(sale, 'proposal', { now })),
-        amount: draft.subtotal,
-        currency: draft.currency,
+        ...buildAmountChange(draft),
         proposalSentAt: now,
         validUntil,
         followUpDate,
@@ -67,8 +76,7 @@ export function buildAcceptAction({ proposal, sale, now, closedAt }) {
       toEffect('proposals', proposal, { status: 'accepted' }),
       toEffect('sales', sale, {
         ...buildStageChange(sale, 'won', { now, closedAt }),
-        amount: proposal.subtotal,
-        currency: proposal.currency,
+        ...buildAmountChange(proposal),
       }),
     ],
   };

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   OfflineBanner,
   RecordFallback,
+  showErrorToast,
   UnsyncedMarker,
   useDeleteRecord,
 } from '../../../components';
@@ -24,7 +25,7 @@ import {
   useDisclosure,
 } from '../../../design-system';
 import { Extensions } from '../../../extensions';
-import { useRecord } from '../../../sync';
+import { useRecord, useRecordWriter } from '../../../sync';
 import { formatDate, joinParts } from '../../../utils/format';
 import { ProposalFooter } from '../components/proposal/ProposalFooter';
 import { formatExactMoney, LineRow, LineTotals } from '../components/proposal/ProposalLines';
@@ -32,7 +33,12 @@ import { useProposalPdf } from '../components/proposal/useProposalPdf';
 import { useSalesPermissions } from '../hooks/useSalesPermissions';
 import { useToday } from '../hooks/useToday';
 import { useProposals, useSaleRow } from '../queries/saleDetail';
-import { formatProposalTitle, getProposalBadge, VALIDITY_DAYS } from '../rules/proposals';
+import {
+  buildAmountChange,
+  formatProposalTitle,
+  getProposalBadge,
+  VALIDITY_DAYS,
+} from '../rules/proposals';
 import { isOpenStage } from '../rules/stages';
 
 export function ProposalDetailScreen({ route }) {
@@ -62,7 +68,15 @@ function ProposalDetail({ proposal, sale }) {
     <Screen>
       <Header
         title={formatProposalTitle(proposal)}
-        actions={<HeaderActions proposal={proposal} sale={sale} pdf={pdf} isEditor={isEditor} />}
+        actions={
+          <HeaderActions
+            proposal={proposal}
+            versions={versions}
+            sale={sale}
+            pdf={pdf}
+            isEditor={isEditor}
+          />
+        }
       />
       <ScreenScrollView>
         <OfflineBanner />
@@ -157,13 +171,18 @@ function TextSection({ title, text }) {
   ) : null;
 }
 
-function HeaderActions({ proposal, sale, pdf, isEditor }) {
+function HeaderActions({ proposal, versions, sale, pdf, isEditor }) {
   const navigation = useNavigation();
   const menu = useDisclosure();
+  const { updateRecord } = useRecordWriter();
   const deleteWithUndo = useDeleteRecord('proposals');
   const isOwnDraft = isEditor && proposal.status === 'draft';
 
   async function deleteDraft() {
+    const sentVersion = versions.find((version) => version.status === 'sent');
+    if (sentVersion && isOpenStage(sale.stage)) {
+      await updateRecord('sales', sale, buildAmountChange(sentVersion)).catch(showErrorToast);
+    }
     if (await deleteWithUndo(proposal, 'Draft deleted')) {
       navigation.goBack();
     }

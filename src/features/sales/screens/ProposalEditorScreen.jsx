@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 
 import {
   FormDateField,
@@ -19,7 +18,7 @@ import { LinesField } from '../components/proposal/LinesField';
 import { NoAccessScreen, WaitingScreen } from '../components/StateScreens';
 import { useSalesPermissions } from '../hooks/useSalesPermissions';
 import { useLatestTerms, useProposals } from '../queries/saleDetail';
-import { VALIDITY_DAYS } from '../rules/proposals';
+import { buildAmountChange, VALIDITY_DAYS } from '../rules/proposals';
 import { isOpenStage } from '../rules/stages';
 import { proposalSchema } from '../schema';
 
@@ -56,7 +55,6 @@ function SaleLoader({ draft, saleId }) {
   }
   // A revision starts from the last version, and a first proposal from the terms used last.
   const template = {
-    currency: sale.currency,
     terms: latestTerms,
     ...versions[0],
     validUntil: null,
@@ -72,14 +70,13 @@ function ProposalEditor({ draft, source, sale }) {
     schema: proposalSchema,
     defaultValues: pickFormValues(EMPTY_VALUES, source),
   });
-  const { currency } = source;
+  const { currency } = sale;
   const newTitle = source.lines ? 'New version' : 'New proposal';
 
   async function saveProposal(values) {
-    // The server would copy the amount too, but then later offline edits of the sale would conflict.
-    const amount = Big(calculateTotals(values.lines, currency).subtotal).toFixed();
-    await updateRecord('sales', sale, { amount, currency });
-    return saveRecord(draft ? values : { ...values, currency, saleId: sale.id });
+    const { subtotal } = calculateTotals(values.lines, currency);
+    await updateRecord('sales', sale, buildAmountChange({ subtotal, currency }));
+    return saveRecord({ ...values, currency, saleId: sale.id });
   }
 
   function leaveEditor(savedDraft) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../testing/renderApp';
 import {
@@ -59,6 +59,17 @@ test('a lost reason cannot be added twice', async () => {
   await pressElement('button', 'Save');
 
   expect(await screen.findByText('This reason is already on the list.')).toBeOnTheScreen();
+});
+
+test('a form in a sheet keeps its text when the user decides not to discard it', async () => {
+  await renderApp({ role: 'admin', route: ['LostReasons'] });
+  await pressElement('button', 'Add a reason');
+  await fillField('Reason', 'Too far');
+
+  await fireEvent(screen.getByLabelText('Reason'), 'dismiss');
+  await pressElement('button', 'Keep editing');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Too far');
 });
 
 test('a product without a tax rate is saved at 0%', async () => {
