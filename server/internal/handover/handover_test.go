@@ -76,9 +76,11 @@ func TestDeactivatedUserCannotSignIn(t *testing.T) {
 func TestSuccessorTakesOverEveryKindOfRecord(t *testing.T) {
 	t.Parallel()
 	tenant := testutil.CreateTenant(t)
+	customer := tenant.Sales.CreateRecord("organizations", testutil.Object{"name": "Molen"})
 	recordsByEntity := map[string]testutil.Object{
 		"contacts":      {"lastName": "Berg"},
 		"organizations": {"name": "Kade"},
+		"sales":         {"title": "Pilot", "organizationId": customer.GetID(), "amount": "100", "stage": "won"},
 		"activities":    {"type": "call", "subject": "Call", "startAt": "2027-03-01T09:00:00Z"},
 	}
 	for entity, fields := range recordsByEntity {
