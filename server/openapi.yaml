@@ -699,6 +699,120 @@ paths:
                     type: integer
         default:
           $ref: "#/components/responses/Error"
+  /connections:
+    get:
+      operationId: listConnections
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectionPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createConnection
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConnectionCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Connection"
+        default:
+          $ref: "#/components/responses/Error"
+  /connections/{id}:
+    get:
+      operationId: getConnection
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Connection"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateConnection
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConnectionPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Connection"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteConnection
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /connections/{id}/restore:
+    post:
+      operationId: restoreConnection
+      tags:
+        - records
+      x-entity: connections
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Connection"
+        default:
+          $ref: "#/components/responses/Error"
   /correspondence:
     get:
       operationId: listCorrespondence
@@ -5668,6 +5782,144 @@ components:
           type: string
           format: uuid
           description: The caller's activity with the same subject and start.
+    Connection:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - fromType
+        - fromId
+        - toType
+        - toId
+        - kind
+        - note
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        fromType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        fromId:
+          type: string
+          format: uuid
+        toType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        toId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          maxLength: 60
+          description: What `from` is to `to`, such as supplier. Any other text reads the same from both ends.
+        note:
+          type: string
+          maxLength: 2000
+    ConnectionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Connection"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    ConnectionCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - fromType
+        - fromId
+        - toType
+        - toId
+        - kind
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        fromId:
+          type: string
+          format: uuid
+        toType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        toId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          maxLength: 60
+          description: What `from` is to `to`, such as supplier. Any other text reads the same from both ends.
+        note:
+          type: string
+          maxLength: 2000
+          nullable: true
+    ConnectionPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        fromType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        fromId:
+          type: string
+          format: uuid
+        toType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        toId:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          maxLength: 60
+          description: What `from` is to `to`, such as supplier. Any other text reads the same from both ends.
+        note:
+          type: string
+          maxLength: 2000
+          nullable: true
+    ConnectionEndType:
+      type: string
+      enum:
+        - org
+        - contact
+      x-enum-varnames:
+        - ConnectionEndOrganization
+        - ConnectionEndContact
     Correspondence:
       type: object
       description: An archived e-mail or a letter. POST registers a letter, or a mail that was sent from

@@ -5,7 +5,7 @@ x-entities:
     properties:
       fromType: { $ref: '#/components/schemas/ConnectionEndType' }
       fromId: { type: string, format: uuid }
-      toType: { $ref: '#/components/schemas/ConnectionEndType' }
+      toType: { allOf: [{ $ref: '#/components/schemas/ConnectionEndType' }], example: contact }
       toId: { type: string, format: uuid }
       kind:
         type: string

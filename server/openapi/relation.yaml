@@ -8,6 +8,9 @@ x-relation-details: &relationDetails
   country: { type: string, maxLength: 2, description: An ISO 3166-1 alpha-2 code. }
   lat: { type: number, minimum: -90, maximum: 90, nullable: true }
   lng: { type: number, minimum: -180, maximum: 180, nullable: true }
+  hasManualPin:
+    type: boolean
+    description: True once a client has set lat and lng, until the address changes. Send false to geocode again.
   socialUrls:
     type: object
     description: Profile URLs by network name.

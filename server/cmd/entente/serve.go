@@ -15,6 +15,7 @@ import (
 	"entente/server/internal/app"
 	"entente/server/internal/config"
 	"entente/server/internal/database"
+	"entente/server/internal/geocode"
 )
 
 const (
@@ -38,6 +39,7 @@ func runServe(ctx context.Context, arguments []string) (err error) {
 	if err := database.Migrate(ctx, settings.Database.URL); err != nil {
 		return err
 	}
+	go geocode.Preload()
 	application, err := app.New(ctx, settings)
 	if err != nil {
 		return err

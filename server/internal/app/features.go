@@ -22,6 +22,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
 	all.socialHandlers = a.wireSocial()
+	a.wireNetwork()
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}

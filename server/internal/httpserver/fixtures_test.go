@@ -144,6 +144,7 @@ func (f *fixtures) buildForm() map[string]string {
 var collectionsByField = map[string]string{
 	"ownerId": "users", "parentId": "organizations", "attendeeIds": "contacts", "customTypeId": "activity-types",
 	"labels": "labels", "addLabels": "labels", "removeLabels": "labels",
+	"fromId": "organizations", "toId": "contacts",
 }
 
 // findReferencedID returns the id of the record that a field such as contactId refers to.

@@ -2,6 +2,7 @@ package record
 
 import (
 	"fmt"
+	"reflect"
 	"slices"
 
 	"github.com/google/uuid"
@@ -39,10 +40,26 @@ type transactionState struct {
 	afterCommit    []func()
 	// isLive caches reference checks, which stay valid because the clock excludes other writers.
 	isLive map[recordKey]bool
+	// loadedValues holds the results of LoadOnce.
+	loadedValues map[reflect.Type]any
 }
 
 func newTransactionState() *transactionState {
-	return &transactionState{writes: map[recordKey]writeLog{}, isLive: map[recordKey]bool{}}
+	return &transactionState{writes: map[recordKey]writeLog{}, isLive: map[recordKey]bool{}, loadedValues: map[reflect.Type]any{}}
+}
+
+// LoadOnce calls load once per transaction and type V, so that a rule needs no query per record of a
+// Batch. The result does not reflect later writes of tx.
+func LoadOnce[V any](tx *Tx, load func() (V, error)) (V, error) {
+	key := reflect.TypeFor[V]()
+	if value, ok := tx.state.loadedValues[key].(V); ok {
+		return value, nil
+	}
+	value, err := load()
+	if err == nil {
+		tx.state.loadedValues[key] = value
+	}
+	return value, err
 }
 
 // advanceClock locks the tenant's clock row until commit, so syncTimestamp follows commit order.

@@ -32,15 +32,17 @@ type Details struct {
 	City     string `json:"city"`
 	Region   string `json:"region"`
 	// Country is an ISO 3166-1 alpha-2 code.
-	Country    string                   `json:"country"`
-	Lat        *float64                 `json:"lat" record:"derived"`
-	Lng        *float64                 `json:"lng" record:"derived"`
-	SocialURLs database.Map[string]     `json:"socialUrls" gorm:"column:social_urls"`
-	Labels     database.List[uuid.UUID] `json:"labels"`
-	Notes      string                   `json:"notes"`
-	OwnerID    uuid.UUID                `json:"ownerId"`
-	SortKey    string                   `json:"sortKey" record:"derived"`
-	SearchText string                   `json:"-"`
+	Country string   `json:"country"`
+	Lat     *float64 `json:"lat" record:"derived"`
+	Lng     *float64 `json:"lng" record:"derived"`
+	// HasManualPin is true while Lat and Lng come from a user instead of from the address.
+	HasManualPin bool                     `json:"hasManualPin" record:"derived"`
+	SocialURLs   database.Map[string]     `json:"socialUrls" gorm:"column:social_urls"`
+	Labels       database.List[uuid.UUID] `json:"labels"`
+	Notes        string                   `json:"notes"`
+	OwnerID      uuid.UUID                `json:"ownerId"`
+	SortKey      string                   `json:"sortKey" record:"derived"`
+	SearchText   string                   `json:"-"`
 }
 
 // GetDetails implements Model for the structs that embed Details.
