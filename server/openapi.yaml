@@ -5828,7 +5828,9 @@ components:
           type: string
           format: uuid
         toType:
-          $ref: "#/components/schemas/ConnectionEndType"
+          allOf:
+            - $ref: "#/components/schemas/ConnectionEndType"
+          example: contact
         toId:
           type: string
           format: uuid
@@ -5873,7 +5875,9 @@ components:
           type: string
           format: uuid
         toType:
-          $ref: "#/components/schemas/ConnectionEndType"
+          allOf:
+            - $ref: "#/components/schemas/ConnectionEndType"
+          example: contact
         toId:
           type: string
           format: uuid
@@ -5900,7 +5904,9 @@ components:
           type: string
           format: uuid
         toType:
-          $ref: "#/components/schemas/ConnectionEndType"
+          allOf:
+            - $ref: "#/components/schemas/ConnectionEndType"
+          example: contact
         toId:
           type: string
           format: uuid
@@ -9060,6 +9066,7 @@ components:
         - country
         - lat
         - lng
+        - hasManualPin
         - socialUrls
         - labels
         - notes
@@ -9135,6 +9142,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
@@ -9264,6 +9275,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
@@ -9365,6 +9380,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
@@ -9432,6 +9451,7 @@ components:
         - country
         - lat
         - lng
+        - hasManualPin
         - socialUrls
         - labels
         - notes
@@ -9505,6 +9525,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
@@ -9609,6 +9633,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
@@ -9697,6 +9725,10 @@ components:
           minimum: -180
           maximum: 180
           nullable: true
+        hasManualPin:
+          type: boolean
+          description: True once a client has set lat and lng, until the address changes. Send false to
+            geocode again.
         socialUrls:
           type: object
           description: Profile URLs by network name.
