@@ -59,6 +59,7 @@ components:
               maxLength: 200
               x-go-type-skip-optional-pointer: true
             startDate: { type: string, format: date }
+        suggestionId: { type: string, format: uuid, description: The job suggestion to accept. }
         moveEmailToOther: { type: boolean, x-go-type-skip-optional-pointer: true }
         newEmail: { type: string, maxLength: 254, x-go-type-skip-optional-pointer: true }
         successor:

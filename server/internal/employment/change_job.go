@@ -9,6 +9,7 @@ import (
 	"entente/server/internal/api"
 	"entente/server/internal/apperror"
 	"entente/server/internal/contact"
+	"entente/server/internal/jobsuggestion"
 	"entente/server/internal/record"
 )
 
@@ -42,6 +43,11 @@ func changeJob(tx *record.Tx, contactID uuid.UUID, request *api.JobChange) error
 	}
 	if err := replaceEmail(tx, contactID, request); err != nil {
 		return err
+	}
+	if request.SuggestionID != nil {
+		if err := jobsuggestion.Accept(tx, contactID, *request.SuggestionID); err != nil {
+			return err
+		}
 	}
 	return planCall(tx, contactID, request)
 }

@@ -43,6 +43,11 @@ func Register(store *record.Store) {
 	record.AfterWrite(store, cascadeFromContact)
 }
 
+// Accept marks a suggestion of a contact as accepted. A missing one does not stop the job change.
+func Accept(tx *record.Tx, contactID, id uuid.UUID) error {
+	return record.UpdateDerived[Suggestion](tx, map[string]any{"status": StatusAccepted}, "id = ? AND contact_id = ?", id, contactID)
+}
+
 func cascadeFromContact(tx *record.Tx, change record.Change[contact.Contact]) error {
 	switch change.Action {
 	case record.ActionDelete:

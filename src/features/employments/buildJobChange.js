@@ -20,7 +20,7 @@ function buildEmailFields(contact, { moveEmailToOther, newEmail }) {
  *
  * @returns {{title: string, path: string, body: object, effects: object[]}} For `runAction`.
  */
-export function buildJobChange({ contact, employments, values, createUuid }) {
+export function buildJobChange({ contact, employments, values, suggestionId, createUuid }) {
   const name = getContactName(contact);
   const endedEmployment = employments.find(({ id }) => id === values.endedEmploymentId);
   const body = {
@@ -85,6 +85,11 @@ export function buildJobChange({ contact, employments, values, createUuid }) {
       contactId: contact.id,
       organizationId: values.organizationId,
     });
+  }
+
+  if (suggestionId) {
+    body.suggestionId = suggestionId;
+    addEffect('job-suggestions', 'update', { id: suggestionId, status: 'accepted' });
   }
 
   return {

@@ -56,7 +56,10 @@ export const socialFeature = {
     { key: 'knownBy', order: 30, Component: KnownBySection },
     ...relationSections,
   ],
-  organizationInfoSections: [{ key: 'team', order: 30, Component: TeamSection }, ...relationSections],
+  organizationInfoSections: [
+    { key: 'team', order: 30, Component: TeamSection },
+    ...relationSections,
+  ],
   briefSections: [
     { key: 'jobChange', order: 5, Component: BriefJobChange },
     { key: 'posts', order: 40, Component: BriefPostsSection },

@@ -12,6 +12,7 @@ export const workspacesEntity = {
     ...ADDRESS_FIELDS,
     currency: { label: 'Currency' },
     timeZone: { label: 'Time zone' },
+    feedsEnabled: { label: 'News and posts' },
   },
 };
 

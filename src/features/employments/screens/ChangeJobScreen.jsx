@@ -28,11 +28,11 @@ const CALL_DELAY_BUSINESS_DAYS = 5;
 const CALL_TIME = { hours: 10, minutes: 0, seconds: 0, milliseconds: 0 };
 
 /**
- * Route parameters: `contactId` and optionally `initialValues`. Pending changes adds `replacesKey`
- * to correct a change that the server refused.
+ * Route parameters: `contactId`, and optionally `initialValues` and the `suggestionId` that saving
+ * accepts. Pending changes adds `replacesKey` to correct a change that the server refused.
  */
 export function ChangeJobScreen({ route }) {
-  const { contactId, initialValues, replacesKey } = route.params;
+  const { contactId, initialValues, suggestionId, replacesKey } = route.params;
   const contactQuery = useRecord('contacts', contactId);
   const employmentsQuery = useContactEmployments({ contactId, today: getToday() });
 
@@ -45,6 +45,7 @@ export function ChangeJobScreen({ route }) {
       contact={contactQuery.data}
       employments={employmentsQuery.data}
       initialValues={initialValues}
+      suggestionId={suggestionId}
       replacesKey={replacesKey}
     />
   );
@@ -68,7 +69,7 @@ function buildDefaultValues(contact, openEmployments) {
   };
 }
 
-function ChangeJobForm({ contact, employments, initialValues, replacesKey }) {
+function ChangeJobForm({ contact, employments, initialValues, suggestionId, replacesKey }) {
   const { createUuid } = usePlatform();
   const { database } = useAccount();
   const writer = useRecordWriter();
@@ -97,8 +98,11 @@ function ChangeJobForm({ contact, employments, initialValues, replacesKey }) {
       return false;
     }
     await writer.runAction({
-      ...buildJobChange({ contact, employments, values, createUuid }),
-      editor: { name: 'ChangeJob', params: { contactId: contact.id, initialValues: values } },
+      ...buildJobChange({ contact, employments, values, suggestionId, createUuid }),
+      editor: {
+        name: 'ChangeJob',
+        params: { contactId: contact.id, suggestionId, initialValues: values },
+      },
       replacesKey,
     });
     showToast({ message: 'Job change saved' });

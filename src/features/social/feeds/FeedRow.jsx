@@ -10,12 +10,20 @@ import { parseLink } from '../profiles/parseLink';
 import { RELATION_KINDS } from '../relations';
 
 const STATUSES = {
-  pending: { label: 'Checking', tone: 'info', explanation: 'The server is about to read this feed.' },
+  pending: {
+    label: 'Checking',
+    tone: 'info',
+    explanation: 'The server is about to read this feed.',
+  },
   active: { label: 'Active', tone: 'success', explanation: 'Checked every hour.' },
   failing: { label: 'Retrying', tone: 'warning', explanation: 'The server keeps trying.' },
   dead: { label: 'Stopped', tone: 'danger', explanation: 'The server has stopped trying.' },
 };
-const PAUSED_STATUS = { label: 'Paused', tone: 'neutral', explanation: 'News and posts are switched off.' };
+const PAUSED_STATUS = {
+  label: 'Paused',
+  tone: 'neutral',
+  explanation: 'News and posts are switched off.',
+};
 
 export function isFeedFailing(feed) {
   return feed.status === 'failing' || feed.status === 'dead';
@@ -70,11 +78,19 @@ export function FeedRow({ feed, showsRelation = false }) {
               disabled: !isOnline,
               onPress: () => refreshFeed().catch(showErrorToast),
             },
-          { label: 'Open the site', description: address, icon: 'open-in-new', onPress: () => openUrl(feed.url) },
+          {
+            label: 'Open the site',
+            description: address,
+            icon: 'open-in-new',
+            onPress: () => openUrl(feed.url),
+          },
           showsRelation && {
             label: `Go to ${feed.relationName}`,
             icon: feed.relationEntity === 'contacts' ? 'account-outline' : 'domain',
-            onPress: () => navigation.push(RELATION_KINDS[feed.relationEntity].detailRoute, { id: feed.relationId }),
+            onPress: () =>
+              navigation.push(RELATION_KINDS[feed.relationEntity].detailRoute, {
+                id: feed.relationId,
+              }),
           },
           canDeleteRecord(user, feed) && {
             label: 'Unfollow',

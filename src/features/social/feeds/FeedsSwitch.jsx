@@ -13,7 +13,10 @@ export function FeedsSwitch() {
   }
   if (user.role !== 'admin') {
     return workspace.feedsEnabled ? null : (
-      <Banner icon="rss-off" message="News and posts are switched off. An administrator can switch them on." />
+      <Banner
+        icon="rss-off"
+        message="News and posts are switched off. An administrator can switch them on."
+      />
     );
   }
   return (
@@ -23,7 +26,9 @@ export function FeedsSwitch() {
         subtitle="Your server then contacts the sites that your team follows, and they see its address."
         subtitleLines={4}
         value={Boolean(workspace.feedsEnabled)}
-        onValueChange={(feedsEnabled) => updateRecord('workspaces', workspace, { feedsEnabled }).catch(showErrorToast)}
+        onValueChange={(feedsEnabled) =>
+          updateRecord('workspaces', workspace, { feedsEnabled }).catch(showErrorToast)
+        }
       />
     </RowGroup>
   );

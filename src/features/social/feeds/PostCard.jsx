@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useOpenUrl } from '../../../components';
-import { Avatar, Button, Card, createThemedStyles, Divider, ListRow, Text } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  Card,
+  createThemedStyles,
+  Divider,
+  ListRow,
+  Text,
+} from '../../../design-system';
 import { formatRelativeTime } from '../../../utils/format';
 import { NETWORKS } from '../profiles/networks';
 import { NetworkIcon, NetworkTile } from '../profiles/NetworkTile';
@@ -45,9 +53,26 @@ export function PostCard({ post, showsRelation = true }) {
       <PostBody post={post} />
       <Divider />
       <View style={styles.buttons}>
-        {post.url ? <Button {...buttonProps} icon="open-in-new" title="Open" onPress={() => openUrl(post.url)} /> : null}
-        <Button {...buttonProps} icon="note-edit-outline" title="Log" onPress={() => openActivityEditor(buildLogValues(post))} />
-        <Button {...buttonProps} icon="calendar-plus-outline" title="Follow up" onPress={() => openActivityEditor(buildFollowUpValues(post))} />
+        {post.url ? (
+          <Button
+            {...buttonProps}
+            icon="open-in-new"
+            title="Open"
+            onPress={() => openUrl(post.url)}
+          />
+        ) : null}
+        <Button
+          {...buttonProps}
+          icon="note-edit-outline"
+          title="Log"
+          onPress={() => openActivityEditor(buildLogValues(post))}
+        />
+        <Button
+          {...buttonProps}
+          icon="calendar-plus-outline"
+          title="Follow up"
+          onPress={() => openActivityEditor(buildFollowUpValues(post))}
+        />
       </View>
     </Card>
   );
@@ -58,13 +83,18 @@ function PostBody({ post: { title, text } }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const characters = [...text];
   const isLong = characters.length > PREVIEW_LENGTH;
-  const preview = `${characters.slice(0, PREVIEW_LENGTH).join('').replace(/\s+\S*$/, '')}…`;
+  const preview = `${characters
+    .slice(0, PREVIEW_LENGTH)
+    .join('')
+    .replace(/\s+\S*$/, '')}…`;
 
   const content = (
     <>
       {title ? <Text variant="bodyStrong">{title}</Text> : null}
       {text ? (
-        <Text color={title ? 'textSecondary' : 'textPrimary'}>{isLong && !isExpanded ? preview : text}</Text>
+        <Text color={title ? 'textSecondary' : 'textPrimary'}>
+          {isLong && !isExpanded ? preview : text}
+        </Text>
       ) : null}
     </>
   );
@@ -88,7 +118,14 @@ function PostBody({ post: { title, text } }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { padding: 0, overflow: 'hidden' },
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  source: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   body: { gap: spacing.xs, paddingHorizontal: 14, paddingBottom: spacing.md },
   pressed: { opacity: 0.6 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap' },

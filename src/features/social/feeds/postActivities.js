@@ -10,7 +10,10 @@ const FOLLOW_UP_MINUTE = 9 * 60;
 export function summarizePost({ title, text }) {
   const characters = [...(title || text.split('\n')[0])];
   return characters.length > MAX_SUMMARY_LENGTH
-    ? `${characters.slice(0, MAX_SUMMARY_LENGTH - 1).join('').trimEnd()}…`
+    ? `${characters
+        .slice(0, MAX_SUMMARY_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
     : characters.join('');
 }
 
@@ -26,7 +29,13 @@ function buildSharedValues(post) {
 /** Returns the activity editor's initial values for a record of `post`. */
 export function buildLogValues(post, now = new Date()) {
   const subject = `Post: ${summarizePost(post)}`;
-  return { ...buildSharedValues(post), type: 'task', subject, startAt: now.toISOString(), done: true };
+  return {
+    ...buildSharedValues(post),
+    type: 'task',
+    subject,
+    startAt: now.toISOString(),
+    done: true,
+  };
 }
 
 /** Returns the activity editor's initial values for a call on the next working day. */

@@ -54,7 +54,12 @@ export const usePosts = defineLocalPagedQuery({
       : 'posts AS post CROSS JOIN feeds AS feed';
     const source = `SELECT post.data, feed.data ->> 'network' AS network, ${RELATION_COLUMNS}
       FROM ${tables} ON feed.id = post.feed_id`;
-    return selectPage(database, { source, order: 'post.published_at DESC, post.id DESC' }, scope, cursor);
+    return selectPage(
+      database,
+      { source, order: 'post.published_at DESC, post.id DESC' },
+      scope,
+      cursor,
+    );
   },
 });
 

@@ -19,7 +19,9 @@ function findProblem(text, feeds) {
   if (feeds.some((feed) => feed.url === link.url)) {
     return 'This address is already followed.';
   }
-  return feeds.length >= MAX_FEED_COUNT ? `A relation can have ${MAX_FEED_COUNT} feeds at most.` : null;
+  return feeds.length >= MAX_FEED_COUNT
+    ? `A relation can have ${MAX_FEED_COUNT} feeds at most.`
+    : null;
 }
 
 /** @param {object[]} feeds The feeds that the relation has already. */

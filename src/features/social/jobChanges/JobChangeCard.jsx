@@ -29,7 +29,9 @@ export function JobChangeCard({ suggestion, showsContact = true }) {
   const name = getContactName(contact);
   const isNewRole = organizationId !== null && organizationId === contact.position?.organizationId;
   const source = `LinkedIn import · ${formatRelativeDay(createdAt)}`;
-  const badge = <Badge tone={isNewRole ? 'success' : 'info'} label={isNewRole ? 'New role' : 'New job'} />;
+  const badge = (
+    <Badge tone={isNewRole ? 'success' : 'info'} label={isNewRole ? 'New role' : 'New job'} />
+  );
 
   return (
     <Card style={styles.card}>
@@ -42,12 +44,19 @@ export function JobChangeCard({ suggestion, showsContact = true }) {
           onPress={() => navigation.push('ContactDetail', { id: contact.id })}
         />
       ) : (
-        <ListRow icon="linkedin" tone="info" title="Changed jobs?" subtitle={source} trailing={badge} />
+        <ListRow
+          icon="linkedin"
+          tone="info"
+          title="Changed jobs?"
+          subtitle={source}
+          trailing={badge}
+        />
       )}
       <View style={styles.body}>
         <View style={styles.jobs}>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinParts(contact.position?.roleTitle, contact.position?.organizationName) || 'No current job'}
+            {joinParts(contact.position?.roleTitle, contact.position?.organizationName) ||
+              'No current job'}
           </Text>
           <Inline gap="xs" align="flex-start">
             <Icon name="arrow-right-bottom" color="primary" />
@@ -57,8 +66,23 @@ export function JobChangeCard({ suggestion, showsContact = true }) {
           </Inline>
         </View>
         <Inline gap="sm">
-          <Button size="small" variant="neutral" title="Dismiss" aria-label={`Dismiss the job change of ${name}`} onPress={actions.dismiss} style={styles.fill} />
-          <Button size="small" variant="secondary" icon="check" title="Accept" aria-label={`Accept the job change of ${name}`} onPress={actions.accept} style={styles.fill} />
+          <Button
+            size="small"
+            variant="neutral"
+            title="Dismiss"
+            aria-label={`Dismiss the job change of ${name}`}
+            onPress={actions.dismiss}
+            style={styles.fill}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="check"
+            title="Accept"
+            aria-label={`Accept the job change of ${name}`}
+            onPress={actions.accept}
+            style={styles.fill}
+          />
         </Inline>
       </View>
       <ActionSheet
@@ -66,11 +90,25 @@ export function JobChangeCard({ suggestion, showsContact = true }) {
         title={`${company} isn’t in Entente yet`}
         onClose={employerSheet.close}
         actions={[
-          { label: 'Add this organization', icon: 'domain-plus', onPress: actions.acceptWithNewEmployer },
-          { label: 'Choose an existing one', description: 'It may have another name here', icon: 'magnify', onPress: employerPicker.open },
+          {
+            label: 'Add this organization',
+            icon: 'domain-plus',
+            onPress: actions.acceptWithNewEmployer,
+          },
+          {
+            label: 'Choose an existing one',
+            description: 'It may have another name here',
+            icon: 'magnify',
+            onPress: employerPicker.open,
+          },
         ]}
       />
-      <RecordPicker visible={employerPicker.isOpen} entity="organizations" onSelect={actions.acceptWithEmployer} onClose={employerPicker.close} />
+      <RecordPicker
+        visible={employerPicker.isOpen}
+        entity="organizations"
+        onSelect={actions.acceptWithEmployer}
+        onClose={employerPicker.close}
+      />
     </Card>
   );
 }

@@ -43,10 +43,16 @@ export const useJobSuggestions = defineLocalPagedQuery({
       [...condition.parameters, PAGE_SIZE, offset],
     );
     const contactIds = suggestions.map((suggestion) => suggestion.contactId);
-    const contacts = await attachPositions(database, await selectRecordsByIds(database, 'contacts', contactIds));
+    const contacts = await attachPositions(
+      database,
+      await selectRecordsByIds(database, 'contacts', contactIds),
+    );
     return {
       items: suggestions
-        .map((suggestion) => ({ ...suggestion, contact: contacts.find(({ id }) => id === suggestion.contactId) }))
+        .map((suggestion) => ({
+          ...suggestion,
+          contact: contacts.find(({ id }) => id === suggestion.contactId),
+        }))
         .filter((suggestion) => suggestion.contact),
       nextCursor: suggestions.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
     };

@@ -15,7 +15,10 @@ export function useSuggestionActions(suggestion, { onUnknownEmployer }) {
   async function openJobChange(organizationId) {
     const employmentId = await selectCurrentEmploymentId(database, contactId, organizationId);
     // A new role at the same employer ends the old role there, and keeps the e-mail address.
-    const newRoleValues = employmentId && { endedEmploymentId: employmentId, moveEmailToOther: false };
+    const newRoleValues = employmentId && {
+      endedEmploymentId: employmentId,
+      moveEmailToOther: false,
+    };
     navigation.navigate('ChangeJob', {
       contactId,
       suggestionId: id,
@@ -37,7 +40,8 @@ export function useSuggestionActions(suggestion, { onUnknownEmployer }) {
     const dismissed = await updateRecord('job-suggestions', suggestion, { status: 'dismissed' });
     showToast({
       message: 'Job change dismissed',
-      onUndo: () => updateRecord('job-suggestions', dismissed, { status: 'open' }).catch(showErrorToast),
+      onUndo: () =>
+        updateRecord('job-suggestions', dismissed, { status: 'open' }).catch(showErrorToast),
     });
   }
 

@@ -53,7 +53,9 @@ export function KnownBySection({ contact }) {
             subtitle="Colleagues can then ask you for an introduction"
             subtitleLines={2}
             onPress={() =>
-              createRecord('acquaintances', { contactId: contact.id, userId: user.id }).catch(showErrorToast)
+              createRecord('acquaintances', { contactId: contact.id, userId: user.id }).catch(
+                showErrorToast,
+              )
             }
           />
         ) : null}

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getContactName } from '../../../components';
-import { ActionRow, ActionSheet, Avatar, Badge, ListRow, RowGroup, Section, useDisclosure } from '../../../design-system';
+import {
+  ActionRow,
+  ActionSheet,
+  Avatar,
+  Badge,
+  ListRow,
+  RowGroup,
+  Section,
+  useDisclosure,
+} from '../../../design-system';
 import { useCurrentUser } from '../../../sync';
 import { formatCount, formatMonthYear, joinParts } from '../../../utils/format';
 import { useColleaguesWithContacts } from './queries';
@@ -31,7 +40,12 @@ function ColleagueRow({ colleague, organization }) {
         leading={<Avatar id={colleague.id} name={colleague.name} />}
         title={isCurrentUser ? 'You' : colleague.name}
         subtitle={colleague.contacts.map(getContactName).join(', ')}
-        trailing={<Badge tone="primary" label={formatCount(colleague.contacts.length, 'person', 'people')} />}
+        trailing={
+          <Badge
+            tone="primary"
+            label={formatCount(colleague.contacts.length, 'person', 'people')}
+          />
+        }
         onPress={sheet.open}
       />
       <ActionSheet
@@ -45,7 +59,10 @@ function ColleagueRow({ colleague, organization }) {
             key={contact.id}
             leading={<Avatar id={contact.id} name={getContactName(contact)} />}
             label={getContactName(contact)}
-            description={joinParts(contact.roleTitle, contact.since && `Since ${formatMonthYear(contact.since)}`)}
+            description={joinParts(
+              contact.roleTitle,
+              contact.since && `Since ${formatMonthYear(contact.since)}`,
+            )}
             onPress={() => {
               sheet.close();
               navigation.push('ContactDetail', { id: contact.id });

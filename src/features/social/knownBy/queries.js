@@ -45,6 +45,8 @@ export const useColleaguesWithContacts = defineLocalQuery({
       }
       colleagues.get(userId).contacts.push(contact);
     }
-    return [...colleagues.values()].sort((left, right) => right.contacts.length - left.contacts.length);
+    return [...colleagues.values()].sort(
+      (left, right) => right.contacts.length - left.contacts.length,
+    );
   },
 });

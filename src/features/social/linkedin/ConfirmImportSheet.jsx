@@ -6,8 +6,16 @@ import { useIsOnline } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 
 const EMAIL_USES = [
-  { value: 'other', label: 'Save, no mailings', hint: 'Saved under Other e-mails, which match archived mail and get no mailings.' },
-  { value: 'main', label: 'Save for mailings', hint: 'Becomes the main address of contacts who have none, so campaigns can reach them.' },
+  {
+    value: 'other',
+    label: 'Save, no mailings',
+    hint: 'Saved under Other e-mails, which match archived mail and get no mailings.',
+  },
+  {
+    value: 'main',
+    label: 'Save for mailings',
+    hint: 'Becomes the main address of contacts who have none, so campaigns can reach them.',
+  },
   { value: 'none', label: 'Don’t save', hint: 'No e-mail address from the file is saved.' },
 ];
 
@@ -47,7 +55,12 @@ export function ConfirmImportSheet({ choices, onConfirm, onClose }) {
           />
         ) : null}
         {newCount > 0 ? (
-          <ListRow icon="account-plus-outline" tone="primary" title={`Add ${formatCount(newCount, 'contact')}`} subtitle="With you as their owner" />
+          <ListRow
+            icon="account-plus-outline"
+            tone="primary"
+            title={`Add ${formatCount(newCount, 'contact')}`}
+            subtitle="With you as their owner"
+          />
         ) : null}
         {newCount > 0 ? (
           <SwitchRow
@@ -71,7 +84,16 @@ export function ConfirmImportSheet({ choices, onConfirm, onClose }) {
         />
       ) : null}
       {newCount > 0 && labelOptions.length > 0 ? (
-        <OptionField label="Labels for new contacts" icon="tag-outline" placeholder="None" multiple clearable options={labelOptions} value={labelIds} onChange={setLabelIds} />
+        <OptionField
+          label="Labels for new contacts"
+          icon="tag-outline"
+          placeholder="None"
+          multiple
+          clearable
+          options={labelOptions}
+          value={labelIds}
+          onChange={setLabelIds}
+        />
       ) : null}
     </Sheet>
   );

@@ -24,7 +24,15 @@ import {
 import { formatCount, formatNumber } from '../../../utils/format';
 import { ConfirmImportSheet } from './ConfirmImportSheet';
 import { MatchSheet, PersonRow } from './PersonRow';
-import { applyChoices, buildInitialChoices, buildRequestChoices, CREATE, filterPeople, getTickChoice, SKIP } from './review';
+import {
+  applyChoices,
+  buildInitialChoices,
+  buildRequestChoices,
+  CREATE,
+  filterPeople,
+  getTickChoice,
+  SKIP,
+} from './review';
 
 const SELECTION_CHOICES = [
   { label: 'Select all', icon: 'checkbox-multiple-marked-outline', getChoice: getTickChoice },
@@ -64,12 +72,17 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
   const initialChoices = useMemo(() => buildInitialChoices(people), [people]);
   const [choices, setChoices] = useState(initialChoices);
   const [group, setGroup] = useState(
-    () => Object.keys(GROUPS).find((name) => people.some((person) => person.group === name)) ?? 'matched',
+    () =>
+      Object.keys(GROUPS).find((name) => people.some((person) => person.group === name)) ??
+      'matched',
   );
   const [searchText, setSearchText] = useState('');
   const [openPerson, setOpenPerson] = useState(null);
   const [blockedAction, setBlockedAction] = useState(null);
-  const shownPeople = useMemo(() => filterPeople(people, { group, searchText }), [people, group, searchText]);
+  const shownPeople = useMemo(
+    () => filterPeople(people, { group, searchText }),
+    [people, group, searchText],
+  );
   const chosenCount = choices.filter((choice) => choice !== SKIP).length;
   const groupOptions = Object.entries(GROUPS).map(([value, { label }]) => ({
     value,
@@ -92,11 +105,23 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
 
   return (
     <Screen>
-      <Header title="Review connections" subtitle={formatCount(people.length, 'person', 'people')} />
+      <Header
+        title="Review connections"
+        subtitle={formatCount(people.length, 'person', 'people')}
+      />
       <Stack gap="xs" inset>
         <OfflineBanner />
-        <SegmentedControl label="Kind of match" options={groupOptions} value={group} onChange={setGroup} />
-        <SearchField label="Search name, company or role" value={searchText} onChangeText={setSearchText} />
+        <SegmentedControl
+          label="Kind of match"
+          options={groupOptions}
+          value={group}
+          onChange={setGroup}
+        />
+        <SearchField
+          label="Search name, company or role"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </Stack>
       <FlashList
         key={group}
@@ -108,19 +133,32 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
         contentContainerStyle={styles.list}
         renderItem={({ item: person, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === shownPeople.length - 1}>
-            <PersonRow person={person} choice={choices[person.index]} onPress={() => pressPerson(person)} />
+            <PersonRow
+              person={person}
+              choice={choices[person.index]}
+              onPress={() => pressPerson(person)}
+            />
           </GroupedRow>
         )}
         ListHeaderComponent={
           shownPeople.length > 0 ? (
-            <ListHeader group={GROUPS[group]} warnings={warnings} onBulkChoice={(getChoice) => setChoice(shownPeople, getChoice)} />
+            <ListHeader
+              group={GROUPS[group]}
+              warnings={warnings}
+              onBulkChoice={(getChoice) => setChoice(shownPeople, getChoice)}
+            />
           ) : null
         }
         ListEmptyComponent={
           searchText ? (
             <NoResults searchText={searchText} onClear={() => setSearchText('')} />
           ) : (
-            <EmptyState compact icon="account-search-outline" title={GROUPS[group].emptyTitle} message="Look at the other two lists." />
+            <EmptyState
+              compact
+              icon="account-search-outline"
+              title={GROUPS[group].emptyTitle}
+              message="Look at the other two lists."
+            />
           )
         }
         ListFooterComponent={
@@ -133,7 +171,11 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
       />
       <ScreenFooter>
         <Button
-          title={chosenCount > 0 ? `Continue with ${formatCount(chosenCount, 'person', 'people')}` : 'Choose who to import'}
+          title={
+            chosenCount > 0
+              ? `Continue with ${formatCount(chosenCount, 'person', 'people')}`
+              : 'Choose who to import'
+          }
           disabled={chosenCount === 0}
           onPress={confirmSheet.open}
         />
@@ -147,7 +189,11 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
         />
       ) : null}
       {confirmSheet.isOpen ? (
-        <ConfirmImportSheet choices={buildRequestChoices(people, choices)} onConfirm={onImport} onClose={confirmSheet.close} />
+        <ConfirmImportSheet
+          choices={buildRequestChoices(people, choices)}
+          onConfirm={onImport}
+          onClose={confirmSheet.close}
+        />
       ) : null}
       <ConfirmSheet
         visible={blockedAction !== null}

@@ -23,9 +23,21 @@ import { NetworkTile } from '../profiles/NetworkTile';
 const EXPORT_PAGE_URL = 'https://www.linkedin.com/mypreferences/d/download-my-data';
 
 const STEPS = [
-  { icon: 'numeric-1', title: 'Ask LinkedIn for your data', text: 'In Settings, open Data privacy and request the archive that includes connections.' },
-  { icon: 'numeric-2', title: 'Download it', text: 'LinkedIn e-mails you when it is ready, usually within a day.' },
-  { icon: 'numeric-3', title: 'Choose the file here', text: 'The ZIP file, or Connections.csv from inside it.' },
+  {
+    icon: 'numeric-1',
+    title: 'Ask LinkedIn for your data',
+    text: 'In Settings, open Data privacy and request the archive that includes connections.',
+  },
+  {
+    icon: 'numeric-2',
+    title: 'Download it',
+    text: 'LinkedIn e-mails you when it is ready, usually within a day.',
+  },
+  {
+    icon: 'numeric-3',
+    title: 'Choose the file here',
+    text: 'The ZIP file, or Connections.csv from inside it.',
+  },
 ];
 
 export function ExportInstructions({ isUploading, errorMessage, onChooseFile, onCancel }) {
@@ -35,7 +47,9 @@ export function ExportInstructions({ isUploading, errorMessage, onChooseFile, on
   const openUrl = useOpenUrl();
 
   async function pickExport() {
-    const file = await documentPicker.pickFile({ extensions: ['zip', 'csv'] }).catch(showErrorToast);
+    const file = await documentPicker
+      .pickFile({ extensions: ['zip', 'csv'] })
+      .catch(showErrorToast);
     if (file) {
       onChooseFile(file);
     }
@@ -60,11 +74,24 @@ export function ExportInstructions({ isUploading, errorMessage, onChooseFile, on
         <Section title="How to get your export">
           <RowGroup>
             {STEPS.map(({ icon, title, text }) => (
-              <ListRow key={icon} icon={icon} tone="primary" title={title} titleLines={2} subtitle={text} subtitleLines={5} />
+              <ListRow
+                key={icon}
+                icon={icon}
+                tone="primary"
+                title={title}
+                titleLines={2}
+                subtitle={text}
+                subtitleLines={5}
+              />
             ))}
           </RowGroup>
         </Section>
-        <Button variant="secondary" icon="open-in-new" title="Open LinkedIn’s export page" onPress={() => openUrl(EXPORT_PAGE_URL)} />
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          title="Open LinkedIn’s export page"
+          onPress={() => openUrl(EXPORT_PAGE_URL)}
+        />
         <Banner
           tone="neutral"
           icon="shield-check-outline"

@@ -26,14 +26,26 @@ export function ImportOutcome({ run: { request, sentCount, totals, errorMessage 
 
   function renderContent() {
     if (errorMessage) {
-      return <ErrorState title="The import stopped" message={`${progressText} ${errorMessage}`} onRetry={onRetry} />;
+      return (
+        <ErrorState
+          title="The import stopped"
+          message={`${progressText} ${errorMessage}`}
+          onRetry={onRetry}
+        />
+      );
     }
     if (isFinished) {
       return <ImportTotals totals={totals} />;
     }
     return (
       <>
-        <EmptyState compact icon="linkedin" tone="info" title="Importing" message={`${progressText} You can go on using Entente.`} />
+        <EmptyState
+          compact
+          icon="linkedin"
+          tone="info"
+          title="Importing"
+          message={`${progressText} You can go on using Entente.`}
+        />
         <ProgressBar label="Import progress" progress={sentCount / totalCount} />
       </>
     );
@@ -46,9 +58,16 @@ export function ImportOutcome({ run: { request, sentCount, totals, errorMessage 
       {isFinished ? (
         <ScreenFooter>
           {totals.suggestionCount > 0 ? (
-            <Button title="Review job changes" onPress={() => navigation.replace('JobChanges', { userId: user.id })} />
+            <Button
+              title="Review job changes"
+              onPress={() => navigation.replace('JobChanges', { userId: user.id })}
+            />
           ) : null}
-          <Button title="Done" variant={totals.suggestionCount > 0 ? 'neutral' : 'primary'} onPress={() => navigation.goBack()} />
+          <Button
+            title="Done"
+            variant={totals.suggestionCount > 0 ? 'neutral' : 'primary'}
+            onPress={() => navigation.goBack()}
+          />
         </ScreenFooter>
       ) : null}
     </Screen>
@@ -56,7 +75,8 @@ export function ImportOutcome({ run: { request, sentCount, totals, errorMessage 
 }
 
 function ImportTotals({ totals }) {
-  const { acquaintanceCount, contactCount, organizationCount, suggestionCount, skippedCount } = totals;
+  const { acquaintanceCount, contactCount, organizationCount, suggestionCount, skippedCount } =
+    totals;
   const hasChanges = acquaintanceCount + suggestionCount > 0;
 
   return (
@@ -69,15 +89,36 @@ function ImportTotals({ totals }) {
         message="Import a fresh export in a few months to see who has changed jobs."
       />
       <Inline align="stretch">
-        <StatCard icon="account-check-outline" tone="success" value={formatNumber(acquaintanceCount)} label="Now known by you" />
-        <StatCard icon="briefcase-arrow-left-right-outline" tone="info" value={formatNumber(suggestionCount)} label="Job changes" />
+        <StatCard
+          icon="account-check-outline"
+          tone="success"
+          value={formatNumber(acquaintanceCount)}
+          label="Now known by you"
+        />
+        <StatCard
+          icon="briefcase-arrow-left-right-outline"
+          tone="info"
+          value={formatNumber(suggestionCount)}
+          label="Job changes"
+        />
       </Inline>
       <Inline align="stretch">
-        <StatCard icon="account-plus-outline" value={formatNumber(contactCount)} label="New contacts" />
-        <StatCard icon="domain-plus" value={formatNumber(organizationCount)} label="New organizations" />
+        <StatCard
+          icon="account-plus-outline"
+          value={formatNumber(contactCount)}
+          label="New contacts"
+        />
+        <StatCard
+          icon="domain-plus"
+          value={formatNumber(organizationCount)}
+          label="New organizations"
+        />
       </Inline>
       {skippedCount > 0 ? (
-        <Banner tone="warning" message={`Skipped ${formatCount(skippedCount, 'contact')} that someone deleted during your review.`} />
+        <Banner
+          tone="warning"
+          message={`Skipped ${formatCount(skippedCount, 'contact')} that someone deleted during your review.`}
+        />
       ) : null}
     </>
   );

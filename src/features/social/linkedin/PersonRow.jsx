@@ -1,4 +1,12 @@
-import { Avatar, Badge, Inline, ListRow, OptionRow, SelectionMark, Sheet } from '../../../design-system';
+import {
+  Avatar,
+  Badge,
+  Inline,
+  ListRow,
+  OptionRow,
+  SelectionMark,
+  Sheet,
+} from '../../../design-system';
 import { joinParts } from '../../../utils/format';
 import { CREATE, SKIP } from './review';
 
@@ -27,20 +35,29 @@ function getChoiceBadge(choice) {
   if (choice === SKIP) {
     return { tone: 'warning', label: 'Choose' };
   }
-  return choice === CREATE ? { tone: 'primary', icon: 'plus', label: 'Add' } : { tone: 'success', icon: 'check', label: 'Link' };
+  return choice === CREATE
+    ? { tone: 'primary', icon: 'plus', label: 'Add' }
+    : { tone: 'success', icon: 'check', label: 'Link' };
 }
 
 /** A matched or a new person is a checkbox. A possible match is a button that opens MatchSheet. */
 export function PersonRow({ person, choice, onPress }) {
   const { name, group, connection, candidates } = person;
-  const rowProps = { leading: <Avatar name={name} />, title: name, subtitle: describeJob(connection), onPress };
+  const rowProps = {
+    leading: <Avatar name={name} />,
+    title: name,
+    subtitle: describeJob(connection),
+    onPress,
+  };
 
   if (group === 'possible') {
     const detail =
       candidates.length === 1
         ? `In Entente: ${describeCandidate(candidates[0])}`
         : `${candidates.length} contacts have this name`;
-    return <ListRow {...rowProps} detail={detail} trailing={<Badge {...getChoiceBadge(choice)} />} />;
+    return (
+      <ListRow {...rowProps} detail={detail} trailing={<Badge {...getChoiceBadge(choice)} />} />
+    );
   }
   return (
     <OptionRow
@@ -67,7 +84,13 @@ export function MatchSheet({ person, choice, onChange, onClose }) {
       title: `Link to ${candidate.name}`,
       subtitle: describeCandidate(candidate),
     })),
-    { value: CREATE, icon: 'account-plus-outline', tone: 'primary', title: 'Someone else', subtitle: 'Add as a new contact' },
+    {
+      value: CREATE,
+      icon: 'account-plus-outline',
+      tone: 'primary',
+      title: 'Someone else',
+      subtitle: 'Add as a new contact',
+    },
     { value: SKIP, icon: 'debug-step-over', title: 'Skip', subtitle: 'Nothing is saved' },
   ];
 

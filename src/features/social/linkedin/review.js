@@ -24,7 +24,13 @@ export function preparePeople(people) {
     const { company, position } = person.connection;
     const name = getContactName(person.connection);
     const group = GROUPS_BY_MATCH[person.match] ?? 'matched';
-    return { ...person, index, name, group, searchText: foldText(`${name} ${company} ${position}`) };
+    return {
+      ...person,
+      index,
+      name,
+      group,
+      searchText: foldText(`${name} ${company} ${position}`),
+    };
   });
 }
 

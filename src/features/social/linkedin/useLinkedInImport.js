@@ -61,7 +61,11 @@ export function useLinkedInImport({ onSettled }) {
       while (current.sentCount < request.choices.length) {
         const choices = request.choices.slice(current.sentCount, current.sentCount + BATCH_SIZE);
         const counts = await apiClient.post('/linkedin/import', { ...request, choices });
-        current = { request, sentCount: current.sentCount + choices.length, totals: addCounts(current.totals, counts) };
+        current = {
+          request,
+          sentCount: current.sentCount + choices.length,
+          totals: addCounts(current.totals, counts),
+        };
         setRun(current);
       }
     } catch (error) {

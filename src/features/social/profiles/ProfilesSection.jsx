@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionSheet, IconButton, ListRow, RowGroup, Section, useDisclosure } from '../../../design-system';
+import {
+  ActionSheet,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Section,
+  useDisclosure,
+} from '../../../design-system';
 import { getRelation } from '../relations';
 import { FindSheet } from './FindSheet';
 import { formatLink, NETWORKS } from './networks';
@@ -15,7 +22,11 @@ export function ProfilesSection(props) {
   const profiles = listProfiles(relation.record.socialUrls);
 
   function openEditor(profileKey) {
-    navigation.navigate('ProfileEditor', { entity: relation.entity, id: relation.record.id, profileKey });
+    navigation.navigate('ProfileEditor', {
+      entity: relation.entity,
+      id: relation.record.id,
+      profileKey,
+    });
   }
 
   return (
@@ -27,7 +38,12 @@ export function ProfilesSection(props) {
     >
       <RowGroup>
         {profiles.map((profile) => (
-          <ProfileRow key={profile.key} relation={relation} profile={profile} onEdit={() => openEditor(profile.key)} />
+          <ProfileRow
+            key={profile.key}
+            relation={relation}
+            profile={profile}
+            onEdit={() => openEditor(profile.key)}
+          />
         ))}
         <ListRow
           icon="magnify"
@@ -66,7 +82,12 @@ function ProfileRow({ relation, profile, onEdit }) {
                 onPress={() => startMessage(profile)}
               />
             ) : null}
-            <IconButton variant="plain" icon="dots-vertical" label={`Actions for ${label}`} onPress={menu.open} />
+            <IconButton
+              variant="plain"
+              icon="dots-vertical"
+              label={`Actions for ${label}`}
+              onPress={menu.open}
+            />
           </>
         }
       />
@@ -78,7 +99,12 @@ function ProfileRow({ relation, profile, onEdit }) {
         actions={[
           { label: 'Copy link', icon: 'content-copy', onPress: () => copyProfile(profile) },
           { label: 'Edit', icon: 'pencil-outline', onPress: onEdit },
-          { label: 'Remove', icon: 'trash-can-outline', destructive: true, onPress: () => removeWithUndo(profile) },
+          {
+            label: 'Remove',
+            icon: 'trash-can-outline',
+            destructive: true,
+            onPress: () => removeWithUndo(profile),
+          },
         ]}
       />
     </>

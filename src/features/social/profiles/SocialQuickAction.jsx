@@ -38,7 +38,8 @@ export function SocialQuickAction({ contact }) {
           {
             label: 'Add a profile',
             icon: 'plus',
-            onPress: () => navigation.navigate('ProfileEditor', { entity: 'contacts', id: contact.id }),
+            onPress: () =>
+              navigation.navigate('ProfileEditor', { entity: 'contacts', id: contact.id }),
           },
         ]}
       >

@@ -13,14 +13,18 @@ export const LINK_RULES = {
     rules: [
       createRule(/^\/in\/(AC[ow]AA[\w-]+)[/?]/, 'https://www.linkedin.com/in/'),
       createRule(/^(?:\/mwlite|\/comm)?\/in\/([^/?\s]+)[/?]/i, 'https://www.linkedin.com/in/'),
-      createRule(/^(?:\/mwlite|\/comm)?\/company\/([^/?\s]+)[/?]/i, 'https://www.linkedin.com/company/'),
+      createRule(
+        /^(?:\/mwlite|\/comm)?\/company\/([^/?\s]+)[/?]/i,
+        'https://www.linkedin.com/company/',
+      ),
       createRule(/^\/school\/([^/?\s]+)[/?]/i, 'https://www.linkedin.com/school/'),
     ],
   },
   x: {
     domains: ['x.com', 'twitter.com'],
     handlePrefix: 'https://x.com/',
-    reservedPaths: /^(home|explore|search|hashtag|i|intent|share|messages|notifications|settings|login)$/i,
+    reservedPaths:
+      /^(home|explore|search|hashtag|i|intent|share|messages|notifications|settings|login)$/i,
     rules: [
       createRule(/^\/intent\/\w+\?(?:.*&)?screen_name=(\w{1,15})(?:&|$)/i, 'https://x.com/'),
       createRule(/^\/@?(\w{1,15})[/?]/i, 'https://x.com/'),
@@ -39,7 +43,10 @@ export const LINK_RULES = {
       /^(sharer?|groups|events|watch|reel|photos?|pages|people|search|login|marketplace|p|(profile|photo|story|permalink|sharer)\.php)$/i,
     rules: [
       createRule(/^\/profile\.php\?(?:.*&)?id=(\d+)/i, 'https://www.facebook.com/profile.php?id='),
-      createRule(/^(?:\/(?:people|pages)\/[^/?]+)?\/(\d+)[/?]/i, 'https://www.facebook.com/profile.php?id='),
+      createRule(
+        /^(?:\/(?:people|pages)\/[^/?]+)?\/(\d+)[/?]/i,
+        'https://www.facebook.com/profile.php?id=',
+      ),
       createRule(/^\/([\w.-]+)[/?]/i, 'https://www.facebook.com/'),
     ],
   },
@@ -69,7 +76,10 @@ export const LINK_RULES = {
     handlePrefix: 'https://wa.me/',
     rules: [
       createRule(/^\/(?:\+|00)?([1-9]\d{6,14})\/?\?/i, 'https://wa.me/'),
-      createRule(/^\/send\/?\?(?:.*&)?phone=(?:\+|%2B|00)?([1-9]\d{6,14})(?:&|$)/i, 'https://wa.me/'),
+      createRule(
+        /^\/send\/?\?(?:.*&)?phone=(?:\+|%2B|00)?([1-9]\d{6,14})(?:&|$)/i,
+        'https://wa.me/',
+      ),
     ],
   },
   telegram: {
@@ -95,5 +105,11 @@ export const LINK_RULES = {
 export const MASTODON_PATH_PATTERN = /^(?:\/web)?\/@(\w+)(?:@([a-z\d-]+(?:\.[a-z\d-]+)+))?(?:\/|$)/;
 
 export const NON_MASTODON_DOMAINS = [
-  'medium.com', 'tiktok.com', 'threads.net', 'threads.com', 'substack.com', 'flipboard.com', 'unsplash.com',
+  'medium.com',
+  'tiktok.com',
+  'threads.net',
+  'threads.com',
+  'substack.com',
+  'flipboard.com',
+  'unsplash.com',
 ];

@@ -1,7 +1,8 @@
 import { LINK_RULES, MASTODON_PATH_PATTERN, NON_MASTODON_DOMAINS } from './linkRules';
 
 // React Native's URL class implements only part of the standard.
-const URL_PATTERN = /^(https?):\/\/([\p{L}\d-]+(?:\.[\p{L}\d-]+)+)(:\d+)?(\/[^?#\s]*)?(?:\?([^#\s]*))?(?:#\S*)?$/iu;
+const URL_PATTERN =
+  /^(https?):\/\/([\p{L}\d-]+(?:\.[\p{L}\d-]+)+)(:\d+)?(\/[^?#\s]*)?(?:\?([^#\s]*))?(?:#\S*)?$/iu;
 const MASTODON_HANDLE_PATTERN = /^@(\w+)@([\w-]+(?:\.[\w-]+)+)$/;
 const PHONE_NUMBER_PATTERN = /^(?:\+|00)[\d\s().-]+$/;
 const TRACKING_PARAMETER_PATTERN = /^(?:utm_\w+|fbclid|gclid|igsh|igshid|mibextid)=/;
@@ -25,7 +26,14 @@ function splitUrl(address) {
   const [, scheme, hostname, port = '', path = '', query = ''] = match;
   try {
     const decodedPath = decodeURIComponent(path).normalize('NFC');
-    return { scheme: scheme.toLowerCase(), hostname: hostname.toLowerCase(), port, path, decodedPath, query };
+    return {
+      scheme: scheme.toLowerCase(),
+      hostname: hostname.toLowerCase(),
+      port,
+      path,
+      decodedPath,
+      query,
+    };
   } catch {
     // The path has a malformed percent-escape.
     return null;

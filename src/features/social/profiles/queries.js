@@ -44,7 +44,9 @@ async function selectRelations(database, selectFromEntity) {
 export const useLinkMatches = defineLocalQuery({
   entities: ['contacts', 'organizations', 'employments'],
   run: async (database, { url, name }) => ({
-    holders: await selectRelations(database, (entity) => selectProfileHolders(database, entity, url)),
+    holders: await selectRelations(database, (entity) =>
+      selectProfileHolders(database, entity, url),
+    ),
     namesakes: await selectRelations(database, (entity) => selectNamesakes(database, entity, name)),
   }),
 });
@@ -54,6 +56,8 @@ export const useSearchText = defineLocalQuery({
   entities: ['employments', 'organizations'],
   async run(database, { entity, record }) {
     const [{ position }] = await attachPositions(database, [record]);
-    return [RELATION_KINDS[entity].getName(record), position?.organizationName].filter(Boolean).join(' ');
+    return [RELATION_KINDS[entity].getName(record), position?.organizationName]
+      .filter(Boolean)
+      .join(' ');
   },
 });

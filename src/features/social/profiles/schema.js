@@ -36,7 +36,9 @@ export function createProfileSchema(entity) {
     text: createTextSchema(MAX_URL_LENGTH)
       .required('Paste a link or type a handle.')
       .test('link', (text, { parent, createError }) =>
-        !text || resolveProfile(entity, parent) ? true : createError({ message: describeProblem(parent) }),
+        !text || resolveProfile(entity, parent)
+          ? true
+          : createError({ message: describeProblem(parent) }),
       ),
     network: string().nullable(),
   });

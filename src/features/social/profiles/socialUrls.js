@@ -8,7 +8,9 @@ export function listProfiles(socialUrls) {
   return Object.entries(socialUrls)
     .map(([key, url]) => ({ key, ...parseLink(url) }))
     .filter((profile) => profile.url)
-    .sort((left, right) => NETWORK_ORDER.indexOf(left.network) - NETWORK_ORDER.indexOf(right.network));
+    .sort(
+      (left, right) => NETWORK_ORDER.indexOf(left.network) - NETWORK_ORDER.indexOf(right.network),
+    );
 }
 
 /** Returns `socialUrls` with `link` under the first free key of its network, unless it has it. */

@@ -28,7 +28,10 @@ export function AcquaintanceEditorScreen({ route }) {
   return (
     <RecordLoader entity="acquaintances" id={id} title="Known by" noun="acquaintance">
       {(acquaintance) => (
-        <AcquaintanceForm acquaintance={acquaintance} contactId={acquaintance?.contactId ?? contactId} />
+        <AcquaintanceForm
+          acquaintance={acquaintance}
+          contactId={acquaintance?.contactId ?? contactId}
+        />
       )}
     </RecordLoader>
   );
@@ -63,10 +66,24 @@ function AcquaintanceForm({ acquaintance, contactId }) {
       form={form}
       deleteLabel="Remove"
       onSubmit={submitAcquaintance}
-      onDelete={acquaintance ? () => deleteWithUndo(acquaintance, 'Removed from Known by') : undefined}
+      onDelete={
+        acquaintance ? () => deleteWithUndo(acquaintance, 'Removed from Known by') : undefined
+      }
     >
-      <FormSelectField name="userId" label="Colleague" icon="account-outline" options={userOptions} disabled={Boolean(acquaintance)} />
-      <FormDateField name="since" label="Since" placeholder="Not known" maximumDate={getToday()} clearable />
+      <FormSelectField
+        name="userId"
+        label="Colleague"
+        icon="account-outline"
+        options={userOptions}
+        disabled={Boolean(acquaintance)}
+      />
+      <FormDateField
+        name="since"
+        label="Since"
+        placeholder="Not known"
+        maximumDate={getToday()}
+        clearable
+      />
     </FormScreen>
   );
 }

@@ -20,7 +20,14 @@ export function FeedEditorScreen({ route }) {
 
   if (!recordQuery.data || !feedsQuery.data) {
     const query = recordQuery.data ? feedsQuery : recordQuery;
-    return <RecordFallback entity={entity} noun={RELATION_KINDS[entity].noun} title={TITLE} query={query} />;
+    return (
+      <RecordFallback
+        entity={entity}
+        noun={RELATION_KINDS[entity].noun}
+        title={TITLE}
+        query={query}
+      />
+    );
   }
   return <FeedForm entity={entity} record={recordQuery.data} feeds={feedsQuery.items} />;
 }
@@ -42,7 +49,14 @@ function FeedForm({ entity, record, feeds }) {
   }
 
   return (
-    <FormScreen title={TITLE} subtitle={getName(record)} form={form} submitLabel="Follow" submitIcon="rss" onSubmit={submitFeed}>
+    <FormScreen
+      title={TITLE}
+      subtitle={getName(record)}
+      form={form}
+      submitLabel="Follow"
+      submitIcon="rss"
+      onSubmit={submitFeed}
+    >
       {links.length > 0 ? (
         <Field label="From their details">
           <RowGroup>
@@ -53,7 +67,9 @@ function FeedForm({ entity, record, feeds }) {
                 title={formatLink(link)}
                 subtitle={NETWORKS[link.network].label}
                 checked={link.url === url}
-                onPress={() => form.setValue('url', link.url, { shouldDirty: true, shouldValidate: true })}
+                onPress={() =>
+                  form.setValue('url', link.url, { shouldDirty: true, shouldValidate: true })
+                }
               />
             ))}
           </RowGroup>

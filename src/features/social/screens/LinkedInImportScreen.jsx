@@ -23,7 +23,10 @@ export function LinkedInImportScreen({ navigation, route }) {
     if (!navigation.isFocused()) {
       showToast(
         settledRun.errorMessage
-          ? { tone: 'danger', message: 'The LinkedIn import stopped. Import the file again to finish it.' }
+          ? {
+              tone: 'danger',
+              message: 'The LinkedIn import stopped. Import the file again to finish it.',
+            }
           : { message: 'LinkedIn import finished' },
       );
     }
@@ -35,5 +38,12 @@ export function LinkedInImportScreen({ navigation, route }) {
   if (review) {
     return <ConnectionReview review={review} onImport={startImport} />;
   }
-  return <ExportInstructions isUploading={isUploading} errorMessage={errorMessage} onChooseFile={uploadExport} onCancel={cancelUpload} />;
+  return (
+    <ExportInstructions
+      isUploading={isUploading}
+      errorMessage={errorMessage}
+      onChooseFile={uploadExport}
+      onCancel={cancelUpload}
+    />
+  );
 }

@@ -29,7 +29,9 @@ export function ProfileEditorScreen({ route }) {
 
   return (
     <RecordLoader entity={entity} id={id} title={title} noun={RELATION_KINDS[entity].noun}>
-      {(record) => <ProfileForm title={title} entity={entity} record={record} profileKey={profileKey} />}
+      {(record) => (
+        <ProfileForm title={title} entity={entity} record={record} profileKey={profileKey} />
+      )}
     </RecordLoader>
   );
 }

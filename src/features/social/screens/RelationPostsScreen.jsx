@@ -1,5 +1,12 @@
 import { OfflineBanner, PagedList, RecordFallback } from '../../../components';
-import { EmptyState, Header, RowGroup, Screen, Section, SectionHeader } from '../../../design-system';
+import {
+  EmptyState,
+  Header,
+  RowGroup,
+  Screen,
+  Section,
+  SectionHeader,
+} from '../../../design-system';
 import { useRecord, useWorkspace } from '../../../sync';
 import { FeedRow } from '../feeds/FeedRow';
 import { PostCard } from '../feeds/PostCard';
@@ -16,7 +23,9 @@ export function RelationPostsScreen({ navigation, route }) {
   const recordQuery = useRecord(entity, id);
   const { items: feeds } = useFeeds({ relationIds: [id] });
   const postsQuery = usePosts({ relationIds: [id] });
-  const openEditor = isEnabled ? () => navigation.navigate('FeedEditor', { entity, id }) : undefined;
+  const openEditor = isEnabled
+    ? () => navigation.navigate('FeedEditor', { entity, id })
+    : undefined;
 
   if (!recordQuery.data) {
     return <RecordFallback entity={entity} noun={noun} title={TITLE} query={recordQuery} />;
@@ -32,7 +41,12 @@ export function RelationPostsScreen({ navigation, route }) {
           <>
             <OfflineBanner />
             {feeds.length > 0 ? (
-              <Section title="Feeds" actionLabel="Add" actionAccessibilityLabel="Follow a feed" onAction={openEditor}>
+              <Section
+                title="Feeds"
+                actionLabel="Add"
+                actionAccessibilityLabel="Follow a feed"
+                onAction={openEditor}
+              >
                 <RowGroup>
                   {feeds.map((feed) => (
                     <FeedRow key={feed.id} feed={feed} />
@@ -48,7 +62,11 @@ export function RelationPostsScreen({ navigation, route }) {
           <EmptyState
             icon="newspaper-variant-outline"
             title="No posts yet"
-            message={feeds.length > 0 ? 'New posts appear here by themselves.' : 'Follow a feed to read their news here.'}
+            message={
+              feeds.length > 0
+                ? 'New posts appear here by themselves.'
+                : 'Follow a feed to read their news here.'
+            }
             actionLabel="Follow a feed"
             actionIcon="rss"
             onAction={feeds.length === 0 ? openEditor : undefined}

@@ -80,8 +80,15 @@ export function SharedLinkScreen({ navigation, route }) {
     }
     return (
       <>
-        {hasContacts ? null : <Banner message="Your relations are still downloading, so a match may be missing." />}
-        <RelationSection title="Is it one of these?" relations={namesakes} actionLabel="Attach" onPress={attachLink} />
+        {hasContacts ? null : (
+          <Banner message="Your relations are still downloading, so a match may be missing." />
+        )}
+        <RelationSection
+          title="Is it one of these?"
+          relations={namesakes}
+          actionLabel="Attach"
+          onPress={attachLink}
+        />
         <NewLinkSections link={link} name={name} navigation={navigation} onPick={setPickedEntity} />
       </>
     );
@@ -118,7 +125,11 @@ function RelationSection({ title, relations, actionLabel, onPress }) {
   function renderRelation(relation) {
     const { entity, record } = relation;
     const rowProps = {
-      trailing: actionLabel ? <Text variant="captionStrong" color="primary">{actionLabel}</Text> : null,
+      trailing: actionLabel ? (
+        <Text variant="captionStrong" color="primary">
+          {actionLabel}
+        </Text>
+      ) : null,
       onPress: () => onPress(relation),
     };
     return entity === 'contacts' ? (
@@ -161,13 +172,21 @@ function NewLinkSections({ link, name, navigation, onPick }) {
   return (isOrganizationLink(link) ? sections.reverse() : sections).map((section) => (
     <Section key={section.entity} title={section.title}>
       <RowGroup>
-        <ListRow icon="link-variant" tone="primary" title={section.attachLabel} showChevron onPress={() => onPick(section.entity)} />
+        <ListRow
+          icon="link-variant"
+          tone="primary"
+          title={section.attachLabel}
+          showChevron
+          onPress={() => onPick(section.entity)}
+        />
         <ListRow
           icon={section.icon}
           tone="primary"
           title={section.createLabel}
           showChevron
-          onPress={() => navigation.replace(section.editorRoute, { initialValues: section.initialValues })}
+          onPress={() =>
+            navigation.replace(section.editorRoute, { initialValues: section.initialValues })
+          }
         />
       </RowGroup>
     </Section>

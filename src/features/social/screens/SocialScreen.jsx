@@ -42,7 +42,12 @@ export function SocialScreen({ navigation }) {
         title="Social"
         actions={
           <>
-            <IconButton icon="rss" label="Followed feeds" badgeCount={failingCount} onPress={openFeeds} />
+            <IconButton
+              icon="rss"
+              label="Followed feeds"
+              badgeCount={failingCount}
+              onPress={openFeeds}
+            />
             <IconButton icon="plus" label="Add to Social" onPress={addMenu.open} />
           </>
         }
@@ -96,9 +101,24 @@ export function SocialScreen({ navigation }) {
         title="Add"
         onClose={addMenu.close}
         actions={[
-          { label: 'Import from LinkedIn', description: 'Your connections and their job changes', icon: 'linkedin', onPress: openImport },
-          { label: 'Add from copied link', description: 'A profile that you copied in another app', icon: 'link-variant-plus', onPress: openCopiedLink },
-          isEnabled && { label: 'Follow a feed', description: 'News and posts of a relation', icon: 'rss', onPress: followSheet.open },
+          {
+            label: 'Import from LinkedIn',
+            description: 'Your connections and their job changes',
+            icon: 'linkedin',
+            onPress: openImport,
+          },
+          {
+            label: 'Add from copied link',
+            description: 'A profile that you copied in another app',
+            icon: 'link-variant-plus',
+            onPress: openCopiedLink,
+          },
+          isEnabled && {
+            label: 'Follow a feed',
+            description: 'News and posts of a relation',
+            icon: 'rss',
+            onPress: followSheet.open,
+          },
         ]}
       />
       <FollowSheet visible={followSheet.isOpen} onClose={followSheet.close} />
