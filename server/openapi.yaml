@@ -6756,6 +6756,10 @@ components:
             startDate:
               type: string
               format: date
+        suggestionId:
+          type: string
+          format: uuid
+          description: The job suggestion to accept.
         moveEmailToOther:
           type: boolean
           x-go-type-skip-optional-pointer: true
