@@ -11,10 +11,12 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/sync/errgroup"
 
 	"entente/server/internal/app"
 	"entente/server/internal/config"
 	"entente/server/internal/database"
+	"entente/server/internal/httpserver"
 	"entente/server/internal/geocode"
 )
 
@@ -45,14 +47,22 @@ func runServe(ctx context.Context, arguments []string) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, application.Close()) }()
-	return serveUntilDone(ctx, settings.ListenAddress, application.Handler)
+
+	listeners, listenerContext := errgroup.WithContext(ctx)
+	listeners.Go(func() error { return serveUntilDone(listenerContext, settings.ListenAddress, application.Handler) })
+	if settings.MetricsListenAddress != "" {
+		listeners.Go(func() error {
+			return serveUntilDone(listenerContext, settings.MetricsListenAddress, httpserver.NewMetricsHandler())
+		})
+	}
+	return listeners.Wait()
 }
 
 // serveUntilDone lets the requests in progress finish once ctx is done.
 func serveUntilDone(ctx context.Context, address string, handler http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+		return fmt.Errorf("listen on %s: %w", address, err)
 	}
 	server := &http.Server{
 		Handler:           handler,

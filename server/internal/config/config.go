@@ -32,6 +32,8 @@ type Config struct {
 	StorageURL    string `env:"STORAGE_URL,required"`
 	MailFrom      string `env:"MAIL_FROM,required"`
 	SMTPURL       string `env:"SMTP_URL,required"`
+	// MetricsListenAddress is empty when Prometheus metrics are not served.
+	MetricsListenAddress string `env:"METRICS_LISTEN_ADDRESS"`
 	// IMAPCACertificates is the content of a PEM file with extra roots for private IMAP servers.
 	IMAPCACertificates string `env:"IMAP_CA_FILE,file"`
 

@@ -45,7 +45,7 @@ func New(dependencies Dependencies) (http.Handler, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 
-	engine.Use(abortTruncatedResponse, logRequest, recoverFromPanic, setSecurityHeaders)
+	engine.Use(abortTruncatedResponse, logRequest, measureRequest, recoverFromPanic, setSecurityHeaders)
 	if origins := dependencies.Config.CORSAllowedOrigins; len(origins) > 0 {
 		corsConfig := newCORSConfig(origins)
 		if err := corsConfig.Validate(); err != nil {
