@@ -43,7 +43,7 @@ test('a saved query counts its matches and exports them', async ({ page, api }) 
   await page.getByRole('textbox', { name: 'Name' }).fill('Delft');
   await getButton(page, 'Add a condition').click();
   await page.getByRole('radio', { name: 'City', exact: true }).click();
-  await page.getByRole('textbox', { name: 'City' }).fill('delft');
+  await page.getByRole('textbox', { name: 'Text' }).fill('delft');
   await expect(getButton(page, 'Show 1 contact')).toBeVisible();
   await getButton(page, 'Save').click();
   await getButton(page, 'Export').click();

@@ -109,7 +109,7 @@ func (s *Service) runJob(ctx context.Context, run *job.Run, payload jobPayload) 
 	sheet.Rows = reportProgress(ctx, run, sheet.Rows, payload.RowCount)
 
 	fileName := BuildFileName(payload.Name, string(payload.Format))
-	run.SetResult(fileName+" is ready to share.", map[string]any{"rowCount": payload.RowCount})
+	run.SetResult("Ready to open or share", map[string]any{"rowCount": payload.RowCount})
 	if payload.Format == api.ExportRequestFormatVcf {
 		return run.SaveFile(ctx, fileName, vcard.MIMEType, func(output io.Writer) error { return writeCards(output, sheet) })
 	}

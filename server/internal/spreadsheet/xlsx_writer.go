@@ -103,7 +103,7 @@ func startSheet(workbook *excelize.File, sheet Sheet, sampleRows [][]string) (*e
 		return nil, nil, err
 	}
 	headerStyleID, err := workbook.NewStyle(&excelize.Style{
-		Font:      &excelize.Font{Bold: true, Color: "FFFFFF"},
+		Font:      &excelize.Font{Family: "Calibri", Size: 11, Bold: true, Color: "FFFFFF"},
 		Fill:      excelize.Fill{Type: "pattern", Pattern: 1, Color: []string{"6430D8"}},
 		Alignment: &excelize.Alignment{Vertical: "center"},
 	})

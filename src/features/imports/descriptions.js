@@ -79,11 +79,15 @@ export function listAnswerOptions({ option, value }) {
   const [, whole, separator, fraction] = value.match(/(\d+)([.,])(\d+)/);
   const [decimalValue, groupingValue] = separator === '.' ? ['point', 'comma'] : ['comma', 'point'];
   return [
-    { value: groupingValue, label: whole + fraction, description: 'It separates thousands' },
+    {
+      value: groupingValue,
+      label: whole + fraction,
+      description: `The ${decimalValue} separates thousands`,
+    },
     {
       value: decimalValue,
-      label: `${whole} and ${fraction} thousandths`,
-      description: 'Decimals follow it',
+      label: `At least ${whole}, under ${Number(whole) + 1}`,
+      description: `The ${decimalValue} starts the decimals`,
     },
   ];
 }

@@ -42,7 +42,7 @@ export const LINK_KINDS = {
     title: 'Live link',
     icon: 'table-refresh',
     tone: 'success',
-    headline: 'A spreadsheet that stays up to date',
+    headline: 'A spreadsheet that keeps up',
     explanation:
       'Your spreadsheet fetches the current results of this query each time you refresh it.',
     warning:

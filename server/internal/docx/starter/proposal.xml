@@ -8,34 +8,34 @@
     <w:p><w:r><w:t>We are pleased to make {{organization}} the following offer, valid until {{validUntil|further notice}}.</w:t></w:r></w:p>
     <w:tbl>
       <w:tblPr><w:tblW w:w="9070" w:type="dxa"/><w:tblBorders><w:insideH w:val="single" w:sz="4" w:space="0" w:color="E6E1F2"/></w:tblBorders><w:tblLayout w:type="fixed"/><w:tblCellMar><w:left w:w="100" w:type="dxa"/><w:right w:w="100" w:type="dxa"/></w:tblCellMar></w:tblPr>
-      <w:tblGrid><w:gridCol w:w="4270"/><w:gridCol w:w="1200"/><w:gridCol w:w="1800"/><w:gridCol w:w="1800"/></w:tblGrid>
+      <w:tblGrid><w:gridCol w:w="3970"/><w:gridCol w:w="1500"/><w:gridCol w:w="1800"/><w:gridCol w:w="1800"/></w:tblGrid>
       <w:tr><w:trPr><w:tblHeader/></w:trPr>
-        <w:tc><w:tcPr><w:tcW w:w="4270" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Description</w:t></w:r></w:p></w:tc>
-        <w:tc><w:tcPr><w:tcW w:w="1200" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Quantity</w:t></w:r></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="3970" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Description</w:t></w:r></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="1500" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Quantity</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Unit price</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Amount</w:t></w:r></w:p></w:tc>
       </w:tr>
       <w:tr>
-        <w:tc><w:tcPr><w:tcW w:w="4270" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr><w:r><w:t>{{lineDescription}}</w:t></w:r></w:p></w:tc>
-        <w:tc><w:tcPr><w:tcW w:w="1200" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{lineQuantity}}</w:t></w:r></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="3970" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr><w:r><w:t>{{lineDescription}}</w:t></w:r></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="1500" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{lineQuantity}}</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{lineUnitPrice}}</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{lineTotal}}</w:t></w:r></w:p></w:tc>
       </w:tr>
       <w:tr>
-        <w:tc><w:tcPr><w:tcW w:w="4270" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
-        <w:tc><w:tcPr><w:tcW w:w="1200" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="3970" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="1500" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>Subtotal</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{subtotal}}</w:t></w:r></w:p></w:tc>
       </w:tr>
       <w:tr>
-        <w:tc><w:tcPr><w:tcW w:w="4270" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
-        <w:tc><w:tcPr><w:tcW w:w="1200" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="3970" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="1500" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>Tax</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:t>{{taxTotal}}</w:t></w:r></w:p></w:tc>
       </w:tr>
       <w:tr>
-        <w:tc><w:tcPr><w:tcW w:w="4270" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
-        <w:tc><w:tcPr><w:tcW w:w="1200" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="3970" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Cell"/></w:pPr></w:p></w:tc>
+        <w:tc><w:tcPr><w:tcW w:w="1500" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>Total</w:t></w:r></w:p></w:tc>
         <w:tc><w:tcPr><w:tcW w:w="1800" w:type="dxa"/><w:shd w:val="clear" w:color="auto" w:fill="EFE9FC"/></w:tcPr><w:p><w:pPr><w:pStyle w:val="Amount"/></w:pPr><w:r><w:rPr><w:b/></w:rPr><w:t>{{total}}</w:t></w:r></w:p></w:tc>
       </w:tr>

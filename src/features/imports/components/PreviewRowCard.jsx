@@ -30,7 +30,7 @@ export function PreviewRowCard({ row, fields }) {
             <Text variant="caption" color="textTertiary" style={styles.label}>
               {label}
             </Text>
-            <Text variant="caption" numberOfLines={2} style={styles.fill}>
+            <Text variant="caption" numberOfLines={text.includes(' ') ? 2 : 1} style={styles.fill}>
               {text}
             </Text>
           </Inline>
@@ -40,4 +40,4 @@ export function PreviewRowCard({ row, fields }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, label: { width: '32%' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, label: { width: '28%' } });

@@ -1,4 +1,4 @@
-import { ListRow, RowGroup, Section, Text } from '../../../design-system';
+import { ListRow, RowGroup, Section, Stack, Text } from '../../../design-system';
 import { formatCount, formatNumber } from '../../../utils/format';
 
 const MAX_LISTED_ERRORS = 50;
@@ -11,24 +11,26 @@ export function SkippedRowsSection({ title, errors, skippedCount, children }) {
   }
   return (
     <Section title={title}>
-      {children}
-      <RowGroup>
-        {listedErrors.map(({ row, reason }) => (
-          <ListRow
-            key={row}
-            icon="debug-step-over"
-            tone="warning"
-            title={`Row ${row}`}
-            subtitle={reason}
-            subtitleLines={4}
-          />
-        ))}
-      </RowGroup>
-      {skippedCount > listedErrors.length ? (
-        <Text variant="caption" color="textSecondary" align="center">
-          and {formatNumber(skippedCount - listedErrors.length)} more
-        </Text>
-      ) : null}
+      <Stack gap="sm">
+        {children}
+        <RowGroup>
+          {listedErrors.map(({ row, reason }) => (
+            <ListRow
+              key={row}
+              icon="debug-step-over"
+              tone="warning"
+              title={`Row ${row}`}
+              subtitle={reason}
+              subtitleLines={4}
+            />
+          ))}
+        </RowGroup>
+        {skippedCount > listedErrors.length ? (
+          <Text variant="caption" color="textSecondary" align="center">
+            and {formatNumber(skippedCount - listedErrors.length)} more
+          </Text>
+        ) : null}
+      </Stack>
     </Section>
   );
 }

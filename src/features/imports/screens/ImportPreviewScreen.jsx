@@ -13,6 +13,7 @@ import {
   ScreenScrollView,
   Section,
   SkeletonList,
+  Stack,
   Text,
 } from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
@@ -89,9 +90,11 @@ export function ImportPreviewScreen({ navigation, route }) {
               : 'As it will be saved'
           }
         >
-          {preview.rows.map((row) => (
-            <PreviewRowCard key={row.row} row={row} fields={preview.fields} />
-          ))}
+          <Stack gap="sm">
+            {preview.rows.map((row) => (
+              <PreviewRowCard key={row.row} row={row} fields={preview.fields} />
+            ))}
+          </Stack>
         </Section>
         {query.data.rowCount > preview.rows.length ? (
           <SkippedRowsSection

@@ -97,8 +97,8 @@ function StartCard({ entity, onPickFile }) {
             Bring in your {entity ? RECORD_KINDS[entity].entity : 'relations and sales'}
           </Text>
           <Text color="textSecondary">
-            You see what will change before anything is saved. What you already have is updated, not
-            doubled.
+            You see what will change before anything is saved. What you already have is updated,
+            never duplicated.
           </Text>
         </Stack>
         <Inline wrap gap="xs">

@@ -28,57 +28,59 @@ export function LinkInstructions({ url, programs }) {
 
   return (
     <Section title="Set it up">
-      <SegmentedControl
-        label="Program"
-        options={programs.map(({ name }, index) => ({ value: index, label: name }))}
-        value={programIndex}
-        onChange={setProgramIndex}
-      />
-      <Card>
-        <Stack gap="md">
-          <View style={styles.address}>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} selectable>
-              {address}
-            </Text>
-          </View>
-          <Inline>
-            <Button
-              title="Copy"
-              icon="content-copy"
-              size="small"
-              onPress={copyAddress}
-              style={styles.fill}
-            />
-            <Button
-              title="Share"
-              icon="share-variant-outline"
-              size="small"
-              variant="secondary"
-              onPress={() => share.shareText(address).catch(showErrorToast)}
-              style={styles.fill}
-            />
-          </Inline>
-          {openLabel ? (
-            <Button
-              title={openLabel}
-              icon="open-in-new"
-              size="small"
-              variant="secondary"
-              onPress={() => openUrl(address)}
-            />
-          ) : null}
-          {steps.map((step, index) => (
-            <Inline key={step} gap="md" align="flex-start">
-              <View style={styles.stepNumber}>
-                <Text variant="badge" color="primary">
-                  {index + 1}
-                </Text>
-              </View>
-              <Text style={styles.fill}>{step}</Text>
+      <Stack gap="sm">
+        <SegmentedControl
+          label="Program"
+          options={programs.map(({ name }, index) => ({ value: index, label: name }))}
+          value={programIndex}
+          onChange={setProgramIndex}
+        />
+        <Card>
+          <Stack gap="md">
+            <View style={styles.address}>
+              <Text variant="caption" color="textSecondary" numberOfLines={1} selectable>
+                {address}
+              </Text>
+            </View>
+            <Inline>
+              <Button
+                title="Copy"
+                icon="content-copy"
+                size="small"
+                onPress={copyAddress}
+                style={styles.fill}
+              />
+              <Button
+                title="Share"
+                icon="share-variant-outline"
+                size="small"
+                variant="secondary"
+                onPress={() => share.shareText(address).catch(showErrorToast)}
+                style={styles.fill}
+              />
             </Inline>
-          ))}
-        </Stack>
-      </Card>
+            {openLabel ? (
+              <Button
+                title={openLabel}
+                icon="open-in-new"
+                size="small"
+                variant="secondary"
+                onPress={() => openUrl(address)}
+              />
+            ) : null}
+            {steps.map((step, index) => (
+              <Inline key={step} gap="md" align="flex-start">
+                <View style={styles.stepNumber}>
+                  <Text variant="badge" color="primary">
+                    {index + 1}
+                  </Text>
+                </View>
+                <Text style={styles.fill}>{step}</Text>
+              </Inline>
+            ))}
+          </Stack>
+        </Card>
+      </Stack>
     </Section>
   );
 }

@@ -45,7 +45,7 @@ export function IntegrationsScreen({ navigation }) {
               icon="email-sync-outline"
               tone="primary"
               title="Outlook, Gmail and others"
-              subtitle="File mail by Bcc, or connect your mailbox"
+              subtitle="File mail by Bcc or from a mailbox"
               onPress={() => navigation.navigate('MailSettings')}
             />
           </RowGroup>
@@ -56,7 +56,7 @@ export function IntegrationsScreen({ navigation }) {
               icon="calendar-sync-outline"
               tone="primary"
               title="Calendar feed"
-              subtitle="See your planner in your own calendar"
+              subtitle="Your planner in any calendar"
               trailing={links ? <StatusBadge isOn={hasLink(null)} /> : null}
               onPress={() => navigation.navigate('LiveLink')}
             />
@@ -75,7 +75,7 @@ export function IntegrationsScreen({ navigation }) {
               icon="table-refresh"
               tone="success"
               title="Live links"
-              subtitle="Let Excel refresh a query by itself"
+              subtitle="Queries that Excel refreshes"
               trailing={
                 links ? (
                   <StatusBadge isOn={linkedQueryCount > 0} onLabel={`${linkedQueryCount} on`} />

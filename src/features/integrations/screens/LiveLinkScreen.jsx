@@ -59,7 +59,6 @@ export function LiveLinkScreen({ route }) {
         <>
           <OfflineBanner />
           <LinkSummary kind={kind} link={link} />
-          {link ? <LinkInstructions url={link.url} programs={kind.programs} /> : null}
           <Banner
             tone={link ? 'warning' : 'info'}
             icon="lock-outline"
@@ -69,6 +68,7 @@ export function LiveLinkScreen({ route }) {
                 : 'You get a private address, and can turn it off again at any time.'
             }
           />
+          {link ? <LinkInstructions url={link.url} programs={kind.programs} /> : null}
         </>
       );
     }

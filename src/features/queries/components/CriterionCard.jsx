@@ -72,7 +72,7 @@ export function CriterionCard({ entity, draft, error, onChange, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 6, paddingRight: 2 },
-  title: { flex: 1, rowGap: 0 },
-  value: { paddingRight: 12, paddingBottom: 8 },
+  card: { paddingVertical: 8, paddingRight: 2 },
+  title: { flex: 1, rowGap: 0, paddingVertical: 2 },
+  value: { marginRight: 12, marginBottom: 8 },
 });

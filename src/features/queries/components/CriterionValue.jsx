@@ -17,13 +17,20 @@ const BOOLEAN_OPTIONS = [
   { value: true, label: 'Yes' },
   { value: false, label: 'No' },
 ];
+const CHOICE_LABELS = {
+  labels: 'Labels',
+  users: 'Colleagues',
+  countries: 'Countries',
+  currencies: 'Currencies',
+  stages: 'Stages',
+};
 const RANGE_LABELS = ['From', 'To'];
 
 /** The control for the value of a criterion; `input` comes from its operator. */
 export function CriterionValue({ field, input, value, onChange }) {
   const optionsBySource = useChoiceOptions();
   const textProps = {
-    label: field.label,
+    label: 'Text',
     value,
     maxLength: 200,
     autoCorrect: false,
@@ -36,9 +43,16 @@ export function CriterionValue({ field, input, value, onChange }) {
     case 'text':
       return <TextField {...textProps} />;
     case 'textList':
-      return <TextField {...textProps} maxLength={2000} hint="Put a comma between the values." />;
+      return (
+        <TextField
+          {...textProps}
+          label="Values"
+          maxLength={2000}
+          hint="Put a comma between the values."
+        />
+      );
     case 'number':
-      return <TextField {...textProps} inputMode="decimal" />;
+      return <TextField {...textProps} label="Number" inputMode="decimal" />;
     case 'days':
       return <TextField {...textProps} label="Days" inputMode="numeric" />;
     case 'boolean':
@@ -59,7 +73,7 @@ export function CriterionValue({ field, input, value, onChange }) {
     case 'choices':
       return (
         <OptionField
-          label={field.label}
+          label={CHOICE_LABELS[field.source]}
           options={optionsBySource[field.source]}
           value={value}
           multiple

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner, PagedList, UnsyncedMarker } from '../../../components';
 import {
-  Badge,
   EmptyState,
   FloatingButton,
   Header,
@@ -32,7 +31,11 @@ export function QueriesScreen({ navigation }) {
         trailing={
           <>
             <UnsyncedMarker id={saved.id} />
-            {saved.shared && saved.ownerId === user.id ? <Badge label="Shared" /> : null}
+            {saved.shared && saved.ownerId === user.id ? (
+              <View accessible role="img" aria-label="Shared">
+                <Icon name="account-multiple-outline" size={18} color="textTertiary" />
+              </View>
+            ) : null}
           </>
         }
         showChevron

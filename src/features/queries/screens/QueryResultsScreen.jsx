@@ -63,14 +63,14 @@ function QueryResults({ query, name, selection }) {
 
   return (
     <Screen>
-      <Header title={name} actions={query ? <QueryButtons query={query} /> : null} />
+      <Header title="Results" actions={query ? <QueryButtons query={query} /> : null} />
       <ResultList
         entity={selection.entity}
         results={results}
         header={
           <>
             <OfflineBanner />
-            <ResultSummary selection={selection} totalCount={totalCount} />
+            <ResultSummary name={name} selection={selection} totalCount={totalCount} />
           </>
         }
       />
@@ -108,7 +108,7 @@ function QueryResults({ query, name, selection }) {
   );
 }
 
-function ResultSummary({ selection, totalCount }) {
+function ResultSummary({ name, selection, totalCount }) {
   const { icon, tone, noun, title } = RECORD_KINDS[selection.entity];
   const descriptions = useCriteriaDescriptions(selection);
 
@@ -116,10 +116,15 @@ function ResultSummary({ selection, totalCount }) {
     <Card>
       <Stack gap="md">
         <Inline gap="md">
-          <IconTile icon={icon} tone={tone} />
-          <Text variant="figure" style={styles.fill}>
-            {totalCount === undefined ? title : formatCount(totalCount, noun)}
-          </Text>
+          <IconTile icon={icon} tone={tone} size={48} />
+          <Stack gap="xxs" style={styles.fill}>
+            <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text color="textSecondary">
+              {totalCount === undefined ? title : formatCount(totalCount, noun)}
+            </Text>
+          </Stack>
         </Inline>
         {descriptions.length > 0 ? (
           <Inline wrap gap="xs">

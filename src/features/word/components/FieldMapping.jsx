@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
-  Badge,
   Banner,
   ListRow,
   RowGroup,
@@ -37,14 +35,9 @@ export function FieldMapping({ fieldNames, mapping, onChange }) {
       <ListRow
         key={name}
         title={name}
-        trailing={
-          <Badge
-            label={label ?? 'Choose'}
-            tone={label ? 'primary' : 'warning'}
-            icon={label ? undefined : 'alert-circle-outline'}
-            style={styles.badge}
-          />
-        }
+        subtitle={label ?? 'Not known. Choose what fills it.'}
+        icon={label ? 'check' : 'help'}
+        tone={label ? 'success' : 'warning'}
         showChevron={Boolean(onChange)}
         onPress={onChange && (() => setOpenName(name))}
       />
@@ -88,5 +81,3 @@ export function FieldMapping({ fieldNames, mapping, onChange }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '55%', alignSelf: 'center' } });

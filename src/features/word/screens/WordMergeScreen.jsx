@@ -19,7 +19,7 @@ import { formatCount } from '../../../utils/format';
 import { useQueryCount } from '../../queries';
 import { AddTemplateSheet } from '../components/AddTemplateSheet';
 import { useWordTemplates } from '../queries';
-import { countUnmappedFields, describeTemplate } from '../rules';
+import { countUnmappedFields, describeTemplate, findDefaultTemplate } from '../rules';
 import { useTemplateUpload } from '../useTemplateUpload';
 
 const MAX_DOCUMENT_COUNT = 500;
@@ -32,7 +32,9 @@ export function WordMergeScreen({ navigation, route }) {
   const addSheet = useDisclosure();
   const [chosenId, setChosenId] = useState(null);
   const upload = useTemplateUpload({ onSaved: ({ id }) => setChosenId(id) });
-  const template = query.data?.find(({ id }) => id === chosenId) ?? query.data?.[0];
+  const templates = query.data ?? [];
+  const template =
+    templates.find(({ id }) => id === chosenId) ?? findDefaultTemplate(templates, selection.entity);
 
   return (
     <Screen>
