@@ -13,7 +13,7 @@ export function ChartRow({ item, onPress, children }) {
   return (
     <ChartTarget item={item} onPress={onPress} style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.label}>
           {item.label}
         </Text>
         <Text variant="captionStrong">{item.valueLabel}</Text>

@@ -7,11 +7,6 @@ import { formatMoney } from '../../../utils/moneyFormat';
 import { useSaleActions } from '../hooks/useSaleActions';
 import { STAGE_DETAILS } from '../rules/stages';
 
-function describeProgress(sale) {
-  const { label } = STAGE_DETAILS[sale.stage];
-  return joinParts(label, sale.closedAt ? formatDayMonth(sale.closedAt) : `${sale.probability}%`);
-}
-
 /**
  * @param {object} props
  * @param {string} [props.figure] Replaces the sale's amount.
@@ -20,14 +15,15 @@ function describeProgress(sale) {
 export function SaleRow({ sale, figure, subtitle = sale.organizationName, ...rowProps }) {
   const styles = useStyles();
   const { openSale } = useSaleActions();
-  const { icon, tone } = STAGE_DETAILS[sale.stage];
+  const { icon, label, tone } = STAGE_DETAILS[sale.stage];
 
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={sale.title}
-      subtitle={subtitle}
+      titleLines={2}
+      subtitle={joinParts(subtitle, label)}
       trailing={
         <View style={styles.figures}>
           <Inline gap="xs">
@@ -37,7 +33,7 @@ export function SaleRow({ sale, figure, subtitle = sale.organizationName, ...row
             </Text>
           </Inline>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {describeProgress(sale)}
+            {sale.closedAt ? formatDayMonth(sale.closedAt) : `${sale.probability}%`}
           </Text>
         </View>
       }

@@ -20,8 +20,13 @@ export function getProposalBadge({ status, validUntil }, today) {
     : STATUS_BADGES[status];
 }
 
-export function formatProposalTitle({ number, version }) {
-  return number ? joinParts(`Proposal ${number}`, version > 1 && `v${version}`) : 'New proposal';
+/** Empty until the server has numbered the proposal. */
+export function formatProposalNumber({ number, version }) {
+  return joinParts(number, version > 1 && `v${version}`);
+}
+
+export function formatProposalTitle(proposal) {
+  return proposal.number ? `Proposal ${formatProposalNumber(proposal)}` : 'New proposal';
 }
 
 /** Returns the dates with which the "Mark as sent" sheet opens. */

@@ -24,7 +24,6 @@ import {
   Text,
   useDisclosure,
 } from '../../../design-system';
-import { Extensions } from '../../../extensions';
 import { useRecord, useRecordWriter } from '../../../sync';
 import { formatDate, joinParts } from '../../../utils/format';
 import { ProposalFooter } from '../components/proposal/ProposalFooter';
@@ -35,6 +34,7 @@ import { useToday } from '../hooks/useToday';
 import { useProposals, useSaleRow } from '../queries/saleDetail';
 import {
   buildAmountChange,
+  formatProposalNumber,
   formatProposalTitle,
   getProposalBadge,
   VALIDITY_DAYS,
@@ -67,7 +67,8 @@ function ProposalDetail({ proposal, sale }) {
   return (
     <Screen>
       <Header
-        title={formatProposalTitle(proposal)}
+        title="Proposal"
+        subtitle={formatProposalNumber(proposal)}
         actions={
           <HeaderActions
             proposal={proposal}
@@ -222,14 +223,7 @@ function HeaderActions({ proposal, versions, sale, pdf, isEditor }) {
             onPress: deleteDraft,
           },
         ]}
-      >
-        <Extensions
-          name="proposalMenuActions"
-          proposal={proposal}
-          sale={sale}
-          onClose={menu.close}
-        />
-      </ActionSheet>
+      />
     </>
   );
 }

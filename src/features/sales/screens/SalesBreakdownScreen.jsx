@@ -83,7 +83,8 @@ function BreakdownRow({ item: { sale, organizationName, value, currency } }) {
     <SaleRow
       sale={sale}
       figure={figure}
-      subtitle={joinParts(ownAmount !== figure && ownAmount, organizationName)}
+      subtitle={organizationName}
+      detail={ownAmount === figure ? null : `Full amount ${ownAmount}`}
     />
   );
 }

@@ -8,14 +8,15 @@ import { ChartCard } from '../components/reports/ChartCard';
 import { ReportScreen } from '../components/reports/ReportScreen';
 import { useReportScope } from '../hooks/useReportScope';
 import { useSalesMovement } from '../queries/reports';
+import { buildMovementTable, MOVEMENT_TITLES } from '../rules/reportTables';
 
 const STEPS = [
-  { key: 'opening', title: 'Open at the start', tone: 'neutral', isTotal: true },
-  { key: 'new', title: 'New', tone: 'info' },
-  { key: 'changed', title: 'Changed in amount', tone: 'warning' },
-  { key: 'won', title: 'Won', tone: 'success', leavesPipeline: true },
-  { key: 'lost', title: 'Lost', tone: 'danger', leavesPipeline: true },
-  { key: 'closing', title: 'Open at the end', tone: 'primary', isTotal: true },
+  { key: 'opening', tone: 'neutral', isTotal: true },
+  { key: 'new', tone: 'info' },
+  { key: 'changed', tone: 'warning' },
+  { key: 'won', tone: 'success', leavesPipeline: true },
+  { key: 'lost', tone: 'danger', leavesPipeline: true },
+  { key: 'closing', tone: 'primary', isTotal: true },
 ];
 
 function buildStep(step, movement) {
@@ -24,7 +25,7 @@ function buildStep(step, movement) {
   const sign = step.isTotal || value.eq(0) ? '' : value.gt(0) ? '+ ' : '− ';
   return {
     ...step,
-    label: joinParts(step.title, formatNumber(count)),
+    label: joinParts(MOVEMENT_TITLES[step.key], formatNumber(count)),
     value: value.toNumber(),
     valueLabel: sign + formatMoney(value.abs(), movement.currency, { showsMinorUnit: true }),
   };
@@ -39,7 +40,12 @@ export function SalesMovementScreen({ route }) {
   const query = useSalesMovement(scope.params, { skip: scope.isLoading });
 
   return (
-    <ReportScreen title="Pipeline movement" scope={scope} query={query}>
+    <ReportScreen
+      title="Pipeline movement"
+      scope={scope}
+      query={query}
+      buildTable={buildMovementTable}
+    >
       {({ movements }) => (
         <>
           {movements.map((movement, index) => (
@@ -71,7 +77,10 @@ function MovementCard({ title, movement, scope }) {
       <WaterfallChart
         steps={STEPS.map((step) => buildStep(step, movement))}
         onPressStep={(step) =>
-          scope.openBreakdown(step.title, { figure: step.key, currency: movement.currency })
+          scope.openBreakdown(MOVEMENT_TITLES[step.key], {
+            figure: step.key,
+            currency: movement.currency,
+          })
         }
       />
     </ChartCard>

@@ -13,6 +13,7 @@ import {
   useDisclosure,
 } from '../../../design-system';
 import { useHasPulled, useRefresh } from '../../../sync';
+import { useExport } from '../../exports';
 import { ListView } from '../components/list/ListView';
 import { MonitorView } from '../components/list/MonitorView';
 import { NoSalesState } from '../components/NoSalesState';
@@ -98,6 +99,8 @@ export function SalesScreen({ navigation, route }) {
 
 function SalesMenu({ menu, ownerId, navigation }) {
   const { canManage, isAdmin } = useSalesPermissions();
+  const openExport = useExport();
+  const criteria = ownerId ? [{ field: 'ownerId', op: 'in', value: [ownerId] }] : [];
   const createAction = (label, icon, routeName, params) => ({
     label,
     icon,
@@ -112,6 +115,11 @@ function SalesMenu({ menu, ownerId, navigation }) {
       actions={[
         createAction('Statistics', 'chart-box-outline', 'SalesStatistics', { ownerId }),
         createAction('Pipeline movement', 'chart-waterfall', 'SalesMovement', { ownerId }),
+        {
+          label: 'Export sales',
+          icon: 'tray-arrow-up',
+          onPress: () => openExport({ name: 'Sales', selection: { entity: 'sale', criteria } }),
+        },
         createAction('Products', 'package-variant-closed', 'Products'),
         canManage && createAction('Targets', 'bullseye-arrow', 'SalesTargets'),
         canManage && createAction('Exchange rates', 'swap-horizontal', 'ExchangeRates'),

@@ -13,6 +13,7 @@ import {
 import { UnconvertedSection } from '../components/reports/UnconvertedSection';
 import { useReportScope } from '../hooks/useReportScope';
 import { useSalesStatistics } from '../queries/reports';
+import { buildStatisticsTable } from '../rules/reportTables';
 
 export function SalesStatisticsScreen({ route }) {
   const scope = useReportScope({
@@ -23,7 +24,12 @@ export function SalesStatisticsScreen({ route }) {
   const query = useSalesStatistics(scope.params, { skip: scope.isLoading });
 
   return (
-    <ReportScreen title="Sales statistics" scope={scope} query={query}>
+    <ReportScreen
+      title="Sales statistics"
+      scope={scope}
+      query={query}
+      buildTable={buildStatisticsTable}
+    >
       {(statistics) => (
         <>
           <ResultTiles result={statistics.result} currency={statistics.currency} scope={scope} />

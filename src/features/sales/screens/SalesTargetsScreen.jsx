@@ -70,6 +70,7 @@ function TargetList({ currency }) {
         leading={owner.leading}
         title={owner.label}
         subtitle={target ? formatMoney(target.amount, currency) : fallbackText}
+        subtitleLines={2}
         trailing={target ? <UnsyncedMarker id={target.id} /> : null}
         showChevron
         onPress={() => setEditedOwner(owner)}

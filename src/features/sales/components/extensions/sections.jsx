@@ -43,6 +43,7 @@ export function HomeSalesSection({ ownerId }) {
               icon={icon}
               tone={tone}
               title={sale.title}
+              titleLines={2}
               subtitle={describeSale(sale)}
               trailing={<Badge label={label} tone={tone} />}
               onPress={() => openSale(sale)}

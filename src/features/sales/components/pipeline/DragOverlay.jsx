@@ -7,7 +7,8 @@ import { TRAY_HEIGHT } from './dropTarget';
 import { PipelineCard } from './PipelineCard';
 
 // The card floats above the finger, so that it never covers the slot that it is dropped on.
-const CARD_OFFSET_Y = 156;
+const CARD_OFFSET_Y = 56;
+const MIN_CARD_BOTTOM = 104;
 
 /** The card under the finger, and a tray with every stage, so that no drag has to scroll. */
 export function DragOverlay({ drag, position, cardWidth, today }) {
@@ -17,7 +18,7 @@ export function DragOverlay({ drag, position, cardWidth, today }) {
   const cardStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: clamp(position.get().x - cardWidth / 2, 0, windowWidth - cardWidth) },
-      { translateY: Math.max(position.get().y - CARD_OFFSET_Y, 0) },
+      { translateY: Math.max(position.get().y - CARD_OFFSET_Y, MIN_CARD_BOTTOM) },
       { rotate: '-2deg' },
       { scale: 0.92 },
     ],
@@ -71,5 +72,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     gap: spacing.xs,
     borderRadius: radii.control,
   },
-  card: shadows.raised,
+  card: { position: 'absolute', left: 0, right: 0, bottom: 0, ...shadows.raised },
 }));

@@ -29,7 +29,7 @@ export function LineRow({ line, currency, ...rowProps }) {
       title={line.name}
       titleLines={2}
       subtitle={describeLine(line, currency)}
-      subtitleLines={2}
+      subtitleLines={3}
       trailing={
         <Text variant="bodyStrong">
           {formatExactMoney(calculateLineTotal(line, currency), currency)}

@@ -30,6 +30,7 @@ export function ProposalsTab({ sale }) {
             icon="file-document-outline"
             tone={badge.tone}
             title={formatProposalTitle(proposal)}
+            titleLines={2}
             subtitle={joinParts(
               formatMoney(proposal.subtotal, proposal.currency),
               proposal.sentAt && `Sent ${formatDayMonth(proposal.sentAt)}`,

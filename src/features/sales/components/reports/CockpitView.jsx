@@ -5,9 +5,11 @@ import { HorizontalBarChart } from '../../../../design-system/charts';
 import { formatNumber } from '../../../../utils/format';
 import { formatCompactMoney, formatMoney } from '../../../../utils/moneyFormat';
 import { formatSaleCount } from '../../formatSale';
+import { useReportExport } from '../../hooks/useReportExport';
 import { useReportScope } from '../../hooks/useReportScope';
 import { useSalesPermissions } from '../../hooks/useSalesPermissions';
 import { useSalesCockpit } from '../../queries/reports';
+import { buildCockpitTable } from '../../rules/reportTables';
 import { STAGE_DETAILS } from '../../rules/stages';
 import { OwnerChip } from '../FilterChips';
 import { ChartCard } from './ChartCard';
@@ -34,6 +36,7 @@ export function CockpitView({ ownerId, onOwnerChange }) {
     ownerId,
   });
   const query = useSalesCockpit(scope.params, { skip: scope.isLoading });
+  const exportReport = useReportExport('Sales cockpit', scope, buildCockpitTable);
 
   return (
     <>
@@ -50,7 +53,7 @@ export function CockpitView({ ownerId, onOwnerChange }) {
             <OverdueRow cockpit={cockpit} scope={scope} />
             <TargetsCard cockpit={cockpit} scope={scope} />
             <UnconvertedSection totals={listUnconvertedTotals(cockpit)} scope={scope} />
-            <ReportLinks ownerId={ownerId} />
+            <ReportLinks ownerId={ownerId} onExport={() => exportReport(cockpit)} />
           </>
         )}
       </ReportScrollView>
@@ -97,7 +100,7 @@ function OverdueRow({ cockpit: { currency, overdue }, scope }) {
   );
 }
 
-function ReportLinks({ ownerId }) {
+function ReportLinks({ ownerId, onExport }) {
   const navigation = useNavigation();
   const { canManage } = useSalesPermissions();
 
@@ -129,6 +132,12 @@ function ReportLinks({ ownerId }) {
           onPress={() => navigation.navigate('SalesTargets')}
         />
       ) : null}
+      <ListRow
+        icon="tray-arrow-up"
+        title="Export these figures"
+        subtitle="To Excel or CSV"
+        onPress={onExport}
+      />
     </RowGroup>
   );
 }

@@ -1,5 +1,13 @@
 import { OfflineBanner, PagedList } from '../../../../components';
-import { EmptyState, FloatingButton, Header, Screen, Stack, Text } from '../../../../design-system';
+import {
+  EmptyState,
+  FloatingButton,
+  Header,
+  Screen,
+  Stack,
+  Text,
+  useTheme,
+} from '../../../../design-system';
 import { useStoredRecords } from '../../queries/settings';
 
 /** The screen of a short list. `onAdd` is left out for a user who may only read it. */
@@ -13,6 +21,7 @@ export function SettingsListScreen({
   renderRow,
   children,
 }) {
+  const { spacing } = useTheme();
   const query = useStoredRecords(entity);
   const hasRecords = query.data?.length > 0;
 
@@ -27,7 +36,7 @@ export function SettingsListScreen({
           <Stack>
             <OfflineBanner />
             {hasRecords ? (
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color="textSecondary" style={{ marginBottom: spacing.xs }}>
                 {description}
               </Text>
             ) : null}
