@@ -8,8 +8,8 @@ const goBack = (page) => getButton(page, 'Back').click();
 async function openMail(page) {
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden({ timeout: 60_000 });
   await openLink(page, 'entente://mail');
+  await expect(page.getByText(/^Pilot results$|^No mail yet$/)).toBeVisible({ timeout: 60_000 });
 }
 
 async function openContact(page, api, name) {
@@ -19,7 +19,6 @@ async function openContact(page, api, name) {
 
 test('reading mail', async ({ page, api, capture }) => {
   await openMail(page);
-  await expect(getButton(page, /^Pilot results/)).toBeVisible();
   await capture('mail');
   await getButton(page, /northern fleet/).click();
   await expect(page.getByText('Docking dates.csv')).toBeVisible();
@@ -113,7 +112,6 @@ test.describe('in a new workspace', () => {
 
   test('no mail', async ({ page, capture }) => {
     await openMail(page);
-    await expect(page.getByText('No mail yet')).toBeVisible();
     await capture('mail-empty');
     await getButton(page, 'Connect').click();
     await expect(page.getByText('Connect an archive mailbox')).toBeVisible();

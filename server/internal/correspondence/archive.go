@@ -44,7 +44,7 @@ type Arrival struct {
 func (s *Service) Archive(ctx context.Context, arrival Arrival) (*Correspondence, error) {
 	content, err := mailparse.Redact(arrival.Message, arrival.Content, SecretAddressPattern)
 	if err != nil {
-		return nil, fmt.Errorf("redact mail: %w", err)
+		return nil, convertParseError(err)
 	}
 	item := buildItem(arrival)
 	existing, err := findDuplicate(s.store.Read(ctx), item.Fingerprint)

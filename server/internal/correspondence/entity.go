@@ -86,6 +86,11 @@ func validate(tx *record.Tx, change record.Change[Correspondence]) error {
 		}
 		item.Status = StatusReview
 	}
+	if change.Previous != nil && change.Previous.Status != StatusArchived && item.Status == StatusArchived {
+		if err := joinThread(tx, item); err != nil {
+			return err
+		}
+	}
 	item.CountsAsContact = item.Kind == KindPersonal && item.Status == StatusArchived && !item.IsDateMissing
 	item.SortKey = buildSortKey(item.SentAt)
 	if change.HasChanged("subject", "body") {

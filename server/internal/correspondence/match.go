@@ -163,6 +163,15 @@ func findRelatives(tx *record.Tx, item *Correspondence) ([]Correspondence, error
 	return relatives, nil
 }
 
+// joinThread moves a mail that a user has filed from review into the thread of its relatives.
+func joinThread(tx *record.Tx, item *Correspondence) error {
+	relatives, err := findRelatives(tx, item)
+	if len(relatives) > 0 {
+		item.ThreadID = relatives[0].ThreadID
+	}
+	return err
+}
+
 // findAnsweredMail returns the nearest ancestor of item that the workspace sent, or nil.
 func findAnsweredMail(item *Correspondence, relatives []Correspondence) *Correspondence {
 	for index, relative := range relatives {

@@ -109,3 +109,15 @@ func TestBounceOfUnknownMailFlagsNothing(t *testing.T) {
 	f.deliverAndPoll(imapconn.Inbox, mailtest.BuildDeliveryReport("forged@elsewhere", finnEmail, "failed", "5.1.1"))
 	assert.Empty(t, f.ListRecords("bounces"))
 }
+
+func TestReviewedMailJoinsItsThreadOnceFiled(t *testing.T) {
+	f := createFixture(t)
+	f.connectArchive()
+	root := f.Upload("/correspondence/archive", nil, "mail.eml", f.buildMailFrom(finnEmail, "1@kade")).GetObject()
+	reviewed := f.deliverAndPoll(imapconn.Inbox, f.buildMailFrom(finnEmail, "2@kade", "In-Reply-To: <1@kade>"))
+
+	actual := f.UpdateRecord("correspondence", reviewed, object{"contactId": f.finn.GetID()})
+
+	assert.NotEqual(t, root["threadId"], reviewed["threadId"])
+	assert.Equal(t, root["threadId"], actual["threadId"])
+}

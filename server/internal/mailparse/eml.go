@@ -15,25 +15,33 @@ import (
 const (
 	binaryContentType = "application/octet-stream"
 	maxHeaderBytes    = 256 << 10
-	maxMultipartDepth = 16
+	maxMultipartCount = 24
 )
 
-var mimeParser = enmime.NewParser(
-	enmime.MaxMIMEParts(maxPartCount),
-	enmime.MaxStoredPartErrors(10),
-	enmime.MultipartWOBoundaryAsSinglePart(true),
-	enmime.DisableCharacterDetection(true),
-	enmime.SetCustomParseMediaType(parseMediaType),
-)
-
-// parseMediaType reports a named text part as binary, because enmime transcodes every text part
-// to UTF-8 and an attached file must keep its bytes.
-func parseMediaType(value string) (string, map[string]string, []string, error) {
-	mediaType, parameters, invalidParameters, err := mediatype.Parse(value)
-	if strings.HasPrefix(mediaType, "text/") && parameters["name"] != "" {
-		mediaType = binaryContentType
+// newMIMEParser returns a parser for one message. It counts multiparts as their headers are read,
+// because every level of nesting makes enmime copy the content once more.
+func newMIMEParser() *enmime.Parser {
+	multipartCount := 0
+	parseMediaType := func(value string) (string, map[string]string, []string, error) {
+		mediaType, parameters, invalidParameters, err := mediatype.Parse(value)
+		if parameters["boundary"] != "" {
+			if multipartCount++; multipartCount > maxMultipartCount {
+				return "", nil, nil, ErrTooComplex
+			}
+		}
+		// enmime transcodes every text part to UTF-8, but an attached file must keep its bytes.
+		if strings.HasPrefix(mediaType, "text/") && parameters["name"] != "" {
+			mediaType = binaryContentType
+		}
+		return mediaType, parameters, invalidParameters, err
 	}
-	return mediaType, parameters, invalidParameters, err
+	return enmime.NewParser(
+		enmime.MaxMIMEParts(maxPartCount),
+		enmime.MaxStoredPartErrors(10),
+		enmime.MultipartWOBoundaryAsSinglePart(true),
+		enmime.DisableCharacterDetection(true),
+		enmime.SetCustomParseMediaType(parseMediaType),
+	)
 }
 
 // trimPreamble removes a byte-order mark, blank lines and an mbox "From " line.
@@ -63,8 +71,8 @@ func (p *parser) parseEML(content []byte, depth int) (*Message, error) {
 	if len(header) > maxHeaderBytes || !hasMailHeader(header) {
 		return nil, ErrNotMail
 	}
-	root, err := mimeParser.ReadParts(bytes.NewReader(content))
-	if _, isTooManyParts := errors.AsType[*enmime.TooManyPartsError](err); isTooManyParts {
+	root, err := newMIMEParser().ReadParts(bytes.NewReader(content))
+	if _, isTooManyParts := errors.AsType[*enmime.TooManyPartsError](err); isTooManyParts || errors.Is(err, ErrTooComplex) {
 		return nil, ErrTooComplex
 	}
 	if err != nil {
@@ -74,7 +82,7 @@ func (p *parser) parseEML(content []byte, depth int) (*Message, error) {
 		return nil, fmt.Errorf("%w: closing MIME boundary is missing", ErrMalformed)
 	}
 	reader := &emlReader{parser: p, message: readHeader(root.Header), depth: depth}
-	body, err := reader.readPart(root, 0)
+	body, err := reader.readPart(root)
 	if err != nil {
 		return nil, err
 	}
@@ -116,17 +124,14 @@ type emlReader struct {
 }
 
 // readPart returns the body that part contributes, and appends its files to the message.
-func (reader *emlReader) readPart(part *enmime.Part, multipartDepth int) (partBody, error) {
-	if multipartDepth > maxMultipartDepth {
-		return partBody{}, ErrTooComplex
-	}
+func (reader *emlReader) readPart(part *enmime.Part) (partBody, error) {
 	if err := reader.parser.countPart(reader.depth); err != nil {
 		return partBody{}, err
 	}
 	isFile := part.FileName != "" || part.Disposition == "attachment"
 	switch {
 	case part.FirstChild != nil:
-		return reader.readMultipart(part, multipartDepth)
+		return reader.readMultipart(part)
 	case !isFile && part.ContentType == "text/html":
 		source := cleanText(string(part.Content), maxBodyBytes)
 		return partBody{text: ConvertHTMLToText(source), html: source, hasHTML: true}, nil
@@ -141,16 +146,19 @@ func (reader *emlReader) readPart(part *enmime.Part, multipartDepth int) (partBo
 	}
 }
 
-func (reader *emlReader) readMultipart(parent *enmime.Part, multipartDepth int) (partBody, error) {
+func (reader *emlReader) readMultipart(parent *enmime.Part) (partBody, error) {
 	var body partBody
 	for part := parent.FirstChild; part != nil; part = part.NextSibling {
-		child, err := reader.readPart(part, multipartDepth+1)
+		child, err := reader.readPart(part)
 		if err != nil {
 			return partBody{}, err
 		}
 		switch {
 		case strings.TrimSpace(child.text) == "" && !child.hasHTML:
 		case parent.ContentType != "multipart/alternative":
+			if len(body.text) > maxBodyBytes {
+				continue
+			}
 			body.text = strings.TrimSpace(body.text + "\n\n" + child.text)
 			body.html += child.html
 			body.hasHTML = body.hasHTML || child.hasHTML

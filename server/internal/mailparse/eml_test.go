@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -120,6 +121,7 @@ func buildNestedMultipart(depth int) []byte {
 
 func TestParseRefusesInvalidFiles(t *testing.T) {
 	mixedMessage := mailtest.BuildMixedMessage()
+	manyParts := []byte("From: a@kade.example\nContent-Type: multipart/mixed; boundary=b\n\n" + strings.Repeat("--b\n\nHi\n", 400) + "--b--\n")
 	testCases := map[string]struct {
 		content  []byte
 		expected error
@@ -130,7 +132,7 @@ func TestParseRefusesInvalidFiles(t *testing.T) {
 		"truncated":         {mixedMessage[:len(mixedMessage)-60], ErrMalformed},
 		"nested messages":   {bytes.Repeat([]byte("From: a@kade.example\nContent-Type: message/rfc822\n\n"), 20), ErrTooComplex},
 		"nested multiparts": {buildNestedMultipart(30), ErrTooComplex},
-		"too many parts":    {buildNestedMultipart(1000), ErrTooComplex},
+		"too many parts":    {manyParts, ErrTooComplex},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

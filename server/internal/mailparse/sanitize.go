@@ -110,3 +110,9 @@ func (message *Message) IsInline(attachment Attachment) bool {
 func RestoreRemoteImages(source string) string {
 	return strings.ReplaceAll(source, " "+remoteSourceAttribute+`="`, ` src="`)
 }
+
+// RemoveParagraphMargins prepares HTML from the app's editor for sending. The editor writes each
+// line as a paragraph and shows it without margins, so mail programs have to do the same.
+func RemoveParagraphMargins(source string) string {
+	return strings.ReplaceAll(source, "<p>", `<p style="margin: 0">`)
+}

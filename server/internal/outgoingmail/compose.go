@@ -18,10 +18,6 @@ import (
 
 const quoteDateLayout = "2 January 2006 at 15:04"
 
-// paragraphReplacer removes paragraph margins, since the app's editor shows each line as a
-// paragraph without any.
-var paragraphReplacer = strings.NewReplacer("<p>", `<p style="margin: 0">`)
-
 // composedMail is one mail in the form that SMTP takes and in the form that the archive takes.
 type composedMail struct {
 	transmitted mailer.Message
@@ -35,7 +31,7 @@ func (s *Service) compose(ctx context.Context, mail *OutgoingMail) (*composedMai
 		return nil, err
 	}
 	archived := &mailparse.Message{
-		MessageID: mail.MessageID, Subject: mail.Subject, Date: mail.CreatedAt.Time, HTML: paragraphReplacer.Replace(mail.Body),
+		MessageID: mail.MessageID, Subject: mail.Subject, Date: mail.CreatedAt.Time, HTML: mailparse.RemoveParagraphMargins(mail.Body),
 		From: mailparse.Address{Name: sender.Name, Email: sender.Email},
 	}
 	if err := addParent(scope, archived, mail); err != nil {

@@ -229,3 +229,18 @@ func TestSignatureOfAColleagueCannotBeCreated(t *testing.T) {
 	f := createFixture(t)
 	f.Post("/mail-signatures", object{"id": f.tenant.Admin.GetUserID(), "body": "x"}).RequireStatus(http.StatusForbidden)
 }
+
+func TestMailingTheDocumentOfAProposalMarksItAsSent(t *testing.T) {
+	f := createFixture(t)
+	company := f.CreateRecord("organizations", object{"name": "Kade"})
+	deal := f.CreateRecord("sales", object{"title": "Sensors", "amount": "10", "organizationId": company.GetID()})
+	line := object{"description": "Sensor", "quantity": "1", "unitPrice": "10", "discountPercent": "0", "taxRate": "21"}
+	draft := f.CreateRecord("proposals", object{"saleId": deal.GetID(), "lines": []object{line}})
+	storeJob := f.Post("/proposals/"+draft.GetID()+"/store", nil).RequireStatus(http.StatusAccepted).GetObject()
+	documentID := f.WaitUntilDone("/jobs/" + storeJob.GetID()).GetObject("result")["documentId"]
+
+	mail := f.sendMail(object{"saleId": deal.GetID(), "attachments": []object{{"id": documentID, "isUpload": false}}})
+
+	assert.Equal(t, "sent", f.GetRecord("proposals", draft.GetID())["status"])
+	assert.Equal(t, deal.GetID(), f.GetRecord("correspondence", mail.GetID())["saleId"])
+}

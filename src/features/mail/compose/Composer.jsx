@@ -6,7 +6,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { RichTextToolbar, showErrorToast, ToolbarButton } from '../../../components';
 import {
   ActionSheet,
-  Button,
   ConfirmSheet,
   createThemedStyles,
   Header,
@@ -23,6 +22,7 @@ import { ComposeFields } from './ComposeFields';
 import { AttachSheet, DraftAttachments, useAttachmentUpload } from './DraftAttachments';
 import { DraftNotices, QuotedMailRow } from './DraftNotices';
 import { commitTypedText, validateDraft } from './draftRules';
+import { SendButton } from './SendButton';
 import { useDraftState } from './useDraftState';
 import { useHandOff } from './useHandOff';
 import { useSendMail } from './useSendMail';
@@ -95,12 +95,19 @@ export function Composer({ initialDraft }) {
         backIcon="close"
         backLabel="Close"
         actions={
-          <IconButton
-            icon="dots-horizontal"
-            label="More actions"
-            disabled={isSending}
-            onPress={menu.open}
-          />
+          <>
+            <IconButton
+              icon="dots-horizontal"
+              label="More actions"
+              disabled={isSending}
+              onPress={menu.open}
+            />
+            <SendButton
+              isSending={isSending}
+              disabled={!isOnline || uploader.upload !== null}
+              onPress={() => checkDraft(sendDraft)}
+            />
+          </>
         }
       />
       <KeyboardAwareScrollView
@@ -127,30 +134,20 @@ export function Composer({ initialDraft }) {
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={styles.toolbar}>
-            <RichTextToolbar editorRef={editorRef} activeFormats={activeFormats}>
-              <ToolbarButton
-                label="Attach a file"
-                icon="paperclip"
-                color="primary"
-                onPress={attachSheet.open}
-              />
-              <ToolbarButton
-                label="Use a template"
-                icon="file-document-edit-outline"
-                color="primary"
-                onPress={templatePicker.open}
-              />
-            </RichTextToolbar>
-          </View>
-          <Button
-            title="Send"
-            icon="send-outline"
-            size="small"
-            loading={isSending}
-            disabled={!isOnline || uploader.upload !== null}
-            onPress={() => checkDraft(sendDraft)}
-          />
+          <RichTextToolbar editorRef={editorRef} activeFormats={activeFormats}>
+            <ToolbarButton
+              label="Attach a file"
+              icon="paperclip"
+              color="primary"
+              onPress={attachSheet.open}
+            />
+            <ToolbarButton
+              label="Use a template"
+              icon="file-document-edit-outline"
+              color="primary"
+              onPress={templatePicker.open}
+            />
+          </RichTextToolbar>
         </View>
       </KeyboardStickyView>
 
@@ -209,15 +206,5 @@ const useStyles = createThemedStyles(({ colors, motion, spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.screen,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  toolbar: { flex: 1, paddingVertical: spacing.xs },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -10,6 +10,7 @@ import {
   Stack,
 } from '../../../design-system';
 import { useRecordWriter } from '../../../sync';
+import { joinParts } from '../../../utils/format';
 import { formatListDate, getSubject } from '../formatMail';
 import { EMPTY_DRAFT, pickMailFields } from './draftRules';
 import { useDraftList, useDraftStore } from './drafts';
@@ -69,13 +70,13 @@ export function MailDraftsScreen({ navigation }) {
         tone={entry.failureReason ? 'danger' : 'primary'}
         title={title}
         subtitle={subtitle}
-        detail={entry.failureReason || convertHtmlToText(entry.body).replace(/\s+/g, ' ')}
-        trailing={
-          entry.failureReason ? (
-            <Badge label="Not sent" tone="danger" />
-          ) : (
-            formatListDate(entry.savedAt)
-          )
+        detail={
+          entry.failureReason
+            ? `Not sent. ${entry.failureReason}`
+            : joinParts(
+                formatListDate(entry.savedAt),
+                convertHtmlToText(entry.body).replace(/\s+/g, ' '),
+              )
         }
         action={
           <IconButton

@@ -9,18 +9,24 @@ import {
   useSaveRecord,
 } from '../../../components';
 import { showToast } from '../../../design-system';
-import { useCurrentUser, useHasPulled, useRecord } from '../../../sync';
+import { useCurrentUser, useHasPulled, useIsOnline, useRecord } from '../../../sync';
 
 const signatureSchema = object({ body: string().max(10_000, 'Use a shorter signature.') });
 
 export function MailSignatureScreen() {
   const user = useCurrentUser();
   const query = useRecord('mail-signatures', user.id);
+  const isOnline = useIsOnline();
   const hasPulled = useHasPulled('mail-signatures');
 
   if (query.isLoading || query.error || !hasPulled) {
     return (
-      <RecordFallback entity="mail-signatures" query={query} title="Signature" noun="signature" />
+      <RecordFallback
+        entity="mail-signatures"
+        query={{ ...query, isLoading: query.isLoading || isOnline }}
+        title="Signature"
+        noun="signature"
+      />
     );
   }
   return <SignatureForm id={user.id} signature={query.data} />;

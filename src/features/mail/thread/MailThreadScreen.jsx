@@ -5,7 +5,7 @@ import { getContactName, OfflineBanner, RecordFallback } from '../../../componen
 import {
   Button,
   Chip,
-  ChipGroup,
+  ChipRow,
   Header,
   IconButton,
   Inline,
@@ -23,7 +23,7 @@ import { useThread } from '../queries';
 import { ReviewActions } from '../review/ReviewActions';
 import { MessageCard } from './MessageCard';
 
-const RECENT_MESSAGE_COUNT = 4;
+const RECENT_MESSAGE_COUNT = 2;
 
 /** Shows the thread of the item in the route parameter `id`, with that item unfolded. */
 export function MailThreadScreen({ navigation, route }) {
@@ -129,13 +129,13 @@ function LinkChips({ navigation, items }) {
   );
 
   return (
-    <ChipGroup>
+    <ChipRow bleed>
       {contacts.map((contact) =>
         renderChip(contact.id, getContactName(contact), 'account-outline', 'ContactDetail'),
       )}
       {organizations.map(({ id, name }) => renderChip(id, name, 'domain', 'OrganizationDetail'))}
       {sales.map(({ id, title }) => renderChip(id, title, 'handshake-outline', 'SaleDetail'))}
-    </ChipGroup>
+    </ChipRow>
   );
 }
 
