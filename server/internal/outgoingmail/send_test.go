@@ -234,7 +234,7 @@ func TestMailingTheDocumentOfAProposalMarksItAsSent(t *testing.T) {
 	f := createFixture(t)
 	company := f.CreateRecord("organizations", object{"name": "Kade"})
 	deal := f.CreateRecord("sales", object{"title": "Sensors", "amount": "10", "organizationId": company.GetID()})
-	line := object{"description": "Sensor", "quantity": "1", "unitPrice": "10", "discountPercent": "0", "taxRate": "21"}
+	line := object{"name": "Sensor", "quantity": "1", "unitPrice": "10", "discountPercent": "0", "taxRate": "21"}
 	draft := f.CreateRecord("proposals", object{"saleId": deal.GetID(), "lines": []object{line}})
 	storeJob := f.Post("/proposals/"+draft.GetID()+"/store", nil).RequireStatus(http.StatusAccepted).GetObject()
 	documentID := f.WaitUntilDone("/jobs/" + storeJob.GetID()).GetObject("result")["documentId"]
