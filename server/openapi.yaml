@@ -699,6 +699,509 @@ paths:
                     type: integer
         default:
           $ref: "#/components/responses/Error"
+  /campaigns:
+    get:
+      operationId: listCampaigns
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CampaignPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCampaign
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CampaignCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}:
+    get:
+      operationId: getCampaign
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateCampaign
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: update
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CampaignPatch"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteCampaign
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/restore:
+    post:
+      operationId: restoreCampaign
+      tags:
+        - records
+      x-entity: campaigns
+      x-entity-operation: restore
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/members:
+    get:
+      operationId: listCampaignMembers
+      summary: Lists the members by name.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Search"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/CampaignMemberStatus"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CampaignMemberPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: addCampaignMembers
+      summary: Adds the contacts behind a selection, before launch.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuerySelection"
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/members/{contactId}:
+    delete:
+      operationId: removeCampaignMember
+      summary: Removes a member before launch. The campaign's query does not add them again.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: contactId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/members/{contactId}/response:
+    put:
+      operationId: setCampaignResponse
+      summary: Records or clears a member's response.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: contactId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - response
+              properties:
+                response:
+                  type: string
+                  enum:
+                    - responded
+                    - declined
+                    - none
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/refresh-members:
+    post:
+      operationId: refreshCampaignMembers
+      summary: Runs the query again and updates who will be skipped. Does nothing after launch.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/preview:
+    get:
+      operationId: previewCampaignMail
+      summary: Returns the mail as a contact gets it; by default as the first recipient does.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: contactId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The mail.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CampaignPreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/test-mail:
+    post:
+      operationId: sendCampaignTestMail
+      summary: Sends the preview to the caller.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                contactId:
+                  type: string
+                  format: uuid
+      responses:
+        "204":
+          description: The mail server accepted the mail.
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/launch:
+    post:
+      operationId: launchCampaign
+      summary: Freezes the members and the text, and starts the mailing. A repeat changes nothing.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                sendAt:
+                  type: string
+                  format: date-time
+                  description: Now when omitted.
+      responses:
+        "202":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/unschedule:
+    post:
+      operationId: unscheduleCampaign
+      summary: Turns a campaign whose mailing has not started back into a draft.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/pause:
+    post:
+      operationId: pauseCampaign
+      summary: Stops the mailing after the mail that is being sent.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/resume:
+    post:
+      operationId: resumeCampaign
+      summary: Continues a paused mailing, or starts a scheduled one now.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/retry:
+    post:
+      operationId: retryCampaignMembers
+      summary: Queues failed members again, with their contact's current address.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                contactId:
+                  type: string
+                  format: uuid
+                  description: Without it, every failed member whose delivery is not unknown.
+      responses:
+        "200":
+          description: The campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Campaign"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/follow-up-calls:
+    post:
+      operationId: planCampaignCalls
+      summary: Plans a call for up to 500 members who responded and have none yet.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - subject
+                - startAt
+              properties:
+                subject:
+                  type: string
+                  minLength: 1
+                  maxLength: 200
+                startAt:
+                  type: string
+                  format: date-time
+                ownerId:
+                  type: string
+                  format: uuid
+                  description: The owner of each contact when omitted.
+      responses:
+        "200":
+          description: The calls and the campaign.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /campaigns/{id}/export:
+    post:
+      operationId: exportCampaignMembers
+      summary: Starts a job that writes every member and their result to a file.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - format
+              properties:
+                format:
+                  type: string
+                  enum:
+                    - xlsx
+                    - csv
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/campaigns:
+    get:
+      operationId: listContactCampaigns
+      summary: Lists a contact's memberships of the 200 latest campaigns, newest first.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CampaignMemberPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /unsubscribe/{token}:
+    get:
+      operationId: showUnsubscribePage
+      summary: Asks the recipient to confirm, and changes nothing.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: A page for the recipient.
+          content:
+            text/html:
+              schema:
+                type: string
+        "404":
+          description: A page for the recipient.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: unsubscribe
+      summary: Opts the recipient out. Also the target of RFC 8058 one-click requests.
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: A page for the recipient.
+          content:
+            text/html:
+              schema:
+                type: string
+        "404":
+          description: A page for the recipient.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Error"
   /connections:
     get:
       operationId: listConnections
@@ -5782,6 +6285,349 @@ components:
           type: string
           format: uuid
           description: The caller's activity with the same subject and start.
+    Campaign:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - name
+        - description
+        - startDate
+        - endDate
+        - status
+        - queryId
+        - templateId
+        - ownerId
+        - mailingStatus
+        - pauseReason
+        - launchedAt
+        - sendAt
+        - senderId
+        - counts
+        - skipCounts
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        startDate:
+          type: string
+          format: date
+          description: Today when omitted.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          type: string
+          enum:
+            - draft
+            - active
+            - closed
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        templateId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+        mailingStatus:
+          type: string
+          enum:
+            - none
+            - scheduled
+            - sending
+            - paused
+            - finished
+          readOnly: true
+        pauseReason:
+          type: string
+          enum:
+            - ""
+            - user
+            - outage
+            - refusals
+            - error
+          readOnly: true
+        launchedAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: When members were frozen.
+        sendAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+          description: When sending starts.
+        senderId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+          description: The user who launched it.
+        counts:
+          type: object
+          readOnly: true
+          additionalProperties:
+            type: integer
+          description: Members by status (pending, which includes sending; sent, failed, skipped, responded,
+            declined) and their total; then mailed, unsubscribed and awaitingFollowUp.
+        skipCounts:
+          type: object
+          readOnly: true
+          additionalProperties:
+            type: integer
+          description: Skipped members by statusReason.
+    CampaignPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Campaign"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    CampaignCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          description: Today when omitted.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          type: string
+          enum:
+            - draft
+            - active
+            - closed
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        templateId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+    CampaignPatch:
+      type: object
+      additionalProperties: false
+      required:
+        - updatedAt
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+          nullable: true
+        startDate:
+          type: string
+          format: date
+          description: Today when omitted.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          type: string
+          enum:
+            - draft
+            - active
+            - closed
+        queryId:
+          type: string
+          format: uuid
+          nullable: true
+        templateId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          description: The caller when omitted.
+    CampaignMemberStatus:
+      type: string
+      enum:
+        - pending
+        - sending
+        - sent
+        - failed
+        - skipped
+        - responded
+        - declined
+    CampaignMember:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - campaignId
+        - contactId
+        - name
+        - email
+        - status
+        - statusReason
+        - sentAt
+        - respondedAt
+        - unsubscribedAt
+        - followUpActivityId
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Also the id of the archived mail.
+        campaignId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        status:
+          $ref: "#/components/schemas/CampaignMemberStatus"
+        statusReason:
+          type: string
+          enum:
+            - ""
+            - opted_out
+            - no_email
+            - address_bounced
+            - contact_deleted
+            - deferred
+            - address_refused
+            - message_refused
+            - bounced
+            - delivery_unknown
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        respondedAt:
+          type: string
+          format: date-time
+          nullable: true
+        unsubscribedAt:
+          type: string
+          format: date-time
+          nullable: true
+        followUpActivityId:
+          type: string
+          format: uuid
+          nullable: true
+    CampaignMemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CampaignMember"
+        nextCursor:
+          type: string
+          nullable: true
+    CampaignPreview:
+      type: object
+      required:
+        - contactId
+        - name
+        - email
+        - subject
+        - html
+        - emptyFields
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        subject:
+          type: string
+        html:
+          type: string
+          description: Sanitized, with the footer.
+        emptyFields:
+          type: array
+          description: The merge fields that had neither a value nor a fallback.
+          items:
+            type: string
     Connection:
       type: object
       x-go-type: record.JSON

@@ -3,6 +3,7 @@ import { activitiesFeature } from '../features/activities';
 import { adminFeature } from '../features/admin';
 import { authFeature } from '../features/auth';
 import { calendarFeature } from '../features/calendar';
+import { campaignsFeature } from '../features/campaigns';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
@@ -75,4 +76,5 @@ export const features = [
   wordFeature,
   calendarFeature,
   integrationsFeature,
+  campaignsFeature,
 ];

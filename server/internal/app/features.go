@@ -8,6 +8,7 @@ type handlers struct {
 	salesHandlers
 	mailHandlers
 	officeHandlers
+	*campaignHandler
 	socialHandlers
 }
 
@@ -21,6 +22,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	a.wirePlainEntities()
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
+	all.campaignHandler = a.wireCampaigns()
 	all.socialHandlers = a.wireSocial()
 	a.wireNetwork()
 	if all.mailHandlers, err = a.wireMail(); err != nil {

@@ -7,6 +7,7 @@ import { mailMigration } from './004-mail';
 import { favoursMigration } from './020-favours';
 import { externalLinksMigration } from './021-externalLinks';
 import { officeMigration } from './030-office';
+import { campaignsMigration } from './050-campaigns';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -23,4 +24,5 @@ export const migrations = [
   favoursMigration,
   externalLinksMigration,
   officeMigration,
+  campaignsMigration,
 ];
