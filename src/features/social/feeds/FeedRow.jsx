@@ -48,6 +48,8 @@ export function FeedRow({ feed, showsRelation = false }) {
   const status = isEnabled ? STATUSES[feed.status] : PAUSED_STATUS;
   const address = formatLink(parseLink(feed.url) ?? { url: feed.url });
   const name = feed.title || address;
+  // A feed gets createdBy from the server, so one without it was followed on this device.
+  const canUnfollow = !feed.createdBy || canDeleteRecord(user, feed);
 
   async function refreshFeed() {
     await storeRecords('feeds', [await apiClient.post(`/feeds/${feed.id}/refresh`)]);
@@ -92,7 +94,7 @@ export function FeedRow({ feed, showsRelation = false }) {
                 id: feed.relationId,
               }),
           },
-          canDeleteRecord(user, feed) && {
+          canUnfollow && {
             label: 'Unfollow',
             icon: 'rss-off',
             destructive: true,
