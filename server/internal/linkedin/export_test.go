@@ -61,6 +61,10 @@ func TestNameLosesCredentialsAndEmoji(t *testing.T) {
 	assert.Equal(t, []linkedin.Connection{{FirstName: "Ana", LastName: "Berg"}}, export.Connections)
 }
 
+func TestOnlyNameBecomesTheLastName(t *testing.T) {
+	assert.Equal(t, []linkedin.Connection{{LastName: "Ana"}}, readExport(t, buildCSV("Ana,.,,,,,")).Connections)
+}
+
 func TestRowWithoutNameIsCounted(t *testing.T) {
 	assert.Equal(t, 1, readExport(t, buildCSV(anaRow, ",,,,,,04 Sep 2018")).UnnamedCount)
 }

@@ -202,6 +202,20 @@ func TestDismissedSuggestionStaysDismissedAfterAColleaguesImport(t *testing.T) {
 	assert.Equal(t, []string{"dismissed"}, testutil.PluckStrings(tenant.Sales.ListRecords("job-suggestions"), "status"))
 }
 
+func TestJobChangeAcceptsItsSuggestion(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	importRows(client, nil, anaRow)
+	importRows(client, nil, movedRow)
+	suggestion := client.ListRecords("job-suggestions")[0]
+	endedEmployment := object{"id": client.ListRecords("employments")[0].GetID(), "endDate": "2026-01-01"}
+
+	changeSet := client.Post("/contacts/"+suggestion.GetString("contactId")+"/change-job",
+		object{"endedEmployment": endedEmployment, "suggestionId": suggestion.GetID()}).RequireStatus(http.StatusOK).GetObject()
+
+	assert.Equal(t, []string{"accepted"}, testutil.PluckStrings(changeSet.GetChangedRecords("job-suggestions"), "status"))
+}
+
 func TestNewerSuggestionReplacesTheOpenOne(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales

@@ -19,9 +19,13 @@ var (
 	periodRemover     = strings.NewReplacer(".", "", "/", "", "&", " and ")
 )
 
-// cleanName turns "Berg, MBA 🚀" into "Berg".
+// cleanName turns "Berg, MBA 🚀" into "Berg", and a name without letters into "".
 func cleanName(name string) string {
-	return textnorm.CollapseSpace(decorationPattern.ReplaceAllString(name, " "))
+	name = textnorm.CollapseSpace(decorationPattern.ReplaceAllString(name, " "))
+	if !strings.ContainsFunc(name, unicode.IsLetter) {
+		return ""
+	}
+	return name
 }
 
 // listSortKeys returns the sortKey of a contact with this full name, for each way to split it into
