@@ -8,10 +8,18 @@ const textFontUrls = import.meta.glob('../../assets/fonts/*.ttf', {
 
 /** Registers each font under its file name, which is the family name that phones use. */
 export async function loadFonts() {
-  const fontFaces = Object.entries(textFontUrls).map(
-    ([filePath, url]) => new FontFace(filePath.match(/([^/]+)\.ttf$/)[1], `url(${url})`),
-  );
-  fontFaces.push(new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`));
-  fontFaces.forEach((fontFace) => document.fonts.add(fontFace));
-  await Promise.all(fontFaces.map((fontFace) => fontFace.load()));
+  const fonts = [
+    ...Object.entries(textFontUrls).map(([filePath, url]) => [
+      filePath.match(/([^/]+)\.ttf$/)[1],
+      url,
+    ]),
+    ['MaterialDesignIcons', iconFontUrl],
+  ];
+  // The view capture embeds only the fonts that a style sheet declares.
+  const styleElement = document.createElement('style');
+  styleElement.textContent = fonts
+    .map(([family, url]) => `@font-face { font-family: '${family}'; src: url('${url}'); }`)
+    .join('\n');
+  document.head.append(styleElement);
+  await Promise.all(fonts.map(([family]) => document.fonts.load(`1em '${family}'`)));
 }

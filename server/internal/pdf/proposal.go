@@ -10,7 +10,13 @@ import (
 	"entente/server/internal/money"
 )
 
-const dateLayout = "2 January 2006"
+const (
+	dateLayout = "2 January 2006"
+	// signatureHeight is in millimetres.
+	signatureHeight = 26.0
+	// shortTermsLineCount is the length up to which terms stay on the page of the signature fields.
+	shortTermsLineCount = 20
+)
 
 // Party is the sender or the recipient of a document.
 type Party struct {
@@ -57,7 +63,7 @@ func WriteProposal(writer io.Writer, proposal Proposal) error {
 	drawCustomerAndDates(page, proposal)
 	if proposal.Introduction != "" {
 		page.drawParagraphs(proposal.Introduction, bodyStyle)
-		page.y += 7
+		page.y += 5
 	}
 	drawPriceTable(page, proposal)
 	drawTerms(page, proposal.Terms)
@@ -94,7 +100,7 @@ func drawLetterhead(page *layout, proposal Proposal) error {
 	}
 	customerCountry := cmp.Or(proposal.Customer.Address.Country, proposal.Sender.Address.Country)
 	senderY = page.drawText(mergefield.FormatAddress(proposal.Sender.Address, customerCountry), captionStyle, senderBox, senderY)
-	page.y = max(brandEndY, senderY) + 9
+	page.y = max(brandEndY, senderY) + 7
 	return nil
 }
 
@@ -127,22 +133,27 @@ func drawCustomerAndDates(page *layout, proposal Proposal) {
 	dateY = page.drawText("VALID UNTIL", labelStyle, dateBox, dateY+2)
 	dateY = page.drawText(proposal.ValidUntil.Format(dateLayout), strongStyle, dateBox, dateY)
 
-	page.y = max(customerY, authorY, dateY) + 8
+	page.y = max(customerY, authorY, dateY) + 6
 }
 
 func drawTerms(page *layout, terms string) {
 	if terms == "" {
 		return
 	}
-	page.reserveHeight(headingStyle.lineHeight + 3*captionStyle.lineHeight)
+	const gap = 5.0
+	requiredHeight := headingStyle.lineHeight + 3*captionStyle.lineHeight
+	if lineCount := len(page.wrapText(terms, captionStyle, page.contentWidth)); lineCount <= shortTermsLineCount {
+		requiredHeight = headingStyle.lineHeight + float64(lineCount)*captionStyle.lineHeight + gap + signatureHeight
+	}
+	page.reserveHeight(requiredHeight)
 	page.drawParagraphs("Terms", headingStyle)
 	page.drawParagraphs(terms, captionStyle)
-	page.y += 6
+	page.y += gap
 }
 
 func drawSignatureFields(page *layout, proposal Proposal) {
 	const fieldGap = 8.0
-	page.reserveHeight(26)
+	page.reserveHeight(signatureHeight)
 	page.applyStyle(headingStyle)
 	page.drawParagraphs(TruncateText(page.document, "Accepted for "+proposal.Customer.Name, page.contentWidth), headingStyle)
 

@@ -9,7 +9,7 @@ import (
 
 // Distances in millimetres.
 const (
-	cellPadding     = 2.5
+	cellPadding     = 2.0
 	quantityWidth   = 19.0
 	unitPriceWidth  = 25.0
 	headerRowHeight = 8.0
@@ -145,5 +145,5 @@ func drawTotals(page *layout, totals money.Totals, currencyCode string) {
 	page.fillRectangle(x, page.y, totalsWidth, totalsRowHeight+2*grandTotalPad, backgroundColor)
 	page.y += grandTotalPad
 	drawRow("Total", money.Format(totals.Total, currencyCode), highlightStyle)
-	page.y += grandTotalPad + 6
+	page.y += grandTotalPad + 4
 }
