@@ -1,0 +1,72 @@
+import { openLink } from '../../../e2e/support/device.js';
+import { expect, test } from '../fixtures.mjs';
+
+const getButton = (page, name) => page.getByRole('button', { name }).last();
+const getTab = (page, name) => page.getByRole('tab', { name });
+
+async function openRecord(page, api, entity, name) {
+  const { items } = await api.get(`/${entity}?search=${encodeURIComponent(name)}`);
+  await openLink(page, `entente://${entity}/${items[0].id}`);
+  await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+}
+
+test.use({
+  role: 'admin',
+  permissions: ['geolocation'],
+  geolocation: { latitude: 52.0, longitude: 4.42 },
+});
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await expect(getTab(page, 'More')).toBeVisible();
+  await expect(page.getByText('Getting your workspace')).toBeHidden({ timeout: 90_000 });
+});
+
+test('connections and concern', async ({ page, api, capture }) => {
+  await openRecord(page, api, 'contacts', 'Mira Okafor');
+  await getTab(page, 'Connections').click();
+  await capture('connections');
+  await getButton(page, 'Edit connection with Amir Rahimi').click();
+  await capture('editor');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Network/).click();
+  await getButton(page, 'Brightwell').click();
+  await capture('graph-contact');
+  await page.getByRole('button', { name: 'Halden Marine', exact: true }).click();
+  await getButton(page, 'Centre here').click();
+  await capture('graph-organization');
+  await getButton(page, 'Show as a list').click();
+  await capture('list');
+
+  await openRecord(page, api, 'contacts', 'Lotte de Wit');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Who can introduce me?').click();
+  await expect(page.getByText(/^Through/).first()).toBeVisible();
+  await capture('introductions');
+
+  await openRecord(page, api, 'organizations', 'Halden Marine');
+  await getTab(page, 'Concern tree').click();
+  await capture('concern');
+  await getButton(page, 'Arrange Halden Marine').click();
+  await capture('concern-menu');
+});
+
+test('map', async ({ page, capture }) => {
+  await getTab(page, 'Relations').click();
+  await getButton(page, 'Map').click();
+  await getButton(page, 'Organizations').click();
+  await expect(getButton(page, '1 relation')).toBeAttached();
+  await capture('map');
+  await getButton(page, /^1 relation/).dispatchEvent('click');
+  await capture('map-card');
+  await getButton(page, 'Near me').click();
+  await expect(page.getByText(/\d km/).first()).toBeVisible();
+  await capture('near-me');
+  await getButton(page, /Deltaflow/).click();
+  await capture('near-me-card');
+  await getButton(page, /^Open$/).click();
+  await getButton(page, /Centre of/).scrollIntoViewIfNeeded();
+  await capture('location');
+  await getButton(page, /Centre of/).click();
+  await capture('pin-editor');
+});

@@ -1,0 +1,43 @@
+import { BriefAcquaintancesSection } from './components/BriefAcquaintancesSection';
+import { ConnectionsTab } from './components/ConnectionsTab';
+import { IntroductionsRow, NetworkMenuActions } from './components/menuRows';
+import { getKindLabel } from './kinds';
+import { NODE_TYPES } from './nodeTypes';
+import { ConnectionEditorScreen } from './screens/ConnectionEditorScreen';
+import { IntroductionsScreen } from './screens/IntroductionsScreen';
+import { NetworkScreen } from './screens/NetworkScreen';
+
+const formatType = (type) => NODE_TYPES[type].noun;
+
+const connectionsEntity = {
+  name: 'connections',
+  noun: 'connection',
+  icon: 'link-variant',
+  editorRoute: 'ConnectionEditor',
+  getTitle: (connection) => connection.note || `${getKindLabel(connection.kind)} …`,
+  defaults: { note: '' },
+  fields: {
+    fromType: { label: 'From', format: formatType },
+    toType: { label: 'To', format: formatType },
+    kind: { label: 'Kind', format: (kind) => getKindLabel(kind) },
+    note: { label: 'Note' },
+  },
+};
+
+const tabs = [{ key: 'connections', order: 60, title: 'Connections', Component: ConnectionsTab }];
+const menuActions = [{ key: 'network', order: 40, Component: NetworkMenuActions }];
+
+export const networkFeature = {
+  entities: [connectionsEntity],
+  screens: {
+    ConnectionEditor: ConnectionEditorScreen,
+    Introductions: IntroductionsScreen,
+    Network: NetworkScreen,
+  },
+  contactTabs: tabs,
+  organizationTabs: tabs,
+  contactMenuActions: menuActions,
+  organizationMenuActions: menuActions,
+  briefSections: [{ key: 'acquaintances', order: 25, Component: BriefAcquaintancesSection }],
+  moreRows: [{ key: 'introductions', order: 75, group: 'insight', Component: IntroductionsRow }],
+};
