@@ -4,6 +4,7 @@ import { adminFeature } from '../features/admin';
 import { authFeature } from '../features/auth';
 import { calendarFeature } from '../features/calendar';
 import { campaignsFeature } from '../features/campaigns';
+import { concernsFeature } from '../features/concerns';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
 import { employmentsFeature } from '../features/employments';
@@ -16,7 +17,9 @@ import { importsFeature } from '../features/imports';
 import { integrationsFeature } from '../features/integrations';
 import { jobsFeature } from '../features/jobs';
 import { mailFeature } from '../features/mail';
+import { mapFeature } from '../features/map';
 import { moreFeature } from '../features/more';
+import { networkFeature } from '../features/network';
 import { notificationsFeature } from '../features/notifications';
 import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
@@ -54,6 +57,9 @@ export const features = [
   contactsFeature,
   organizationsFeature,
   employmentsFeature,
+  concernsFeature,
+  networkFeature,
+  mapFeature,
   searchFeature,
   activitiesFeature,
   plannerFeature,

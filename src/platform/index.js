@@ -32,6 +32,7 @@ export { isTransferCancelled } from './transferErrors';
  * @property {import('react').ComponentType<DatePickerProps>} DatePicker
  * @property {import('react').ComponentType<RichTextEditorProps>} RichTextEditor
  * @property {import('react').ComponentType<WebViewProps>} WebView
+ * @property {?import('react').ComponentType<MapProps>} Map Null in an Android build without a key.
  */
 
 /** @typedef {() => void} Unsubscribe */
@@ -205,6 +206,30 @@ export { isTransferCancelled } from './transferErrors';
  * @property {(url: string) => void} [onOpenLink]
  * @property {() => void} [onLoadEnd]
  * @property {() => void} [onError]
+ * @property {string} accessibilityLabel
+ * @property {object} [style]
+ */
+
+/**
+ * An uncontrolled map that fills the size that `style` gives it.
+ *
+ * @typedef {Coordinates & {latitudeDelta: number, longitudeDelta: number}} MapRegion
+ *
+ * @typedef {object} MapMarker
+ * @property {string} key Change it when `content` changes, which Android draws only once.
+ * @property {Coordinates} coordinates Where the centre of `content` goes.
+ * @property {string} label The accessible name.
+ * @property {import('react').ReactNode} content
+ * @property {() => void} [onPress]
+ *
+ * @typedef {object} MapProps
+ * @property {import('react').Ref<{moveTo: (region: MapRegion) => void}>} [ref]
+ * @property {MapRegion} initialRegion
+ * @property {MapMarker[]} markers
+ * @property {boolean} isDark
+ * @property {boolean} [isStatic] A picture that lets touches through to its scroll view.
+ * @property {(region: MapRegion) => void} [onRegionChange] Called when a movement has ended.
+ * @property {(coordinates: Coordinates) => void} [onPress] Not called for a press on a marker.
  * @property {string} accessibilityLabel
  * @property {object} [style]
  */

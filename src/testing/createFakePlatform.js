@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createBufferedEmitter } from '../platform/createBufferedEmitter';
 import { createFakeSqlite } from './createFakeSqlite';
-import { FakeDatePicker, FakeRichTextEditor, FakeWebView } from './fakePlatformComponents';
+import { FakeDatePicker, FakeMap, FakeRichTextEditor, FakeWebView } from './fakePlatformComponents';
 
 /**
  * Creates a Platform for Jest. Its functions are jest.fn, so a test can assert on their calls or
@@ -42,6 +42,7 @@ export function createFakePlatform(overrides = {}) {
     DatePicker: FakeDatePicker,
     RichTextEditor: FakeRichTextEditor,
     WebView: FakeWebView,
+    Map: FakeMap,
     ...overrides,
   };
 }

@@ -53,3 +53,23 @@ export function FakeRichTextEditor({
 export function FakeWebView({ url, html, ...props }) {
   return <Text {...props}>{html ?? url}</Text>;
 }
+
+/** Renders each marker as a button, and accepts the events `press` and `regionChange`. */
+export function FakeMap({ ref, markers, onRegionChange, onPress, accessibilityLabel }) {
+  useImperativeHandle(ref, () => ({ moveTo: (region) => onRegionChange?.(region) }));
+
+  return (
+    <View accessibilityLabel={accessibilityLabel} onPress={onPress} onRegionChange={onRegionChange}>
+      {markers.map((marker) => (
+        <Pressable
+          key={marker.key}
+          role="button"
+          aria-label={marker.label}
+          onPress={marker.onPress}
+        >
+          {marker.content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}

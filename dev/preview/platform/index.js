@@ -1,5 +1,6 @@
 import packageManifest from '../../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserMap } from './BrowserMap';
 import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 import { BrowserWebView } from './BrowserWebView';
 import { clipboard, connectivity, location, secureStorage } from './device';
@@ -46,5 +47,6 @@ export function createBrowserPlatform({ serverUrl }) {
     DatePicker: BrowserDatePicker,
     RichTextEditor: BrowserRichTextEditor,
     WebView: BrowserWebView,
+    Map: BrowserMap,
   };
 }

@@ -129,3 +129,30 @@
   height: 100%;
   border: 0;
 }
+
+.stand-in-map {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+}
+
+.stand-in-map > canvas {
+  width: 100%;
+  height: 100%;
+  cursor: grab;
+  touch-action: none;
+}
+
+.stand-in-map > button,
+.stand-in-map > span {
+  position: absolute;
+  padding: 0;
+  border: 0;
+  background: none;
+  transform: translate(-50%, -50%);
+}
+
+.stand-in-map > span,
+.stand-in-map[data-static='true'] {
+  pointer-events: none;
+}

@@ -25,15 +25,17 @@ test.beforeEach(async ({ page }) => {
 test('connections and concern', async ({ page, api, capture }) => {
   await openRecord(page, api, 'contacts', 'Mira Okafor');
   await getTab(page, 'Connections').click();
+  await expect(getButton(page, 'Edit connection with Amir Rahimi')).toBeVisible();
   await capture('connections');
   await getButton(page, 'Edit connection with Amir Rahimi').click();
   await capture('editor');
   await getButton(page, 'Back').click();
   await getButton(page, /Network/).click();
-  await getButton(page, 'Brightwell').click();
+  await getButton(page, /^Brightwell$/).click();
   await capture('graph-contact');
   await page.getByRole('button', { name: 'Halden Marine', exact: true }).click();
   await getButton(page, 'Centre here').click();
+  await expect(page.getByText(/^Tap anyone/)).toBeVisible();
   await capture('graph-organization');
   await getButton(page, 'Show as a list').click();
   await capture('list');
@@ -46,6 +48,7 @@ test('connections and concern', async ({ page, api, capture }) => {
 
   await openRecord(page, api, 'organizations', 'Halden Marine');
   await getTab(page, 'Concern tree').click();
+  await expect(page.getByText('Open in group')).toBeVisible();
   await capture('concern');
   await getButton(page, 'Arrange Halden Marine').click();
   await capture('concern-menu');
@@ -55,8 +58,10 @@ test('map', async ({ page, capture }) => {
   await getTab(page, 'Relations').click();
   await getButton(page, 'Map').click();
   await getButton(page, 'Organizations').click();
-  await expect(getButton(page, '1 relation')).toBeAttached();
   await capture('map');
+  await getButton(page, /^\d\d relations/).click();
+  await expect(getButton(page, /^1 relation/)).toBeAttached();
+  await capture('map-zoomed');
   await getButton(page, /^1 relation/).dispatchEvent('click');
   await capture('map-card');
   await getButton(page, 'Near me').click();

@@ -27,9 +27,11 @@ export function formatAddress(relation) {
     .join('\n');
 }
 
-/** Returns the URL that opens the address of `relation` in the phone's maps app. */
+/** Returns the URL that opens the hand-placed pin or the address of `relation` in the phone's maps app. */
 export function buildMapsUrl(relation) {
-  const query = encodeURIComponent(formatAddress(relation).replaceAll('\n', ', '));
+  const query = relation.hasManualPin
+    ? `${relation.lat},${relation.lng}`
+    : encodeURIComponent(formatAddress(relation).replaceAll('\n', ', '));
   return Platform.OS === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?q=${query}`;
 }
 

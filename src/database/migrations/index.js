@@ -8,6 +8,7 @@ import { favoursMigration } from './020-favours';
 import { externalLinksMigration } from './021-externalLinks';
 import { officeMigration } from './030-office';
 import { campaignsMigration } from './050-campaigns';
+import { networkMigration } from './022-network';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -25,4 +26,5 @@ export const migrations = [
   externalLinksMigration,
   officeMigration,
   campaignsMigration,
+  networkMigration,
 ];

@@ -27,10 +27,12 @@ function addCell(total, cell) {
  * @returns {Cluster[]}
  */
 export function mergeCells(cells, zoom) {
+  // The library knows only whole levels, so the fraction goes into the tile's extent.
+  const level = Math.floor(zoom);
   const index = new Supercluster({
-    minZoom: zoom,
-    maxZoom: zoom,
-    extent: 256,
+    minZoom: level,
+    maxZoom: level,
+    extent: 256 * 2 ** (zoom - level),
     radius: CLUSTER_RADIUS,
     map: (cell) => ({ ...cell }),
     reduce: addCell,
@@ -43,7 +45,7 @@ export function mergeCells(cells, zoom) {
     })),
   );
   const { west, south, east, north } = WORLD_BOUNDS;
-  return index.getClusters([west, south, east, north], zoom).map(({ properties, geometry }) => ({
+  return index.getClusters([west, south, east, north], level).map(({ properties, geometry }) => ({
     ...properties,
     longitude: geometry.coordinates[0],
     latitude: geometry.coordinates[1],

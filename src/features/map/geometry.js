@@ -2,9 +2,10 @@ import { formatNumber } from '../../utils/format';
 
 const TILE_SIZE = 256;
 const MAX_ZOOM = 20;
+const ZOOM_STEPS_PER_LEVEL = 4;
 const EARTH_RADIUS_KM = 6371;
 // Leaves room for the markers at the edges.
-const BOUNDS_PADDING_FACTOR = 1.5;
+const BOUNDS_PADDING_FACTOR = 1.3;
 
 /** @typedef {{south: number, north: number, west: number, east: number}} Bounds */
 
@@ -43,8 +44,11 @@ export function getViewport({ latitude, longitude, latitudeDelta, longitudeDelta
   // A native map reports a negative span while it shows the antimeridian.
   const span = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
   const exactZoom = Math.log2((360 * width) / (TILE_SIZE * span));
-  const zoom = Math.min(Math.max(Math.floor(exactZoom), 0), MAX_ZOOM);
-  const tileSpan = convertPointsToDegrees(TILE_SIZE, zoom);
+  const zoom = Math.min(
+    Math.max(Math.floor(exactZoom * ZOOM_STEPS_PER_LEVEL) / ZOOM_STEPS_PER_LEVEL, 0),
+    MAX_ZOOM,
+  );
+  const tileSpan = convertPointsToDegrees(TILE_SIZE, Math.floor(zoom));
   const roundDown = (degrees) => Math.floor(degrees / tileSpan) * tileSpan;
   const west = roundDown(longitude - span / 2);
   const east = roundDown(longitude + span / 2) + tileSpan;

@@ -1,25 +1,23 @@
 import { BriefAcquaintancesSection } from './components/BriefAcquaintancesSection';
 import { ConnectionsTab } from './components/ConnectionsTab';
+import { EndName } from './components/EndName';
 import { IntroductionsRow, NetworkMenuActions } from './components/menuRows';
 import { getKindLabel } from './kinds';
-import { NODE_TYPES } from './nodeTypes';
 import { ConnectionEditorScreen } from './screens/ConnectionEditorScreen';
 import { IntroductionsScreen } from './screens/IntroductionsScreen';
 import { NetworkScreen } from './screens/NetworkScreen';
-
-const formatType = (type) => NODE_TYPES[type].noun;
 
 const connectionsEntity = {
   name: 'connections',
   noun: 'connection',
   icon: 'link-variant',
   editorRoute: 'ConnectionEditor',
-  getTitle: (connection) => connection.note || `${getKindLabel(connection.kind)} …`,
+  getTitle: (connection) => connection.note || 'Connection',
   defaults: { note: '' },
   fields: {
-    fromType: { label: 'From', format: formatType },
-    toType: { label: 'To', format: formatType },
+    fromId: { label: 'From', Component: EndName },
     kind: { label: 'Kind', format: (kind) => getKindLabel(kind) },
+    toId: { label: 'To', Component: EndName },
     note: { label: 'Note' },
   },
 };

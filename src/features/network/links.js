@@ -89,3 +89,12 @@ export function describeLink(link, originName) {
     ? describeEmployment(link, originName, link.name)
     : describeEmployment(link, link.name, originName);
 }
+
+/** Drops `name` from the start of `sentence`, for a caption under that name. */
+export function omitSubject(sentence, name) {
+  if (!sentence.startsWith(`${name} `)) {
+    return sentence;
+  }
+  const predicate = sentence.slice(name.length + 1);
+  return predicate[0].toUpperCase() + predicate.slice(1);
+}

@@ -1,5 +1,7 @@
 import { RelationsScreen } from './screens/RelationsScreen';
 
+export { useConcernOptions } from './queries';
+
 export const relationsFeature = {
   tabs: [
     {

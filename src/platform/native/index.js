@@ -11,6 +11,7 @@ import { haptics } from './haptics';
 import { createIncomingShares, links } from './links';
 import { location } from './location';
 import { NativeDatePicker } from './NativeDatePicker';
+import { isMapAvailable, NativeMap } from './NativeMap';
 import { NativeRichTextEditor } from './NativeRichTextEditor';
 import { NativeWebView } from './NativeWebView';
 import { createNotifications } from './notifications';
@@ -59,5 +60,6 @@ export function createNativePlatform() {
     DatePicker: NativeDatePicker,
     RichTextEditor: NativeRichTextEditor,
     WebView: NativeWebView,
+    Map: isMapAvailable ? NativeMap : null,
   };
 }

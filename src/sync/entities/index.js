@@ -32,6 +32,7 @@ import {
  *   of text need none.
  * @property {string} [entity] The value is an id, or a list of ids, of this entity.
  * @property {(value: *, record: object) => string} [format]
+ * @property {import('react').ComponentType<{value: *}>} [Component] Renders the value as text.
  */
 
 /** The entities that every feature builds on, in pull order. */

@@ -12,6 +12,7 @@ const RELATION_DEFAULTS = {
   socialUrls: {},
   lat: null,
   lng: null,
+  hasManualPin: false,
 };
 
 const RELATION_FIELDS = {
@@ -24,6 +25,7 @@ const RELATION_FIELDS = {
   notes: { label: 'Notes' },
   lat: { label: 'Latitude' },
   lng: { label: 'Longitude' },
+  hasManualPin: { label: 'Pin placed by hand' },
 };
 
 export const organizationsEntity = {

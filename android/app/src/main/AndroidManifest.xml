@@ -43,6 +43,8 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     android:supportsRtl="true">
+    <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
+
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"

@@ -79,7 +79,7 @@ export function ClusterMap({ filter, extent, origin, footer }) {
         <LocationCard record={selectedRecord} origin={origin} />
       </Card>
     ) : (
-      footer
+      footer && <View style={styles.footer}>{footer}</View>
     );
   }
 
@@ -100,8 +100,9 @@ export function ClusterMap({ filter, extent, origin, footer }) {
   );
 }
 
-const useStyles = createThemedStyles(({ shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
   fill: { flex: 1 },
   overlay: { position: 'absolute', left: spacing.screen, right: spacing.screen },
   card: shadows.raised,
+  footer: { borderRadius: radii.control, ...shadows.raised },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PagedList } from '../../../components';
 import { IconButton, ListRow } from '../../../design-system';
-import { describeLink } from '../links';
+import { describeLink, omitSubject } from '../links';
 import { NODE_TYPES } from '../nodeTypes';
 import { useLinks } from '../queries';
 import { NodeAvatar } from './NodeAvatar';
@@ -31,7 +31,7 @@ export function LinkList({ root, filter, emptyState, onCentre }) {
         <ListRow
           leading={<NodeAvatar node={link} tone={link.isPast ? 'neutral' : undefined} />}
           title={link.name}
-          subtitle={describeLink(link, root.name)}
+          subtitle={omitSubject(describeLink(link, root.name), link.name)}
           subtitleLines={3}
           muted={Boolean(link.isPast)}
           onPress={() => navigation.push(NODE_TYPES[link.type].route, { id: link.id })}

@@ -15,6 +15,7 @@ import {
 } from '../../../design-system';
 import { useHasPulled } from '../../../sync';
 import { GraphCanvas } from '../graph/GraphCanvas';
+import { omitSubject } from '../links';
 import { NODE_TYPES } from '../nodeTypes';
 import { useGraph } from '../queries';
 import { NodeAvatar } from './NodeAvatar';
@@ -68,7 +69,7 @@ function NodePreview({ node, onCentre }) {
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {isRoot
               ? 'Tap anyone to see how they are linked. Dashed lines have ended.'
-              : node.description}
+              : omitSubject(node.description, node.name)}
           </Text>
         </View>
       </Inline>

@@ -53,6 +53,7 @@ export function GraphNode({ node, parentName, isSelected, onPress }) {
 
 function OutlinedAvatar({ node, isSelected }) {
   const { colors, shadows } = useTheme();
+  const borderWidth = isSelected ? 3 : 1.5;
   const tone = node.link?.isPast ? 'neutral' : getAvatarTone(node.id);
 
   return (
@@ -60,10 +61,7 @@ function OutlinedAvatar({ node, isSelected }) {
       node={node}
       size={node.size}
       tone={tone}
-      style={[
-        { borderColor: colors[tone], borderWidth: isSelected ? 3 : 1.5 },
-        isSelected && shadows.raised,
-      ]}
+      style={[{ borderColor: colors[tone], borderWidth }, isSelected && shadows.raised]}
     />
   );
 }

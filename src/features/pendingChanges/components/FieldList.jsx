@@ -27,6 +27,9 @@ function FieldValue({ field, value, record }) {
   if (isEmptyValue(value)) {
     return 'None';
   }
+  if (field.Component) {
+    return <field.Component value={value} />;
+  }
   return field.entity ? (
     <RecordTitles entity={field.entity} ids={[value].flat()} />
   ) : (

@@ -1,4 +1,5 @@
 import { Chip, IconTile, SelectSheet, useDisclosure } from '../../../design-system';
+import { useConcernOptions } from '../../relations';
 import { useSellerOptions } from '../hooks/useSellerOptions';
 
 /** A chip that shows the chosen one of `options` and opens a sheet to change it. */
@@ -44,4 +45,21 @@ export function OwnerChip({ ownerId, onChange }) {
       onChange={onChange}
     />
   );
+}
+
+const ALL_CONCERNS_OPTION = { value: null, label: 'All customers' };
+
+/** `concernId` is null for all customers. A workspace without concerns has no chip. */
+export function ConcernChip({ concernId, onChange }) {
+  const { data: options = [] } = useConcernOptions();
+
+  return options.length > 0 || concernId ? (
+    <OptionChip
+      title="Concern"
+      options={[ALL_CONCERNS_OPTION, ...options]}
+      value={concernId}
+      selected={concernId !== null}
+      onChange={onChange}
+    />
+  ) : null;
 }

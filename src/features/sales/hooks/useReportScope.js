@@ -10,12 +10,13 @@ import { useToday } from './useToday';
  * `openBreakdown(title, query)` shows the sales behind a figure, within the same period and owner
  * unless `query` says otherwise.
  */
-export function useReportScope({ storageKey, defaultPeriod, ownerId }) {
+export function useReportScope({ storageKey, defaultPeriod, ownerId, concernId }) {
   const navigation = useNavigation();
   const storedPeriod = useLocalValue(storageKey, defaultPeriod);
   const { from, to, label } = resolvePeriod(storedPeriod.value, useToday());
   const ownerName = useRecord('users', ownerId).data?.name ?? 'Team';
-  const params = { from, to, ownerId: ownerId ?? undefined };
+  const concernName = useRecord('organizations', concernId).data?.name;
+  const params = { from, to, ownerId: ownerId ?? undefined, concernId: concernId ?? undefined };
 
   return {
     period: storedPeriod.value,
@@ -23,7 +24,7 @@ export function useReportScope({ storageKey, defaultPeriod, ownerId }) {
     periodLabel: label,
     isLoading: storedPeriod.isLoading,
     params,
-    description: joinParts(formatRange(params), ownerName),
+    description: joinParts(formatRange(params), ownerName, concernName),
     openBreakdown: (title, query) =>
       navigation.push('SalesBreakdown', { title, query: { ...params, ...query } }),
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { ChipRow, ListRow, RowGroup } from '../../../../design-system';
 import { HorizontalBarChart } from '../../../../design-system/charts';
@@ -11,7 +12,7 @@ import { useSalesPermissions } from '../../hooks/useSalesPermissions';
 import { useSalesCockpit } from '../../queries/reports';
 import { buildCockpitTable } from '../../rules/reportTables';
 import { STAGE_DETAILS } from '../../rules/stages';
-import { OwnerChip } from '../FilterChips';
+import { ConcernChip, OwnerChip } from '../FilterChips';
 import { ChartCard } from './ChartCard';
 import { ForecastCard } from './ForecastCard';
 import { PeriodChip } from './PeriodChip';
@@ -30,10 +31,12 @@ function listUnconvertedTotals({ unconverted }) {
 }
 
 export function CockpitView({ ownerId, onOwnerChange }) {
+  const [concernId, setConcernId] = useState(null);
   const scope = useReportScope({
     storageKey: 'sales.cockpitPeriod',
     defaultPeriod: 'thisQuarter',
     ownerId,
+    concernId,
   });
   const query = useSalesCockpit(scope.params, { skip: scope.isLoading });
   const exportReport = useReportExport('Sales cockpit', scope, buildCockpitTable);
@@ -43,6 +46,7 @@ export function CockpitView({ ownerId, onOwnerChange }) {
       <ChipRow>
         <PeriodChip scope={scope} />
         <OwnerChip ownerId={ownerId} onChange={onOwnerChange} />
+        <ConcernChip concernId={concernId} onChange={setConcernId} />
       </ChipRow>
       <ReportScrollView query={query}>
         {(cockpit) => (
