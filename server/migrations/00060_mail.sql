@@ -60,6 +60,7 @@ CREATE INDEX correspondence_sync_index ON correspondence (tenant_id, sync_timest
 CREATE INDEX correspondence_date_index ON correspondence (tenant_id, sort_key, id) WHERE kind <> 'bulk';
 CREATE INDEX correspondence_contacts_index ON correspondence USING gin (contact_ids jsonb_path_ops) WITH (fastupdate = off);
 CREATE INDEX correspondence_search_index ON correspondence USING gin (search_text gin_trgm_ops) WHERE kind <> 'bulk';
+CREATE INDEX organizations_email_index ON organizations (tenant_id, email) WHERE email <> '';
 
 CREATE TABLE bounces (
     LIKE record_columns INCLUDING ALL,
@@ -142,4 +143,5 @@ CREATE TABLE archive_tokens (
 );
 
 -- +goose Down
+DROP INDEX organizations_email_index;
 DROP TABLE archive_tokens, mailboxes, mail_uploads, outgoing_mails, mail_signatures, bounces, correspondence, templates;

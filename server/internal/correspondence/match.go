@@ -99,7 +99,7 @@ func linkParticipants(tx *record.Tx, item *Correspondence) error {
 	if item.hasLinks() || len(emails) == 0 {
 		return nil
 	}
-	company, err := record.FindFirst[organization.Organization](tx, "email = ?", emails[0])
+	company, err := record.FindFirst[organization.Organization](tx, "email <> '' AND email = ?", emails[0])
 	if company != nil {
 		item.OrganizationID = &company.ID
 	}

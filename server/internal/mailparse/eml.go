@@ -44,8 +44,12 @@ func newMIMEParser() *enmime.Parser {
 	)
 }
 
-// trimPreamble removes a byte-order mark, blank lines and an mbox "From " line.
-func trimPreamble(content []byte) []byte {
+// normalizeFile removes a byte-order mark, leading blank lines and an mbox "From " line, and
+// converts the bare CR line ends of old Mac programs.
+func normalizeFile(content []byte) []byte {
+	if !bytes.Contains(content, []byte("\n")) {
+		content = bytes.ReplaceAll(content, []byte("\r"), []byte("\r\n"))
+	}
 	content = bytes.TrimLeft(bytes.TrimPrefix(content, []byte("\uFEFF")), "\r\n")
 	if bytes.HasPrefix(content, []byte("From ")) {
 		_, content, _ = bytes.Cut(content, []byte("\n"))
@@ -66,7 +70,7 @@ func splitHeader(content []byte) (header, remainder []byte) {
 }
 
 func (p *parser) parseEML(content []byte, depth int) (*Message, error) {
-	content = trimPreamble(content)
+	content = normalizeFile(content)
 	header, _ := splitHeader(content)
 	if len(header) > maxHeaderBytes || !hasMailHeader(header) {
 		return nil, ErrNotMail

@@ -51,6 +51,10 @@ func TestParseSkipsByteOrderMark(t *testing.T) {
 	assert.Equal(t, "a@kade.example", parseLines(t, "\uFEFFFrom: A@Kade.example", "", "Hi").From.Email)
 }
 
+func TestParseReadsBareCarriageReturns(t *testing.T) {
+	assert.Equal(t, "Hi", mustParse(t, []byte("From: a@kade.example\rSubject: Plan\r\rHi\r")).Text)
+}
+
 func TestParseReadsRecipientsSeparatedBySemicolons(t *testing.T) {
 	actual := parseLines(t, "To: Berg, Ana <ana@kade.example>; Bo <bo@kade.example>", "", "Hi")
 	assert.Equal(t, []string{"ana@kade.example", "bo@kade.example"}, ListEmails(actual.To))

@@ -66,7 +66,7 @@ var (
 )
 
 func removeHeaderFields(content []byte, secretPattern *regexp.Regexp) []byte {
-	header, remainder := splitHeader(trimPreamble(content))
+	header, remainder := splitHeader(normalizeFile(content))
 	redactedHeader := headerFieldPattern.ReplaceAllFunc(header, func(field []byte) []byte {
 		name, _, _ := strings.Cut(string(field), ":")
 		if slices.Contains(blindHeaderNames, strings.ToLower(name)) || secretPattern.Match(field) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { convertHtmlToText, showErrorToast } from '../../../components';
 import { showToast } from '../../../design-system';
@@ -17,6 +18,7 @@ export function useHandOff({ draft, saveDraft, removeDraft }) {
   const { openUrl } = usePlatform();
   const { database } = useAccount();
   const writer = useRecordWriter();
+  const isArchiving = useRef(false);
 
   async function handOff(checkedDraft) {
     if (hasTokens(checkedDraft)) {
@@ -56,9 +58,19 @@ export function useHandOff({ draft, saveDraft, removeDraft }) {
     showToast({ message: 'E-mail archived' });
   }
 
+  async function confirmSent() {
+    if (!isArchiving.current) {
+      isArchiving.current = true;
+      await archiveDraft().catch((error) => {
+        isArchiving.current = false;
+        showErrorToast(error);
+      });
+    }
+  }
+
   return {
     handOff: (checkedDraft) => handOff(checkedDraft).catch(showErrorToast),
-    confirmSent: () => archiveDraft().catch(showErrorToast),
+    confirmSent,
     keepDraft: () => saveDraft({ isHandedOff: false }).catch(showErrorToast),
   };
 }

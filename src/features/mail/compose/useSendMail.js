@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { getErrorMessage } from '../../../api';
 import { showToast, useHaptics } from '../../../design-system';
 import { usePlatform } from '../../../platform';
-import { useAccount, useRecordWriter } from '../../../sync';
+import { useAccount, useOutbox, useRecordWriter } from '../../../sync';
 import { pickMailFields } from './draftRules';
 
 const POLL_DELAYS_MS = [150, 250, 400, 600, 800, 1000, 1500, 2000];
@@ -45,13 +45,16 @@ export function useSendMail({ saveDraft, removeDraft }, onFieldErrors) {
   const { createUuid } = usePlatform();
   const { apiClient, storeRecords, synchronize } = useAccount();
   const writer = useRecordWriter();
+  const hasPendingChanges = useOutbox().length > 0;
   const [isSending, setIsSending] = useState(false);
   const isInProgress = useRef(false);
 
   async function transmitDraft(draft) {
     await saveDraft(draft);
     // A contact that was created a moment ago must reach the server before the mail about them.
-    await synchronize();
+    if (hasPendingChanges) {
+      await synchronize();
+    }
     const queuedMail = await submitMail(apiClient, draft);
     await removeDraft();
     const mail = await waitUntilSettled(apiClient, queuedMail);

@@ -32,7 +32,11 @@ function describeOutcome(item) {
 
 /** Archives the route parameter `file` under the optional `links`, then shows its thread. */
 export function MailImportScreen({ navigation, route }) {
-  const { file, links } = route.params;
+  // A file that is shared while this screen is open replaces the parameters.
+  return <MailImport key={route.params.file.uri} navigation={navigation} {...route.params} />;
+}
+
+function MailImport({ navigation, file, links }) {
   const { apiClient, storeRecords } = useAccount();
   const isOnline = useIsOnline();
   const [progress, setProgress] = useState(0);

@@ -15,7 +15,7 @@ import {
   useSaveRecord,
 } from '../../../components';
 import { ProgressBar, SelectField, showToast } from '../../../design-system';
-import { useAccount, useRecord } from '../../../sync';
+import { useAccount, useOutbox, useRecord } from '../../../sync';
 import { getToday, parseDate, toDateString } from '../../../utils/format';
 import { useDocumentUpload, useFilePicker } from '../../documents';
 import { useItemContent } from '../thread/useItemContent';
@@ -91,6 +91,7 @@ function StoredLetterForm({ letter }) {
 
 function LetterForm({ letter = null, initialValues }) {
   const { synchronize } = useAccount();
+  const hasPendingChanges = useOutbox().length > 0;
   const saveLetter = useSaveRecord('correspondence', letter);
   const pickFile = useFilePicker();
   const { upload, progress } = useDocumentUpload();
@@ -107,7 +108,9 @@ function LetterForm({ letter = null, initialValues }) {
 
   async function uploadScan({ subject, contactId, organizationId }) {
     // The contact may have been created in this form, and must reach the server first.
-    await synchronize();
+    if (hasPendingChanges) {
+      await synchronize();
+    }
     const link = contactId
       ? { linkedType: 'contact', linkedId: contactId }
       : { linkedType: 'org', linkedId: organizationId };
