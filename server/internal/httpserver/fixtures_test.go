@@ -14,6 +14,7 @@ import (
 
 	"entente/server/internal/feed"
 	"entente/server/internal/httpserver"
+	"entente/server/internal/mailparse/mailtest"
 	"entente/server/internal/record"
 	"entente/server/internal/testutil"
 )
@@ -117,6 +118,11 @@ func (f *fixtures) addOtherRecords() {
 		RequireStatus(http.StatusCreated).GetObject()
 	f.records["live-links"] = f.Admin.Post("/live-links", object{}).RequireStatus(http.StatusCreated).GetObject()
 	f.records["word-templates"] = f.Admin.Post("/word-templates/starter", object{"kind": "letter"}).RequireStatus(http.StatusCreated).GetObject()
+	bouncedEmail := "gone@" + f.Domain
+	f.Admin.CreateRecord("contacts", object{"lastName": f.marker, "email": bouncedEmail})
+	f.Admin.Upload("/correspondence/archive", nil, "a.eml", mailtest.BuildDeliveryReport("1@a.example", bouncedEmail, "failed", "5.1.1")).
+		RequireStatus(http.StatusCreated)
+	f.records["bounces"] = f.Admin.ListRecords("bounces")[0]
 	f.records["devices"] = f.Admin.Get("/devices").GetObject().GetObjects("items")[0]
 
 	f.records["jobs"] = f.Admin.Post("/exports", object{"format": "csv", "name": f.marker, "selection": object{"entity": "contact"}}).
