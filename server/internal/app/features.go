@@ -9,6 +9,7 @@ type handlers struct {
 	mailHandlers
 	officeHandlers
 	*campaignHandler
+	reportingHandlers
 	socialHandlers
 }
 
@@ -23,6 +24,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.salesHandlers = a.wireSales()
 	all.officeHandlers = a.wireOffice()
 	all.campaignHandler = a.wireCampaigns()
+	all.reportingHandlers = a.wireReporting()
 	all.socialHandlers = a.wireSocial()
 	a.wireNetwork()
 	if all.mailHandlers, err = a.wireMail(); err != nil {

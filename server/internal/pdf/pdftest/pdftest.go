@@ -25,6 +25,15 @@ var (
 func ExtractPages(t testing.TB, content []byte) [][]string {
 	t.Helper()
 	var pages [][]string
+	for _, stream := range extractPageStreams(t, content) {
+		pages = append(pages, extractTextRuns(t, stream))
+	}
+	return pages
+}
+
+func extractPageStreams(t testing.TB, content []byte) [][]byte {
+	t.Helper()
+	var streams [][]byte
 	for _, match := range pageStreamPattern.FindAllSubmatchIndex(content, -1) {
 		streamLength, err := strconv.Atoi(string(content[match[2]:match[3]]))
 		require.NoError(t, err)
@@ -32,9 +41,9 @@ func ExtractPages(t testing.TB, content []byte) [][]string {
 		require.NoError(t, err)
 		stream, err := io.ReadAll(reader)
 		require.NoError(t, err)
-		pages = append(pages, extractTextRuns(t, stream))
+		streams = append(streams, stream)
 	}
-	return pages
+	return streams
 }
 
 func extractTextRuns(t testing.TB, stream []byte) []string {
