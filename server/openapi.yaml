@@ -3173,6 +3173,44 @@ paths:
                 $ref: "#/components/schemas/OutgoingMailAttachment"
         default:
           $ref: "#/components/responses/Error"
+  /printouts/check:
+    post:
+      operationId: checkPrintout
+      summary: Tells who would get a label or letter, and who would be skipped.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PrintoutRequest"
+      responses:
+        "200":
+          description: The outcome.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PrintoutCheck"
+        default:
+          $ref: "#/components/responses/Error"
+  /printouts:
+    post:
+      operationId: startPrintout
+      summary: Starts a job that renders labels or letters as one PDF, and archives the letters.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PrintoutRequest"
+      responses:
+        "202":
+          description: The job. Its result has printedCount, skippedCount and pageCount.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
   /products:
     get:
       operationId: listProducts
@@ -4026,6 +4064,151 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/summary:
+    get:
+      operationId: getReportSummary
+      summary: Counts the records of a subject per group and series.
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          description: docs/reference/reports.md defines the groups and series of each.
+          schema:
+            type: string
+            enum:
+              - activities
+              - newRelations
+              - employees
+              - jobChanges
+              - favours
+            x-go-type: string
+        - name: from
+          in: query
+          required: true
+          description: The first day, in the workspace's time zone.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          required: true
+          description: The last day, which is the report date of `employees`.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/records:
+    get:
+      operationId: listReportRecords
+      summary: Lists the records behind a count of /reports/summary.
+      parameters:
+        - name: subject
+          in: query
+          required: true
+          description: docs/reference/reports.md defines the groups and series of each.
+          schema:
+            type: string
+            enum:
+              - activities
+              - newRelations
+              - employees
+              - jobChanges
+              - favours
+            x-go-type: string
+        - name: from
+          in: query
+          required: true
+          description: The first day, in the workspace's time zone.
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          required: true
+          description: The last day, which is the report date of `employees`.
+          schema:
+            type: string
+            format: date
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: group
+          in: query
+          schema:
+            type: string
+            maxLength: 50
+        - name: series
+          in: query
+          schema:
+            type: string
+            maxLength: 50
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportRecordPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/query-summary:
+    post:
+      operationId: getQueryReportSummary
+      summary: Counts the records of a selection per value of a field.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportQueryRequest"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/query-records:
+    post:
+      operationId: listQueryReportRecords
+      summary: Lists the records behind a count of /reports/query-summary, by name.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportQueryRequest"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportRecordPage"
         default:
           $ref: "#/components/responses/Error"
   /sales:
@@ -9303,6 +9486,113 @@ components:
           type: integer
           format: int64
           x-go-type-skip-optional-pointer: true
+    PrintoutRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - kind
+        - selection
+      properties:
+        kind:
+          type: string
+          enum:
+            - label
+            - letter
+          x-go-type: string
+        selection:
+          $ref: "#/components/schemas/QuerySelection"
+        templateId:
+          type: string
+          format: uuid
+          description: Required for letters. A label without one has the name and the address.
+        addressSource:
+          type: string
+          enum:
+            - work
+            - own
+          x-go-type: string
+          x-go-type-skip-optional-pointer: true
+          description: Which address of a contact to use; `work` when omitted.
+        usesOtherAddress:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Uses the other address of a contact who lacks that of addressSource.
+        sheet:
+          type: string
+          enum:
+            - L7160
+            - L7163
+            - L7159
+            - "5160"
+            - "5163"
+          x-go-type: string
+          x-go-type-skip-optional-pointer: true
+          description: The label sheet; L7160 when omitted.
+        startPosition:
+          type: integer
+          minimum: 1
+          x-go-type-skip-optional-pointer: true
+          description: The first free label of the first sheet, counted row by row from 1.
+        windowSide:
+          type: string
+          enum:
+            - left
+            - right
+          x-go-type: string
+          x-go-type-skip-optional-pointer: true
+          description: The side of the envelope's window; `left` when omitted.
+        isPreview:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: Renders only the first letter or the first sheet, and archives nothing.
+    PrintoutCheck:
+      type: object
+      required:
+        - printableCount
+        - skippedCount
+        - skipped
+        - sampleLines
+      properties:
+        printableCount:
+          type: integer
+        skippedCount:
+          type: integer
+        skipped:
+          type: array
+          description: The first 500, by name.
+          items:
+            $ref: "#/components/schemas/PrintoutSkip"
+        sampleLines:
+          type: array
+          description: The first label, or the address of the first letter.
+          items:
+            type: string
+    PrintoutSkip:
+      type: object
+      required:
+        - entity
+        - id
+        - name
+        - reason
+      properties:
+        entity:
+          type: string
+          enum:
+            - contact
+            - org
+            - sale
+          x-go-type: string
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        reason:
+          type: string
+          enum:
+            - no_address
+            - unsupported_script
+          x-go-type: string
     Product:
       type: object
       description: An item of the price list. Its price is before tax, in the base currency.
@@ -10716,6 +11006,105 @@ components:
         ownerId:
           type: string
           format: uuid
+    ReportQueryRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - selection
+        - field
+      properties:
+        selection:
+          $ref: "#/components/schemas/QuerySelection"
+        field:
+          type: string
+          maxLength: 50
+        group:
+          type: string
+          x-go-type-skip-optional-pointer: true
+          description: The group to list. An empty one holds the records without a value.
+    ReportSummary:
+      type: object
+      required:
+        - cells
+        - cellCount
+        - totalCount
+      properties:
+        cells:
+          type: array
+          description: The 1,000 largest, largest first.
+          items:
+            $ref: "#/components/schemas/ReportCell"
+        cellCount:
+          type: integer
+          description: The number of cells without that limit.
+        totalCount:
+          type: integer
+    ReportCell:
+      type: object
+      required:
+        - group
+        - series
+        - count
+        - amount
+      properties:
+        group:
+          type: string
+        series:
+          type: string
+        count:
+          type: integer
+        amount:
+          type: string
+          description: The value of favours, and otherwise 0.
+    ReportRecordPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportRecord"
+        nextCursor:
+          type: string
+          nullable: true
+    ReportRecord:
+      type: object
+      required:
+        - id
+        - entity
+        - recordId
+        - series
+        - title
+        - subtitle
+        - date
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Unique within the list.
+        entity:
+          type: string
+          enum:
+            - activity
+            - contact
+            - org
+            - sale
+          x-go-type: string
+        recordId:
+          type: string
+          format: uuid
+          description: The record of `entity` to open.
+        series:
+          type: string
+        title:
+          type: string
+        subtitle:
+          type: string
+        date:
+          type: string
+          description: YYYY-MM-DD, or empty.
     Sale:
       type: object
       x-go-type: record.JSON
