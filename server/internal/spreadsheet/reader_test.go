@@ -136,3 +136,22 @@ func TestParseDateReadsADateCell(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)
 }
+
+func TestReadKeepsTheDisplayedZerosOfNumbersBetweenTextAndEmptyRows(t *testing.T) {
+	workbook := excelize.NewFile()
+	styleID, err := workbook.NewStyle(&excelize.Style{CustomNumFmt: new("00000")})
+	require.NoError(t, err)
+	require.NoError(t, workbook.SetColStyle("Sheet1", "A", styleID))
+	for cellName, value := range map[string]any{"A2": "city", "A3": 1067, "A5": "Ede", "A8": 2134, "A9": 501, "A11": "Urk", "A12": 7} {
+		require.NoError(t, workbook.SetCellValue("Sheet1", cellName, value))
+	}
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	actual := map[int]string{}
+	for _, row := range readTable(t, content.String()).Rows {
+		actual[row.Number] = row.Cell(0)
+	}
+
+	assert.Equal(t, map[int]string{3: "01067", 5: "Ede", 8: "02134", 9: "00501", 11: "Urk", 12: "00007"}, actual)
+}

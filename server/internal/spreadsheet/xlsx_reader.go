@@ -92,9 +92,13 @@ func readSheet(workbook *excelize.File, sheetName string, maxRowCount int) (rows
 	defer func() { err = errors.Join(err, storedRows.Close()) }()
 
 	for rowNumber := 1; len(rows) < maxRowCount && displayedRows.Next() && storedRows.Next(); rowNumber++ {
-		displayedCells, displayedErr := displayedRows.Columns()
-		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-		if err := errors.Join(displayedErr, storedErr); err != nil {
+		storedCells, err := storedRows.Columns(excelize.Options{RawCellValue: true})
+		displayedCells := slices.Clone(storedCells)
+		// Only numbers are displayed differently, and decoding a row is most of the time of a read.
+		if err == nil && slices.ContainsFunc(storedCells, storedNumberPattern.MatchString) {
+			displayedCells, err = displayedRows.Columns()
+		}
+		if err != nil {
 			return nil, fmt.Errorf("read row %d of sheet %q: %w", rowNumber, sheetName, err)
 		}
 		row := newRow(rowNumber, displayedCells[:min(len(displayedCells), MaxColumnCount+1)])
@@ -116,7 +120,7 @@ func readSheet(workbook *excelize.File, sheetName string, maxRowCount int) (rows
 		}
 		rows = append(rows, row)
 	}
-	return rows, displayedRows.Error()
+	return rows, storedRows.Error()
 }
 
 func isNumericCell(workbook *excelize.File, sheetName string, row Row, columnIndex int, stored string) bool {

@@ -82,7 +82,7 @@ test('offers a retry when an export cannot start', async () => {
   });
   await screen.findByText('Ana Berg');
   await pressButton('Export');
-  await pressButton(/^Excel workbook/);
+  await pressButton(/Excel workbook/);
   await screen.findByText('Narrow the list.');
 
   await pressButton('Retry');
