@@ -7,6 +7,7 @@ import { useIsOnline } from '../../sync';
  * @property {import('../../api/schema').components['schemas']['QuerySelection']} [selection]
  * @property {import('../../api/schema').components['schemas']['ExportTable']} [table] The figures
  *   of a report, in place of `selection`.
+ * @property {string} [path] An endpoint that takes `{format}` and answers a job, in place of both.
  * @property {'xlsx' | 'csv' | 'vcf'} [format] Starts at once, without asking for a format.
  */
 

@@ -53,10 +53,15 @@ function ExportContent({ request }) {
   const retryExport = () => setAttempt({ ...attempt });
 
   const startExport = useEffectEvent(() =>
-    apiClient.post('/exports', { ...request, format: attempt.format }).then(
-      (job) => setOutcome({ attempt, jobId: job.id }),
-      (startError) => setOutcome({ attempt, error: startError }),
-    ),
+    apiClient
+      .post(request.path ?? '/exports', {
+        ...(request.path ? {} : request),
+        format: attempt.format,
+      })
+      .then(
+        (job) => setOutcome({ attempt, jobId: job.id }),
+        (startError) => setOutcome({ attempt, error: startError }),
+      ),
   );
   useEffect(() => {
     if (attempt.format) {
