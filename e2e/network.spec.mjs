@@ -36,7 +36,8 @@ test('draws a connection made offline, and sends it later', async ({ page, api }
   await getButton(page, /^Kind of connection/).click();
   await page.getByRole('radio', { name: 'Customer of' }).click();
   await getButton(page, 'Save').click();
-  await getButton(page, /Network/).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Show network').click();
   await getButton(page, /^Molen$/).click();
 
   await expect(page.getByText('Is a supplier of Kade', { exact: true })).toBeVisible();

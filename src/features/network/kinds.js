@@ -38,7 +38,7 @@ const KINDS = {
   member: {
     label: 'Member of',
     phrase: 'is a member of',
-    reverse: { label: 'Has as a member', phrase: 'has as a member' },
+    reverse: { label: 'Has the member', phrase: 'counts among its members' },
   },
   introducer: {
     label: 'Referred',
