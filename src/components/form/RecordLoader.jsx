@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useRecord } from '../../sync';
 import { RecordFallback } from '../RecordFallback';
+import { BaseVersionContext } from './BaseVersionContext';
 
 /**
  * Calls `children(record)` with the record as it was when the editor opened, or with null when
- * there is no `id`. Later changes are ignored, so that saving detects them as a conflict.
+ * there is no `id`. Later changes are ignored, so that saving detects them as a conflict. For
+ * the same reason, the record takes the `updatedAt` on which a restored draft was based.
  */
 export function RecordLoader({ entity, id, title, noun, children }) {
   const query = useRecord(entity, id);
@@ -15,11 +17,22 @@ export function RecordLoader({ entity, id, title, noun, children }) {
     return children(null);
   }
   if (openedRecord?.id === id) {
-    return children(openedRecord);
+    return <OpenedRecord key={id} record={openedRecord} renderEditor={children} />;
   }
   if (query.data && !query.isFetching) {
     setOpenedRecord(query.data);
   }
   const fallbackQuery = { ...query, isLoading: query.isFetching || Boolean(query.data) };
   return <RecordFallback entity={entity} query={fallbackQuery} title={title} noun={noun} />;
+}
+
+function OpenedRecord({ record, renderEditor }) {
+  const [updatedAt, setBaseUpdatedAt] = useState(record.updatedAt);
+  const baseRecord = useMemo(() => ({ ...record, updatedAt }), [record, updatedAt]);
+  const baseVersion = useMemo(
+    () => ({ openedUpdatedAt: record.updatedAt, setBaseUpdatedAt }),
+    [record],
+  );
+
+  return <BaseVersionContext value={baseVersion}>{renderEditor(baseRecord)}</BaseVersionContext>;
 }

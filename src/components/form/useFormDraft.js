@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useDraft } from '../../sync';
 import { pickChangedFields } from '../../utils/pickChangedFields';
+import { BaseVersionContext } from './BaseVersionContext';
 
 const SAVE_DELAY_MS = 400;
 
@@ -11,20 +12,25 @@ function logDraftError(error) {
 }
 
 /**
- * Stores the changed fields of `form` under `draftKey`, and puts them back when the same form
- * opens again. `discardDraft` removes the draft and stops storing.
+ * Stores the changed fields of `form` under `draftKey`, with the `updatedAt` of the record that they
+ * were typed against, and puts both back when the same form opens again. `discardDraft` removes the
+ * draft and stops storing.
  */
 export function useFormDraft(form, draftKey) {
   const { draft, saveDraft, clearDraft } = useDraft(draftKey);
   const [isRestored, setIsRestored] = useState(false);
   const isDiscarded = useRef(false);
+  const baseVersion = useContext(BaseVersionContext);
+  const baseUpdatedAt = useRef(baseVersion?.openedUpdatedAt);
 
   useEffect(() => {
     if (draft) {
-      form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
+      baseUpdatedAt.current = draft.baseUpdatedAt;
+      baseVersion?.setBaseUpdatedAt(draft.baseUpdatedAt);
+      form.reset({ ...form.getValues(), ...draft.values }, { keepDefaultValues: true });
       setIsRestored(true);
     }
-  }, [draft, form]);
+  }, [baseVersion, draft, form]);
 
   useEffect(() => {
     let timeout = null;
@@ -33,9 +39,9 @@ export function useFormDraft(form, draftKey) {
       clearTimeout(timeout);
       timeout = null;
       if (!isDiscarded.current) {
-        const changedValues = pickChangedFields(form.formState.defaultValues, form.getValues());
-        const hasChanges = Object.keys(changedValues).length > 0;
-        saveDraft(hasChanges ? changedValues : null).catch(logDraftError);
+        const values = pickChangedFields(form.formState.defaultValues, form.getValues());
+        const nextDraft = { values, baseUpdatedAt: baseUpdatedAt.current };
+        saveDraft(Object.keys(values).length > 0 ? nextDraft : null).catch(logDraftError);
       }
     }
 
@@ -61,6 +67,8 @@ export function useFormDraft(form, draftKey) {
   return {
     isRestored,
     resetForm() {
+      baseUpdatedAt.current = baseVersion?.openedUpdatedAt;
+      baseVersion?.setBaseUpdatedAt(baseVersion.openedUpdatedAt);
       form.reset();
       setIsRestored(false);
     },

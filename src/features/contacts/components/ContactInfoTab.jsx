@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  buildMailtoUrl,
   buildMapsUrl,
   DetailScrollView,
   formatAddress,
@@ -29,6 +28,7 @@ export function ContactDetailsSection({ contact }) {
   const { startCall } = useActivityActions();
   const { email, mobilePhone, phone, otherEmails } = contact;
   const callNumber = (phoneNumber) => startCall({ phoneNumber, contactId: contact.id });
+  const composeMail = (address) => navigation.push('MailCompose', { contactId: contact.id, to: [address] });
 
   return (
     <Section title="Details">
@@ -37,7 +37,7 @@ export function ContactDetailsSection({ contact }) {
           icon="email-outline"
           label="E-mail"
           value={email}
-          onPress={() => openUrl(buildMailtoUrl(email))}
+          onPress={() => composeMail(email)}
         />
         <ValueRow
           icon="cellphone"
@@ -57,6 +57,7 @@ export function ContactDetailsSection({ contact }) {
             icon="email-multiple-outline"
             label="Other e-mail"
             value={otherEmail}
+            onPress={() => composeMail(otherEmail)}
           />
         ))}
         <ValueRow

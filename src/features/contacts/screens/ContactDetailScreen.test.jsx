@@ -31,6 +31,14 @@ test('calls the number that is tapped', async () => {
   await waitFor(() => expect(app.platform.openUrl).toHaveBeenCalledWith('tel:+31612345678'));
 });
 
+test('opens a new e-mail to the address that is tapped', async () => {
+  await renderContact({ email: 'bo@kade.example', otherEmails: ['bo@home.example'] });
+
+  await pressButton(/bo@home\.example/);
+
+  expect(await screen.findByRole('button', { name: /^Remove .*bo@home\.example/ })).toBeOnTheScreen();
+});
+
 test('shows the cached contact offline, under the banner', async () => {
   await renderContact({ email: 'bo@kade.example' }, { isOnline: false });
 

@@ -11,6 +11,7 @@ const contact = buildRecord('contacts', {
 });
 const contactPath = `/contacts/${contact.id}`;
 const NEW_CONTACT_DRAFT_KEY = 'draft:ContactEditor:{}';
+const EDIT_DRAFT_KEY = `draft:ContactEditor:${JSON.stringify({ id: contact.id })}`;
 
 function renderEditor(params, records) {
   return renderApp({
@@ -30,6 +31,19 @@ async function pressButton(name) {
 async function waitForRequestBody(app, method, path) {
   await waitFor(() => expect(app.network.listRequests(method, path)).toHaveLength(1));
   return app.network.listRequests(method, path)[0].body;
+}
+
+/** Reopens a draft that was typed before a colleague changed the same field. */
+async function restoreOutdatedDraft() {
+  const app = await renderApp({ records: { contacts: [contact] } });
+  const [{ updatedAt: baseUpdatedAt }] = app.network.listRecords('contacts');
+  const draft = { values: { mobilePhone: '+31 6 1234' }, baseUpdatedAt };
+  await act(() => writeLocalValue(app.getAccount().database, EDIT_DRAFT_KEY, draft));
+  app.network.changeRecord('contacts', { id: contact.id, mobilePhone: '+31 6 9999' });
+  await app.synchronize();
+  await app.navigate('ContactEditor', { id: contact.id });
+  await screen.findByDisplayValue('+31 6 1234');
+  return { app, baseUpdatedAt };
 }
 
 test('requires a last name', async () => {
@@ -119,7 +133,7 @@ test('removes the draft when the user discards the changes', async () => {
   const app = await renderEditor();
   const readDraft = () => readLocalValue(app.getAccount().database, NEW_CONTACT_DRAFT_KEY);
   await fillField('Last name', 'Berg');
-  await waitFor(async () => expect(await readDraft()).toEqual({ lastName: 'Berg' }));
+  await waitFor(async () => expect(await readDraft()).toEqual({ values: { lastName: 'Berg' } }));
 
   await pressButton('Back');
   await pressButton('Discard');
@@ -131,11 +145,50 @@ test('removes the draft when the user discards the changes', async () => {
 test('empties a restored draft on Start over', async () => {
   const app = await renderApp();
   const { database } = app.getAccount();
-  await act(() => writeLocalValue(database, NEW_CONTACT_DRAFT_KEY, { lastName: 'Berg' }));
+  await act(() => writeLocalValue(database, NEW_CONTACT_DRAFT_KEY, { values: { lastName: 'Berg' } }));
   await app.navigate('ContactEditor');
   await screen.findByDisplayValue('Berg');
 
   await pressButton('Start over');
 
   expect(screen.getByLabelText('Last name')).toHaveDisplayValue('');
+});
+
+test('stores the updatedAt of the record with a draft', async () => {
+  const app = await renderEditor({ id: contact.id });
+  const [{ updatedAt }] = app.network.listRecords('contacts');
+
+  await fillField('Mobile', '+31 6 1234');
+
+  await waitFor(async () =>
+    expect(await readLocalValue(app.getAccount().database, EDIT_DRAFT_KEY)).toEqual({
+      values: { mobilePhone: '+31 6 1234' },
+      baseUpdatedAt: updatedAt,
+    }),
+  );
+});
+
+test('saves a restored draft with the updatedAt that it was typed against', async () => {
+  const { app, baseUpdatedAt } = await restoreOutdatedDraft();
+
+  await pressButton('Save');
+
+  expect(await waitForRequestBody(app, 'PATCH', contactPath)).toEqual({
+    mobilePhone: '+31 6 1234',
+    updatedAt: baseUpdatedAt,
+  });
+});
+
+test('saves with the current updatedAt after Start over', async () => {
+  const { app } = await restoreOutdatedDraft();
+  const [{ updatedAt }] = app.network.listRecords('contacts');
+  await pressButton('Start over');
+  await fillField('First name', 'Bodil');
+
+  await pressButton('Save');
+
+  expect(await waitForRequestBody(app, 'PATCH', contactPath)).toEqual({
+    firstName: 'Bodil',
+    updatedAt,
+  });
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  buildMailtoUrl,
   buildMapsUrl,
   DetailScrollView,
   formatAddress,
@@ -51,7 +50,7 @@ export function OrganizationDetailsSection({ organization }) {
           icon="email-outline"
           label="E-mail"
           value={email}
-          onPress={() => openUrl(buildMailtoUrl(email))}
+          onPress={() => navigation.push('MailCompose', { organizationId: id, to: [email] })}
         />
         <ValueRow
           icon="web"
