@@ -21,6 +21,22 @@ x-relation-details: &relationDetails
   ownerId: { type: string, format: uuid, description: The caller when omitted. }
   sortKey: { type: string, readOnly: true, description: The name in lower case without accents. }
 
+x-relation-filters:
+  - &labelFilter
+    name: labelId
+    in: query
+    description: Keeps the records that have any of these labels.
+    schema: { type: array, maxItems: 100, items: { type: string, format: uuid } }
+  - &ownerFilter
+    name: ownerId
+    in: query
+    schema: { type: string, format: uuid }
+  - &concernFilter
+    name: concernId
+    in: query
+    description: Keeps this organization and those under it, or their current employees.
+    schema: { type: string, format: uuid }
+
 x-bulk-update: &bulkUpdate
   summary: Changes the labels or the owner of several records, all or none.
   requestBody:
@@ -40,6 +56,14 @@ x-entities:
   contacts:
     schema: Contact
     isSearchable: true
+    listParameters:
+      - *labelFilter
+      - *ownerFilter
+      - *concernFilter
+      - name: employedOn
+        in: query
+        description: The date that concernId takes as today. Defaults to the database's date.
+        schema: { type: string, format: date }
     required: [lastName]
     properties:
       salutation: { type: string, maxLength: 100 }
@@ -59,6 +83,7 @@ x-entities:
   organizations:
     schema: Organization
     isSearchable: true
+    listParameters: [*labelFilter, *ownerFilter, *concernFilter]
     required: [name]
     properties:
       name: { type: string, maxLength: 300 }

@@ -64,7 +64,7 @@ export { useDeleteRecord } from './useDeleteRecord';
 export { useOpenUrl } from './useOpenUrl';
 export { OfflineBanner } from './OfflineBanner';
 export { UnsyncedMarker } from './UnsyncedMarker';
-export { buildMailtoUrl, buildMapsUrl, formatAddress } from './relations/address';
+export { buildMapsUrl, formatAddress } from './relations/address';
 export { NotesSection, OwnershipSection, ValueRow } from './relations/RelationDetailRows';
 export { useAttentionThreshold } from './relations/useAttentionThreshold';
 export { WorkspaceLogo } from './WorkspaceLogo';

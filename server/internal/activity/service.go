@@ -26,6 +26,8 @@ func Register(store *record.Store, lastActivity *contact.LastActivity) {
 		Authorize: record.AuthorizeShared[Activity],
 		Validate:  validate,
 		Filter:    filterByStart,
+
+		HandoverCondition: "NOT done",
 	})
 	trackLastActivity(store, lastActivity)
 }

@@ -19,6 +19,7 @@ func Register(store *record.Store) {
 		Authorize: record.AuthorizeShared[Contact],
 		Validate:  validate,
 		Search:    relation.Search,
+		Filter:    relation.FilterContacts,
 	})
 }
 

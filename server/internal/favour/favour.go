@@ -11,6 +11,7 @@ import (
 	"entente/server/internal/contact"
 	"entente/server/internal/database"
 	"entente/server/internal/record"
+	"entente/server/internal/tenant"
 )
 
 // Favour is one entry of a contact's log.
@@ -39,6 +40,7 @@ func Register(store *record.Store) {
 		Validate:  validate,
 	})
 	record.AfterWrite(store, cascadeContactWrite)
+	tenant.ProtectBaseCurrency[Favour](store, "value > 0", "the values of favours")
 }
 
 func validate(tx *record.Tx, change record.Change[Favour]) error {

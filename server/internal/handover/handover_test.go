@@ -73,14 +73,14 @@ func TestDeactivatedUserCannotSignIn(t *testing.T) {
 		RequireStatus(http.StatusUnauthorized)
 }
 
-func TestSuccessorTakesOverEveryKindOfRecord(t *testing.T) {
+func TestSuccessorTakesOverRelationsAndOpenWork(t *testing.T) {
 	t.Parallel()
 	tenant := testutil.CreateTenant(t)
 	customer := tenant.Sales.CreateRecord("organizations", testutil.Object{"name": "Molen"})
 	recordsByEntity := map[string]testutil.Object{
 		"contacts":      {"lastName": "Berg"},
 		"organizations": {"name": "Kade"},
-		"sales":         {"title": "Pilot", "organizationId": customer.GetID(), "amount": "100", "stage": "won"},
+		"sales":         {"title": "Pilot", "organizationId": customer.GetID(), "amount": "100"},
 		"activities":    {"type": "call", "subject": "Call", "startAt": "2027-03-01T09:00:00Z"},
 	}
 	for entity, fields := range recordsByEntity {
@@ -91,6 +91,20 @@ func TestSuccessorTakesOverEveryKindOfRecord(t *testing.T) {
 
 	for entity := range recordsByEntity {
 		assert.Equal(t, tenant.Manager.GetUserID(), tenant.Admin.ListRecords(entity)[0]["ownerId"], entity)
+	}
+}
+
+func TestDoneActivitiesAndClosedSalesKeepTheirOwner(t *testing.T) {
+	t.Parallel()
+	tenant := testutil.CreateTenant(t)
+	customer := tenant.Sales.CreateRecord("organizations", testutil.Object{"name": "Molen"})
+	tenant.Sales.CreateRecord("sales", testutil.Object{"title": "Pilot", "organizationId": customer.GetID(), "amount": "100", "stage": "won"})
+	tenant.Sales.CreateRecord("activities", testutil.Object{"type": "call", "subject": "Call", "startAt": "2026-03-01T09:00:00Z", "done": true})
+
+	deactivateSalesUser(tenant)
+
+	for _, entity := range []string{"sales", "activities"} {
+		assert.Equal(t, tenant.Sales.GetUserID(), tenant.Admin.ListRecords(entity)[0]["ownerId"], entity)
 	}
 }
 

@@ -155,3 +155,15 @@ func TestAnotherTenantCannotRevokeAnInvitation(t *testing.T) {
 
 	testutil.CreateTenant(t).Admin.Delete("/invitations/" + invite(t).id).RequireStatus(http.StatusNotFound)
 }
+
+func TestInvitationFromADeactivatedAdminIsRefused(t *testing.T) {
+	t.Parallel()
+	invited := invite(t)
+	managerID := invited.Manager.GetUserID()
+	invited.Admin.UpdateRecord("users", invited.Admin.GetRecord("users", managerID), testutil.Object{"role": "admin"})
+
+	invited.Manager.Post("/users/"+invited.Admin.GetUserID()+"/deactivate", testutil.Object{"successorId": managerID}).
+		RequireStatus(http.StatusAccepted)
+
+	accept(t, invited.code).RequireFieldError("code")
+}

@@ -51,6 +51,7 @@ type Service struct {
 
 // NewService returns a Service whose mails name publicURL as the server address.
 func NewService(db *gorm.DB, store *record.Store, sender *mailer.Mailer, publicURL string) *Service {
+	record.AfterWrite(store, revokeInvitationsOfFormerAdmin)
 	return &Service{db: db, store: store, mailer: sender, publicURL: publicURL}
 }
 
@@ -98,6 +99,24 @@ func (s *Service) revoke(ctx context.Context, id uuid.UUID) error {
 	}
 	s.store.Announce(ctx, found.TenantID, liveUpdateName)
 	return nil
+}
+
+// revokeInvitationsOfFormerAdmin keeps a deactivated or demoted admin from regaining access through
+// an invitation that they sent to another address of their own.
+func revokeInvitationsOfFormerAdmin(tx *record.Tx, change record.Change[user.User]) error {
+	account := change.Current
+	if change.Previous == nil || !isActiveAdmin(change.Previous) || isActiveAdmin(account) {
+		return nil
+	}
+	err := tx.DB().Where("tenant_id = ? AND invited_by = ?", account.TenantID, account.ID).Delete(&invitation{}).Error
+	if err != nil {
+		return fmt.Errorf("delete invitations from user %s: %w", account.ID, err)
+	}
+	return nil
+}
+
+func isActiveAdmin(account *user.User) bool {
+	return account.Active && account.Role == principal.RoleAdmin
 }
 
 // send mails a new code to email and stores it in place of any earlier one. The mail goes first,

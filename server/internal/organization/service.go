@@ -17,6 +17,7 @@ func Register(store *record.Store) {
 		Authorize: authorize,
 		Validate:  validate,
 		Search:    relation.Search,
+		Filter:    relation.FilterOrganizations,
 	})
 	record.BeforeWrite(store, refuseDeletingParent)
 }

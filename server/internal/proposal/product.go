@@ -8,6 +8,7 @@ import (
 	"entente/server/internal/apperror"
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
+	"entente/server/internal/tenant"
 	"entente/server/internal/textnorm"
 )
 
@@ -31,6 +32,7 @@ func registerProducts(store *record.Store) {
 		Authorize: record.AuthorizeRoles[Product](principal.RoleAdmin, principal.RoleManager),
 		Validate:  validateProduct,
 	})
+	tenant.ProtectBaseCurrency[Product](store, "unit_price > 0", "product prices")
 }
 
 func validateProduct(_ *record.Tx, change record.Change[Product]) error {

@@ -57,6 +57,9 @@ type Entity[T Model] struct {
 	// Visibility returns the condition under which the caller sees a record. A record that fails it
 	// is pulled as a tombstone.
 	Visibility func(caller principal.Principal) clause.Expr
+	// HandoverCondition is a constant SQL condition. Rows that fail it keep their owner when that
+	// user is deactivated, so that history and reports per owner stay correct.
+	HandoverCondition string
 	// SkipsHistory leaves the entity out of record_changes.
 	SkipsHistory bool
 

@@ -86,6 +86,9 @@ func (t *table[T]) reassign(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (
 		return 0, nil
 	}
 	query := Query[T](tx).Where("owner_id = ?", fromUserID)
+	if t.HandoverCondition != "" {
+		query = query.Where(t.HandoverCondition)
+	}
 	if t.Visibility != nil {
 		// What only the previous owner could see stays private.
 		visibility := t.Visibility(principal.Principal{TenantID: tx.Principal.TenantID, UserID: toUserID})

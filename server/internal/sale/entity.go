@@ -34,6 +34,8 @@ func Register(store *record.Store) {
 		Authorize: authorizeSale,
 		Validate:  validateSale,
 		Search:    searchSales,
+
+		HandoverCondition: "closed_at IS NULL",
 	})
 	registerParticipants(store)
 	registerLostReasons(store)

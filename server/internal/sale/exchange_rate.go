@@ -1,8 +1,6 @@
 package sale
 
 import (
-	"fmt"
-
 	"github.com/shopspring/decimal"
 
 	"entente/server/internal/apperror"
@@ -30,7 +28,9 @@ func registerExchangeRates(store *record.Store) {
 		Validate:  validateExchangeRate,
 	})
 	record.AfterWrite(store, freezeMissingRates)
-	record.BeforeWrite(store, refuseBaseCurrencyChange)
+	tenant.ProtectBaseCurrency[ExchangeRate](store, "TRUE", "exchange rates")
+	tenant.ProtectBaseCurrency[Sale](store, "exchange_rate IS NOT NULL", "the rates of closed sales")
+	tenant.ProtectBaseCurrency[Target](store, "TRUE", "sales targets")
 }
 
 func validateExchangeRate(tx *record.Tx, change record.Change[ExchangeRate]) error {
@@ -77,23 +77,4 @@ func freezeMissingRates(tx *record.Tx, change record.Change[ExchangeRate]) error
 	}
 	return record.UpdateDerived[Sale](tx, map[string]any{"exchange_rate": change.Current.Rate},
 		"currency = ? AND closed_at IS NOT NULL AND exchange_rate IS NULL", change.Current.Currency)
-}
-
-// refuseBaseCurrencyChange protects the values that are stored in, or relative to, the base currency.
-func refuseBaseCurrencyChange(tx *record.Tx, change record.Change[tenant.Workspace]) error {
-	if change.Previous == nil || !change.HasChanged("currency") {
-		return nil
-	}
-	const statement = `SELECT
-		EXISTS (SELECT FROM exchange_rates WHERE tenant_id = @tenantID AND deleted_at IS NULL)
-		OR EXISTS (SELECT FROM sales_targets WHERE tenant_id = @tenantID AND deleted_at IS NULL)
-		OR EXISTS (SELECT FROM sales WHERE tenant_id = @tenantID AND exchange_rate IS NOT NULL)`
-	var isInUse bool
-	if err := tx.DB().Raw(statement, map[string]any{"tenantID": tx.Principal.TenantID}).Scan(&isInUse).Error; err != nil {
-		return fmt.Errorf("look for values in the base currency: %w", err)
-	}
-	if isInUse {
-		return apperror.InvalidField("currency", "The currency can't change, because exchange rates or sales targets depend on it.")
-	}
-	return nil
 }

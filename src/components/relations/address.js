@@ -34,7 +34,3 @@ export function buildMapsUrl(relation) {
     : encodeURIComponent(formatAddress(relation).replaceAll('\n', ', '));
   return Platform.OS === 'android' ? `geo:0,0?q=${query}` : `https://maps.apple.com/?q=${query}`;
 }
-
-export function buildMailtoUrl(email) {
-  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
-}

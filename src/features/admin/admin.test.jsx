@@ -97,3 +97,14 @@ test('creates an activity type with the chosen icon', async () => {
     ]),
   );
 });
+
+test('locks the base currency once a product has a price', async () => {
+  const workspace = buildRecord('workspaces', { name: 'Kade', currency: 'EUR', timeZone: 'UTC' });
+  const product = buildRecord('products', { name: 'Sensor', unitPrice: '120' });
+  await renderAsAdmin(['WorkspaceEditor', { id: workspace.id }], {
+    records: { workspaces: [workspace], products: [product] },
+  });
+
+  expect(await screen.findByText(/It can’t change/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Base currency/ })).toBeDisabled();
+});

@@ -53,3 +53,18 @@ export const useUsers = defineLocalQuery({
     return [...users.filter((user) => user.active), ...users.filter((user) => !user.active)];
   },
 });
+
+/** Tells whether an amount or a rate on this device is relative to the base currency. */
+export const useIsBaseCurrencyInUse = defineLocalQuery({
+  entities: ['exchange-rates', 'sales-targets', 'sales', 'products', 'favours'],
+  async run(database) {
+    const [{ isInUse }] = await database.executeSql(
+      `SELECT EXISTS (SELECT 1 FROM exchange_rates)
+         OR EXISTS (SELECT 1 FROM sales_targets)
+         OR EXISTS (SELECT 1 FROM sales WHERE exchange_rate IS NOT NULL)
+         OR EXISTS (SELECT 1 FROM products WHERE CAST(json_extract(data, '$.unitPrice') AS REAL) > 0)
+         OR EXISTS (SELECT 1 FROM favours WHERE CAST(value AS REAL) > 0) AS isInUse`,
+    );
+    return Boolean(isInUse);
+  },
+});

@@ -1,6 +1,7 @@
 import { attachPositions } from '../../components';
 import { selectRecords } from '../../database';
 import { defineLocalPagedQuery, defineLocalQuery, defineServerPagedQuery } from '../../sync';
+import { getToday } from '../../utils/format';
 import { buildFilterCondition } from './buildFilterCondition';
 
 const PAGE_SIZE = 50;
@@ -118,8 +119,16 @@ export const useConcernOptions = defineLocalQuery({
 
 export const useRelationSearch = defineServerPagedQuery({
   entities: ({ entity }) => [entity],
-  request: ({ entity, searchText }, cursor) => ({
+  request: ({ entity, searchText, filter }, cursor) => ({
     url: `/${entity}`,
-    params: { search: searchText, limit: PAGE_SIZE, cursor },
+    params: {
+      search: searchText,
+      labelId: filter.labelIds,
+      ownerId: filter.ownerId,
+      concernId: filter.concernId,
+      employedOn: entity === 'contacts' && filter.concernId ? getToday() : null,
+      limit: PAGE_SIZE,
+      cursor,
+    },
   }),
 });

@@ -18,14 +18,14 @@ export function useRelationList({ entity, filter, sort, typedText }) {
   const letter = jump.viewKey === viewKey ? jump.letter : null;
 
   const cachedQuery = useRelationPages({ entity, filter, sort, letter });
-  const searchQuery = useRelationSearch({ entity, searchText }, { skip: !isSearching });
+  const searchQuery = useRelationSearch({ entity, searchText, filter }, { skip: !isSearching });
   const positionsQuery = useContactsWithPositions(searchQuery.items, {
     skip: !isSearching || entity !== 'contacts',
   });
 
   if (isSearching) {
     const items = positionsQuery.currentData ?? searchQuery.items;
-    return { query: searchQuery, items, searchText, resetKey: `search:${searchText}` };
+    return { query: searchQuery, items, searchText, resetKey: `${viewKey}:${searchText}` };
   }
   return {
     query: cachedQuery,

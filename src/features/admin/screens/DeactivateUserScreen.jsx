@@ -62,7 +62,7 @@ function DeactivationForm({ navigation, user }) {
         label="Successor"
         icon="account-arrow-right-outline"
         options={successorOptions}
-        hint="Takes over their relations, activities, sales and everything else they own."
+        hint="Takes over their relations, planned activities and open sales. Done activities and closed sales keep their name."
       />
       <OwnedCounts userId={user.id} />
     </FormScreen>

@@ -9,10 +9,11 @@ import {
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
-import { Banner, SectionHeader } from '../../../design-system';
+import { SectionHeader } from '../../../design-system';
 import { CURRENCY_OPTIONS } from '../../../utils/currencies';
 import { listTimeZoneOptions } from '../../../utils/timeZones';
 import { LogoCard } from '../components/LogoCard';
+import { useIsBaseCurrencyInUse } from '../queries';
 import { workspaceSchema } from '../schema';
 
 const TITLE = 'Company details';
@@ -28,6 +29,7 @@ export function WorkspaceEditorScreen({ route }) {
 
 function WorkspaceForm({ workspace }) {
   const saveWorkspace = useSaveRecord('workspaces', workspace);
+  const isCurrencyInUse = Boolean(useIsBaseCurrencyInUse().data);
   const form = useEditorForm({
     schema: workspaceSchema,
     defaultValues: pickFormValues(EMPTY_WORKSPACE, workspace),
@@ -42,14 +44,13 @@ function WorkspaceForm({ workspace }) {
         label="Base currency"
         icon="cash-multiple"
         options={CURRENCY_OPTIONS}
-        hint="Totals and targets are in this currency."
+        disabled={isCurrencyInUse}
+        hint={
+          isCurrencyInUse
+            ? 'It can’t change, because prices, targets, rates or favours have been recorded in it.'
+            : 'Totals are in this currency. It is fixed once you enter a price, target, rate or favour value.'
+        }
       />
-      {form.watch('currency') === workspace.currency ? null : (
-        <Banner
-          tone="warning"
-          message="Amounts are not converted. Check your exchange rates and targets after saving."
-        />
-      )}
       <FormSelectField
         name="timeZone"
         label="Time zone"

@@ -28,7 +28,8 @@ export function ContactDetailsSection({ contact }) {
   const { startCall } = useActivityActions();
   const { email, mobilePhone, phone, otherEmails } = contact;
   const callNumber = (phoneNumber) => startCall({ phoneNumber, contactId: contact.id });
-  const composeMail = (address) => navigation.push('MailCompose', { contactId: contact.id, to: [address] });
+  const composeMail = (address) =>
+    navigation.push('MailCompose', { contactId: contact.id, to: [address] });
 
   return (
     <Section title="Details">

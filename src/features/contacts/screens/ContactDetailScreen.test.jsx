@@ -36,7 +36,9 @@ test('opens a new e-mail to the address that is tapped', async () => {
 
   await pressButton(/bo@home\.example/);
 
-  expect(await screen.findByRole('button', { name: /^Remove .*bo@home\.example/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Remove .*bo@home\.example/ }),
+  ).toBeOnTheScreen();
 });
 
 test('shows the cached contact offline, under the banner', async () => {

@@ -145,7 +145,9 @@ test('removes the draft when the user discards the changes', async () => {
 test('empties a restored draft on Start over', async () => {
   const app = await renderApp();
   const { database } = app.getAccount();
-  await act(() => writeLocalValue(database, NEW_CONTACT_DRAFT_KEY, { values: { lastName: 'Berg' } }));
+  await act(() =>
+    writeLocalValue(database, NEW_CONTACT_DRAFT_KEY, { values: { lastName: 'Berg' } }),
+  );
   await app.navigate('ContactEditor');
   await screen.findByDisplayValue('Berg');
 

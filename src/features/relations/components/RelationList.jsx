@@ -9,7 +9,17 @@ import { ContactListRow, OrganizationListRow } from './RelationListRows';
 
 const MIN_RECORDS_FOR_INDEX = 12;
 
-export function RelationList({ entity, list, sort, recordCount, selection, onAdd, onClear }) {
+export function RelationList({
+  entity,
+  list,
+  sort,
+  recordCount,
+  selection,
+  isFiltered,
+  onAdd,
+  onClearFilter,
+  onClearSearch,
+}) {
   const styles = useStyles();
   const { query, items, searchText, letter } = list;
   const { icon, emptyMessage } = RELATION_LISTS[entity];
@@ -43,7 +53,10 @@ export function RelationList({ entity, list, sort, recordCount, selection, onAdd
         )}
         emptyState={
           recordCount > 0 ? (
-            <NoResults searchText={searchText} onClear={onClear} />
+            <NoResults
+              searchText={isFiltered ? '' : searchText}
+              onClear={isFiltered ? onClearFilter : onClearSearch}
+            />
           ) : (
             <EmptyState
               icon={icon}

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { canChangeOwner, showErrorToast, useUserOptions } from '../../../components';
 import {
   ActionSheet,
   Button,
+  ConfirmSheet,
   ScreenFooter,
   SelectSheet,
   showToast,
@@ -12,7 +14,7 @@ import {
 import { Extensions, useExtensions } from '../../../extensions';
 import { useCurrentUser, useRecordsByIds, useRecordWriter } from '../../../sync';
 import { formatCount } from '../../../utils/format';
-import { buildBulkUpdate } from '../buildBulkUpdate';
+import { buildBulkUpdate, listReverseUpdates } from '../buildBulkUpdate';
 import { RELATION_LISTS } from '../listOptions';
 import { BulkLabelsSheet } from './BulkLabelsSheet';
 
@@ -25,24 +27,46 @@ export function SelectionBar({ entity, selection }) {
   const labelsSheet = useDisclosure();
   const ownerSheet = useDisclosure();
   const moreSheet = useDisclosure();
+  const [proposedOwner, setProposedOwner] = useState(null);
   const records = useRecordsByIds(entity, selection.selectedIds);
   const reassignableRecords = records.filter((record) => canChangeOwner(user, record));
   const describeCount = ({ length }) => formatCount(length, RELATION_LISTS[entity].noun);
 
-  async function updateRecords(changedRecords, change, title) {
+  async function undoUpdate(changedRecords, change, title) {
+    for (const update of listReverseUpdates(changedRecords, change)) {
+      await writer.runAction(buildBulkUpdate({ entity, ...update, title: `Undo: ${title}` }));
+    }
+  }
+
+  async function updateRecords(changedRecords, change, title, { canUndo = true } = {}) {
+    const onUndo = () => undoUpdate(changedRecords, change, title).catch(showErrorToast);
     try {
       await writer.runAction(buildBulkUpdate({ entity, records: changedRecords, change, title }));
-      showToast({ message: title });
+      showToast({ message: title, onUndo: canUndo ? onUndo : undefined });
       selection.clear();
     } catch (error) {
       showErrorToast(error);
     }
   }
 
-  function changeOwner(ownerId) {
-    const ownerName = userOptions.find((option) => option.value === ownerId).label;
-    const title = `${describeCount(reassignableRecords)} handed to ${ownerName}`;
-    updateRecords(reassignableRecords, { ownerId }, title);
+  function changeOwner(owner, options) {
+    const title = `${describeCount(reassignableRecords)} handed to ${owner.label}`;
+    updateRecords(reassignableRecords, { ownerId: owner.value }, title, options);
+  }
+
+  // A user who could not take the records back from the new owner is asked first.
+  function selectOwner(ownerId) {
+    const owner = userOptions.find((option) => option.value === ownerId);
+    if (canChangeOwner(user, { ownerId })) {
+      changeOwner(owner);
+    } else {
+      setProposedOwner(owner);
+    }
+  }
+
+  function confirmOwner() {
+    setProposedOwner(null);
+    changeOwner(proposedOwner, { canUndo: false });
   }
 
   return (
@@ -73,9 +97,19 @@ export function SelectionBar({ entity, selection }) {
             : describeCount(records)
         }
         options={userOptions}
-        onChange={changeOwner}
+        onChange={selectOwner}
         onClose={ownerSheet.close}
       />
+      {proposedOwner ? (
+        <ConfirmSheet
+          visible
+          title={`Hand ${describeCount(reassignableRecords)} to ${proposedOwner.label}?`}
+          message="Only the new owner, a sales lead or an administrator can change this afterwards."
+          confirmLabel="Hand over"
+          onConfirm={confirmOwner}
+          onClose={() => setProposedOwner(null)}
+        />
+      ) : null}
       <ActionSheet
         visible={moreSheet.isOpen}
         title={describeCount(records)}

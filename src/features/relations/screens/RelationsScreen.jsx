@@ -80,8 +80,7 @@ function RelationsPage({ entity, view, onChangeView, onChangeEntity, onAdd }) {
               <IconButton
                 icon="tune-variant"
                 label="Filter and sort"
-                badgeCount={list.searchText ? 0 : countActiveCriteria(view.filter)}
-                disabled={Boolean(list.searchText)}
+                badgeCount={countActiveCriteria(view.filter)}
                 onPress={filterSheet.open}
               />
             </>
@@ -101,9 +100,7 @@ function RelationsPage({ entity, view, onChangeView, onChangeEntity, onAdd }) {
           />
         ) : null}
       </Stack>
-      {hasRecords && !list.searchText ? (
-        <FilterChips filter={view.filter} onChange={changeFilter} />
-      ) : null}
+      {hasRecords ? <FilterChips filter={view.filter} onChange={changeFilter} /> : null}
       <RelationList
         entity={entity}
         list={list}
@@ -111,7 +108,9 @@ function RelationsPage({ entity, view, onChangeView, onChangeEntity, onAdd }) {
         recordCount={recordCount}
         selection={selection}
         onAdd={onAdd}
-        onClear={() => (list.searchText ? setTypedText('') : changeFilter(EMPTY_FILTER))}
+        isFiltered={countActiveCriteria(view.filter) > 0}
+        onClearFilter={() => changeFilter(EMPTY_FILTER)}
+        onClearSearch={() => setTypedText('')}
       />
       {selection.isActive ? <SelectionBar entity={entity} selection={selection} /> : null}
       {hasRecords && !selection.isActive ? (

@@ -83,6 +83,20 @@ test("shows the server's matches for a search", async () => {
   expect(await screen.findByText('Ana Kok')).toBeOnTheScreen();
 });
 
+test('sends the active filter with a search', async () => {
+  const app = await renderRelations();
+  await pressControl('button', 'Customer');
+
+  await searchContacts(app, { body: { items: [], nextCursor: null } });
+
+  await waitFor(() =>
+    expect(app.network.listRequests('GET', '/contacts').at(-1).params).toMatchObject({
+      search: 'delft',
+      labelId: [label.id],
+    }),
+  );
+});
+
 test('offers Retry when the search fails', async () => {
   const app = await renderRelations();
 
@@ -113,12 +127,32 @@ test('adds a label to every selected contact in one request', async () => {
   });
 });
 
+test('removes an added label on Undo, except where it was before', async () => {
+  const app = await renderRelations();
+  app.network.respondTo('POST', '/contacts/bulk-update', { body: { changes: [] } });
+  await selectBothContacts();
+  await pressControl('button', 'Labels');
+  await pressControl('checkbox', /Customer/);
+  await pressControl('button', 'Apply');
+
+  await pressControl('button', 'Undo');
+
+  await waitFor(() =>
+    expect(app.network.listRequests('POST', '/contacts/bulk-update')[1]?.body).toEqual({
+      ids: [finn.id],
+      addLabels: [],
+      removeLabels: [label.id],
+    }),
+  );
+});
+
 test('hands over only the selected contacts that the user owns', async () => {
   const app = await renderRelations();
   await selectBothContacts();
 
   await pressControl('button', 'Owner');
   await pressControl('radio', /Daan Mulder/);
+  await pressControl('button', 'Hand over');
 
   expect(await waitForBulkUpdate(app)).toEqual({ ids: [bo.id], ownerId: TEST_COLLEAGUE.id });
 });
