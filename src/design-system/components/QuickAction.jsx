@@ -23,5 +23,6 @@ export function QuickAction({ icon, label, ...pressableProps }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  action: { minWidth: 64, alignItems: 'center', gap: spacing.xs },
+  // Six fit a 360-point screen; fewer spread out.
+  action: { minWidth: 56, maxWidth: 84, flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 }));

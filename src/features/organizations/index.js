@@ -5,7 +5,7 @@ import {
   OrganizationNotesSection,
   OrganizationRecordSection,
 } from './components/OrganizationInfoTab';
-import { RouteQuickAction, WebsiteQuickAction } from './components/OrganizationQuickActions';
+import { RouteQuickAction } from './components/RouteQuickAction';
 import { OrganizationDetailScreen } from './screens/OrganizationDetailScreen';
 import { OrganizationEditorScreen } from './screens/OrganizationEditorScreen';
 
@@ -23,9 +23,6 @@ export const organizationsFeature = {
     { key: 'notes', order: 80, Component: OrganizationNotesSection },
     { key: 'record', order: 90, Component: OrganizationRecordSection },
   ],
-  organizationQuickActions: [
-    { key: 'route', order: 22, Component: RouteQuickAction },
-    { key: 'website', order: 24, Component: WebsiteQuickAction },
-  ],
+  organizationQuickActions: [{ key: 'route', order: 22, Component: RouteQuickAction }],
   createActions: [{ key: 'organization', order: 40, Component: CreateOrganizationAction }],
 };

@@ -27,7 +27,7 @@ describe('detail', () => {
   test('opens a website without a scheme over HTTPS', async () => {
     const app = await renderDetail(parent);
 
-    await pressButton('Site');
+    await pressButton(/Website/);
 
     expect(app.platform.openUrl).toHaveBeenCalledWith('https://kade.example');
   });

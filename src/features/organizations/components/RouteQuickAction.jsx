@@ -1,6 +1,5 @@
 import { buildMapsUrl, useOpenUrl } from '../../../components';
 import { QuickAction } from '../../../design-system';
-import { toWebsiteUrl } from '../website';
 
 export function RouteQuickAction({ organization }) {
   const openUrl = useOpenUrl();
@@ -10,18 +9,6 @@ export function RouteQuickAction({ organization }) {
       icon="map-marker-outline"
       label="Route"
       onPress={() => openUrl(buildMapsUrl(organization))}
-    />
-  ) : null;
-}
-
-export function WebsiteQuickAction({ organization }) {
-  const openUrl = useOpenUrl();
-
-  return organization.website ? (
-    <QuickAction
-      icon="web"
-      label="Site"
-      onPress={() => openUrl(toWebsiteUrl(organization.website))}
     />
   ) : null;
 }
