@@ -105,7 +105,7 @@ func (s *Service) revoke(ctx context.Context, id uuid.UUID) error {
 // an invitation that they sent to another address of their own.
 func revokeInvitationsOfFormerAdmin(tx *record.Tx, change record.Change[user.User]) error {
 	account := change.Current
-	if change.Previous == nil || !isActiveAdmin(change.Previous) || isActiveAdmin(account) {
+	if change.Previous == nil || !change.Previous.IsActiveAdmin() || account.IsActiveAdmin() {
 		return nil
 	}
 	err := tx.DB().Where("tenant_id = ? AND invited_by = ?", account.TenantID, account.ID).Delete(&invitation{}).Error
@@ -113,10 +113,6 @@ func revokeInvitationsOfFormerAdmin(tx *record.Tx, change record.Change[user.Use
 		return fmt.Errorf("delete invitations from user %s: %w", account.ID, err)
 	}
 	return nil
-}
-
-func isActiveAdmin(account *user.User) bool {
-	return account.Active && account.Role == principal.RoleAdmin
 }
 
 // send mails a new code to email and stores it in place of any earlier one. The mail goes first,

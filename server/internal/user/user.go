@@ -68,14 +68,15 @@ func validateUser(tx *record.Tx, change record.Change[User]) error {
 	if err := fields.Err(); err != nil {
 		return err
 	}
-	if change.Previous != nil && isActiveAdmin(change.Previous) && !isActiveAdmin(user) {
+	if change.Previous != nil && change.Previous.IsActiveAdmin() && !user.IsActiveAdmin() {
 		return requireAnotherAdmin(tx, user)
 	}
 	return nil
 }
 
-func isActiveAdmin(user *User) bool {
-	return user.Active && user.Role == principal.RoleAdmin
+// IsActiveAdmin reports whether the user can currently act as an admin.
+func (u *User) IsActiveAdmin() bool {
+	return u.Active && u.Role == principal.RoleAdmin
 }
 
 func requireAnotherAdmin(tx *record.Tx, user *User) error {
