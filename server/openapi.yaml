@@ -3696,6 +3696,32 @@ paths:
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
         - $ref: "#/components/parameters/Search"
+        - name: labelId
+          in: query
+          description: Keeps the records that have any of these labels.
+          schema:
+            type: array
+            maxItems: 100
+            items:
+              type: string
+              format: uuid
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps this organization and those under it, or their current employees.
+          schema:
+            type: string
+            format: uuid
+        - name: employedOn
+          in: query
+          description: The date that concernId takes as today. Defaults to the database's date.
+          schema:
+            type: string
+            format: date
       responses:
         "200":
           description: One page.
@@ -3811,6 +3837,26 @@ paths:
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"
         - $ref: "#/components/parameters/Search"
+        - name: labelId
+          in: query
+          description: Keeps the records that have any of these labels.
+          schema:
+            type: array
+            maxItems: 100
+            items:
+              type: string
+              format: uuid
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: concernId
+          in: query
+          description: Keeps this organization and those under it, or their current employees.
+          schema:
+            type: string
+            format: uuid
       responses:
         "200":
           description: One page.
