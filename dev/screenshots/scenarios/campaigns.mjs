@@ -16,8 +16,8 @@ test.describe('as a marketer', () => {
     await expect(page.getByText('Demo day')).toBeVisible();
     await capture('list');
 
-    await press(page, /Prospects in the Netherlands/);
-    await expect(page.getByText('Dutch prospects')).toBeVisible();
+    await press(page, /Spring introductions/);
+    await expect(page.getByText('All prospects')).toBeVisible();
     await capture('draft');
     await press(page, 'Edit campaign');
     await expect(page.getByLabel('Goal')).toBeVisible();

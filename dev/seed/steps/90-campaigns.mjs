@@ -45,7 +45,7 @@ async function recordResponses(client, campaign, status, responses) {
 
 export async function seed(context) {
   const { marketing } = context.clients;
-  const findQueryId = (name) => context.queries.find((query) => query.name === name).id;
+  const readersQuery = context.queries.find(({ name }) => name === 'Newsletter readers');
   const createCampaign = (fields) => marketing.createRecord('campaigns', fields);
   const addMembers = (campaign, contacts) =>
     marketing.post(`/campaigns/${campaign.id}/members`, {
@@ -70,7 +70,7 @@ export async function seed(context) {
     description: 'Fill twenty seats with people who run a fleet or a terminal.',
     startDate: getDate(0),
     endDate: getDate(21),
-    queryId: findQueryId('Newsletter readers'),
+    queryId: readersQuery.id,
     templateId: invitation.id,
   });
   await addMembers(demoDay, [context.findContact('Mira Okafor'), ...unreachableContacts]);
@@ -88,17 +88,23 @@ export async function seed(context) {
   const productNews = await createCampaign({
     name: 'Product news',
     startDate: getDate(5),
-    queryId: findQueryId('Newsletter readers'),
+    queryId: readersQuery.id,
     templateId: news.id,
   });
   await marketing.post(`/campaigns/${productNews.id}/launch`, { sendAt: getInstant(5, '09:00') });
 
+  const prospectsQuery = await marketing.createRecord('queries', {
+    name: 'All prospects',
+    entity: 'org',
+    shared: true,
+    criteria: [{ field: 'labels', op: 'in', value: [context.findLabel('Prospect').id] }],
+  });
   const prospects = await createCampaign({
-    name: 'Prospects in the Netherlands',
+    name: 'Spring introductions',
     description: 'Introduce the new sensors before the spring fairs.',
     startDate: getDate(14),
     endDate: getDate(45),
-    queryId: findQueryId('Dutch prospects'),
+    queryId: prospectsQuery.id,
     templateId: news.id,
   });
   await addMembers(prospects, unreachableContacts);
@@ -108,7 +114,7 @@ export async function seed(context) {
     status: 'closed',
     startDate: getDate(-70),
     endDate: getDate(-40),
-    queryId: findQueryId('Newsletter readers'),
+    queryId: readersQuery.id,
   });
   await recordResponses(marketing, callingRound, 'pending', ['responded', 'declined', 'responded']);
 }

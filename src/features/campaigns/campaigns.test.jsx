@@ -38,13 +38,13 @@ async function renderCampaign(campaign, routeName, { members = [], ...options } 
     role: 'marketing',
     ...options,
   });
-  for (const action of ['refresh-members', 'launch', 'retry', 'resume']) {
-    app.network.respondTo('post', `${path}/${action}`, { status: 200, body: campaign });
+  for (const action of ['refresh-members', 'retry', 'resume']) {
+    app.network.respondTo('POST', `${path}/${action}`, { status: 200, body: campaign });
   }
   const page = { items: members, nextCursor: null };
-  app.network.respondTo('get', `${path}/members`, { status: 200, body: page });
+  app.network.respondTo('GET', `${path}/members`, { status: 200, body: page });
   await app.navigate(routeName, { id: campaign.id });
-  return { ...app, listActions: (action) => app.network.listRequests('post', `${path}/${action}`) };
+  return { ...app, listActions: (action) => app.network.listRequests('POST', `${path}/${action}`) };
 }
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
