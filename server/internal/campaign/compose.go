@@ -107,7 +107,8 @@ func (e envelope) buildMessage(mail memberMail, unsubscribeURL string) mailer.Me
 	message.To = []mailer.Address{{Name: mail.member.Name, Address: mail.member.Email}}
 	message.Subject, message.MessageID = mail.subject, mail.member.MessageID
 	message.TextBody = mail.text + "\n\n" + e.imprint + "\nUnsubscribe: " + unsubscribeURL + "\n"
-	message.HTMLBody = mail.html + fmt.Sprintf(htmlFooterFormat, html.EscapeString(e.imprint), html.EscapeString(unsubscribeURL))
+	message.HTMLBody = mailparse.RemoveParagraphMargins(mail.html) +
+		fmt.Sprintf(htmlFooterFormat, html.EscapeString(e.imprint), html.EscapeString(unsubscribeURL))
 	message.Headers = map[string]string{
 		"List-Unsubscribe":      "<" + unsubscribeURL + ">",
 		"List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
