@@ -24,9 +24,11 @@ import { notificationsFeature } from '../features/notifications';
 import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
+import { printingFeature } from '../features/printing';
 import { queriesFeature } from '../features/queries';
 import { relationsFeature } from '../features/relations';
 import { remindersFeature } from '../features/reminders';
+import { reportsFeature } from '../features/reports';
 import { salesFeature } from '../features/sales';
 import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
@@ -80,6 +82,8 @@ export const features = [
   exportsFeature,
   queriesFeature,
   wordFeature,
+  printingFeature,
+  reportsFeature,
   calendarFeature,
   integrationsFeature,
   campaignsFeature,

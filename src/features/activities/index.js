@@ -9,7 +9,7 @@ import { ContactTimeline, OrganizationTimeline } from './components/Timeline';
 import { ActivityDetailScreen } from './screens/ActivityDetailScreen';
 import { ActivityEditorScreen } from './screens/ActivityEditorScreen';
 
-export { getActivityType } from './activityTypes';
+export { ACTIVITY_TYPES, getActivityType } from './activityTypes';
 export { ActivityRow } from './components/ActivityRow';
 export { Timeline } from './components/Timeline';
 export {

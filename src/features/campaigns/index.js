@@ -15,6 +15,8 @@ import { CampaignPreviewScreen } from './screens/CampaignPreviewScreen';
 import { CampaignsScreen } from './screens/CampaignsScreen';
 import { CAMPAIGN_ICON, CAMPAIGN_STATUSES } from './statuses';
 
+export { calculateResponseRate, getCounts, MEMBER_STATUSES } from './statuses';
+
 const campaignsEntity = {
   name: 'campaigns',
   noun: 'campaign',

@@ -24,12 +24,17 @@ import { SalesScreen } from './screens/SalesScreen';
 import { SalesStatisticsScreen } from './screens/SalesStatisticsScreen';
 import { SalesTargetsScreen } from './screens/SalesTargetsScreen';
 
+export { OptionChip } from './components/FilterChips';
 export { ChartCard } from './components/reports/ChartCard';
 export { PeriodChip } from './components/reports/PeriodChip';
 export { ReportScrollView } from './components/reports/ReportScrollView';
+export { ResultTiles } from './components/reports/ResultTiles';
+export { FunnelCard, MonthsCard } from './components/reports/statisticsCards';
 export { SaleRow } from './components/SaleRow';
 export { useReportScope } from './hooks/useReportScope';
-export { useSalesCockpit } from './queries/reports';
+export { useUserNames } from './hooks/useUserNames';
+export { useSalesCockpit, useSalesStatistics } from './queries/reports';
+export { buildStatisticsTable } from './rules/reportTables';
 export { STAGE_DETAILS } from './rules/stages';
 
 export const salesFeature = {

@@ -17,6 +17,7 @@ import { useCurrentUser } from '../../../sync';
 import { MergeFieldSheet } from '../components/MergeFieldSheet';
 import { canDeleteTemplate, canShareTemplates, TEMPLATE_KINDS, templateSchema } from '../rules';
 
+const MARKUP_HINT = 'Type **bold**, or start a line with # for a heading or - for a bullet.';
 const FALLBACK_HINT = '{{firstName|there}} writes “there” when a contact has no first name.';
 
 /** Route parameters: `id`, or the `kind` and optional `initialValues` of a new template. */
@@ -139,7 +140,7 @@ function TemplateForm({ template, kind, initialValues }) {
         <FormTextField
           name="body"
           label="Text"
-          hint={FALLBACK_HINT}
+          hint={kind === 'letter' ? `${MARKUP_HINT} ${FALLBACK_HINT}` : FALLBACK_HINT}
           multiline
           numberOfLines={kind === 'letter' ? 12 : 5}
           onFocus={trackFocus('body')}

@@ -4,14 +4,17 @@ import { View } from 'react-native';
 import { showErrorToast } from '../../../../components';
 import { Card, createThemedStyles, IconButton, Text } from '../../../../design-system';
 import { usePlatform } from '../../../../platform';
+import { useExport } from '../../../exports';
 
 /**
  * A chart with a button that shares it as an image. The image holds `title` and `subtitle`, so that
- * it makes sense outside the app. `header` replaces both on screen and in the image.
+ * it makes sense outside the app. `header` replaces both on screen and in the image. An ExportTable
+ * in `table` adds a button that exports it.
  */
-export function ChartCard({ title, subtitle, header, emptyMessage, children }) {
+export function ChartCard({ title, subtitle, header, table, emptyMessage, children }) {
   const styles = useStyles();
   const { share, viewCapture } = usePlatform();
+  const openExport = useExport();
   const imageRef = useRef(null);
 
   async function shareImage() {
@@ -26,7 +29,7 @@ export function ChartCard({ title, subtitle, header, emptyMessage, children }) {
     <View>
       <View ref={imageRef} collapsable={false} style={styles.image}>
         <Card style={styles.card}>
-          <View style={styles.header}>
+          <View style={table ? styles.headerWithExport : styles.header}>
             {header ?? (
               <>
                 <Text role="heading" aria-level={2} variant="section">
@@ -47,6 +50,15 @@ export function ChartCard({ title, subtitle, header, emptyMessage, children }) {
           )}
         </Card>
       </View>
+      {table && !emptyMessage ? (
+        <IconButton
+          variant="plain"
+          icon="file-excel-outline"
+          label={`Export ${title} to Excel`}
+          onPress={() => openExport({ name: title, table, format: 'xlsx' })}
+          style={styles.exportButton}
+        />
+      ) : null}
       {emptyMessage ? null : (
         <IconButton
           variant="plain"
@@ -60,10 +72,12 @@ export function ChartCard({ title, subtitle, header, emptyMessage, children }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   image: { backgroundColor: colors.background },
   card: { gap: spacing.sm },
   header: { paddingRight: spacing.xxl },
+  headerWithExport: { paddingRight: spacing.xxl + sizes.touchTarget },
   empty: { paddingVertical: spacing.xl },
+  exportButton: { position: 'absolute', top: spacing.xs, right: spacing.xs + sizes.touchTarget },
   shareButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

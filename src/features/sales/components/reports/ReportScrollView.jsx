@@ -10,8 +10,11 @@ import {
 import { useOutbox, useRefresh } from '../../../../sync';
 import { formatDateTime } from '../../../../utils/format';
 
+const OFFLINE_MESSAGE =
+  'These figures need a connection. The pipeline, monitor and list work offline.';
+
 /** Calls `children(report)` once `query`, a stored server query, has data for its argument. */
-export function ReportScrollView({ query, children }) {
+export function ReportScrollView({ query, offlineMessage = OFFLINE_MESSAGE, children }) {
   const styles = useStyles();
   const { refreshing, onRefresh } = useRefresh();
   const hasUnsyncedSales = useOutbox().some(({ entity }) => entity === 'sales');
@@ -27,10 +30,7 @@ export function ReportScrollView({ query, children }) {
     }
     if (query.error) {
       return query.error.isNetworkError ? (
-        <OfflineState
-          message="These figures need a connection. The pipeline, monitor and list work offline."
-          onRetry={query.refetch}
-        />
+        <OfflineState message={offlineMessage} onRetry={query.refetch} />
       ) : (
         <ErrorState message={query.error.message} onRetry={query.refetch} />
       );

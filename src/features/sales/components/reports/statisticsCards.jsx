@@ -32,7 +32,7 @@ export function formatCycle(dayCount) {
   return dayCount === null ? NO_FIGURE : formatCount(Math.round(dayCount), 'day');
 }
 
-export function MonthsCard({ statistics: { currency, months, result }, scope }) {
+export function MonthsCard({ statistics: { currency, months, result }, scope, table }) {
   const bars = months.map(({ from, to, won }) => ({
     key: from,
     label: formatMonth(from),
@@ -45,6 +45,7 @@ export function MonthsCard({ statistics: { currency, months, result }, scope }) 
   return (
     <ChartCard
       title="Sales per month"
+      table={table}
       subtitle={joinParts(scope.description, currency)}
       emptyMessage={result.won.count === 0 ? NOTHING_WON : null}
     >
@@ -56,7 +57,7 @@ export function MonthsCard({ statistics: { currency, months, result }, scope }) 
   );
 }
 
-export function FunnelCard({ statistics: { funnel }, scope }) {
+export function FunnelCard({ statistics: { funnel }, scope, table }) {
   const steps = funnel.map(({ stage, count }, index) => {
     const previousCount = funnel[index - 1]?.count;
     return {
@@ -74,6 +75,7 @@ export function FunnelCard({ statistics: { funnel }, scope }) {
   return (
     <ChartCard
       title="Conversion of new sales"
+      table={table}
       subtitle={scope.description}
       emptyMessage={funnel[0].count === 0 ? 'No sale was added in this period.' : null}
     >
