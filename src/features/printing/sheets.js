@@ -31,7 +31,7 @@ export function countSheets(sheetCode, startPosition, printedCount) {
 /** Returns the positions of a sheet, which count from 1, as an array per row. */
 export function listPositionRows(sheetCode) {
   const { columnCount, rowCount } = SHEETS[sheetCode];
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    Array.from({ length: columnCount }, (_, index) => rowIndex * columnCount + index + 1),
+  return Array.from({ length: rowCount }, (_row, rowIndex) =>
+    Array.from({ length: columnCount }, (_column, index) => rowIndex * columnCount + index + 1),
   );
 }

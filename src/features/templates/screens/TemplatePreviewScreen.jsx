@@ -16,6 +16,7 @@ import {
   useBottomInset,
   useTheme,
 } from '../../../design-system';
+import { LetterText } from '../components/LetterText';
 import { describeEmptyFields } from '../mergeFields';
 import { useExampleContactId, useMergedTemplate } from '../queries';
 
@@ -84,9 +85,11 @@ function MergeResult({ kind, query }) {
       ) : (
         <ScrollView>
           <Card style={kind === 'label' && styles.label}>
-            <Text selectable>
-              {kind === 'label' ? body.trim().replace(/\n\s*\n/g, '\n') : body}
-            </Text>
+            {kind === 'label' ? (
+              <Text selectable>{body.trim().replace(/\n\s*\n/g, '\n')}</Text>
+            ) : (
+              <LetterText body={body} />
+            )}
           </Card>
         </ScrollView>
       )}
