@@ -20,3 +20,12 @@ test('removes a sheet that closes before it has started to open', async ({ page 
   await expect(page.getByRole('button', { name: 'Duration, 30 min' })).toBeVisible();
   await expect(page.getByRole('dialog', { name: 'Duration' })).not.toBeAttached();
 });
+
+test('pushes a screen from inside a sheet', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+
+  await page.getByRole('button', { name: /Write an e-mail/ }).click();
+
+  await expect(page.getByLabel('Subject')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useLayoutEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +13,7 @@ export const InsideSheetContext = createContext(false);
 
 /**
  * A bottom sheet whose children are mounted only while `visible`. They render under the sheet
- * provider, so they do not see a context that the opening screen provides.
+ * provider, so navigation is the only context of the opening screen that they see.
  *
  * @param {object} props
  * @param {() => void} props.onClose Called when the user dismisses the sheet.
@@ -37,6 +38,7 @@ function PresentedSheet({
   const { motion, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef(null);
   const paddingBottom = insets.bottom + (tall && !scrollable && !footer ? 0 : spacing.lg);
 
@@ -92,7 +94,7 @@ function PresentedSheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <InsideSheetContext value>
+      <SheetContexts navigation={navigation}>
         {tall ? (
           <View
             role="dialog"
@@ -119,8 +121,17 @@ function PresentedSheet({
             </View>
           </BottomSheetScrollView>
         )}
-      </InsideSheetContext>
+      </SheetContexts>
     </BottomSheetModal>
+  );
+}
+
+/** Passes on the opening screen's navigation; the container's, which is the default, has no push. */
+function SheetContexts({ navigation, children }) {
+  return (
+    <NavigationContext value={navigation}>
+      <InsideSheetContext value>{children}</InsideSheetContext>
+    </NavigationContext>
   );
 }
 
