@@ -4,7 +4,7 @@ import { canDeleteRecord, showErrorToast, useDeleteRecord, useOpenUrl } from '..
 import { ActionSheet, Badge, ListRow, showToast, useDisclosure } from '../../../design-system';
 import { useAccount, useCurrentUser, useIsOnline, useWorkspace } from '../../../sync';
 import { formatDate } from '../../../utils/format';
-import { formatLink } from '../profiles/networks';
+import { formatLink, NETWORKS } from '../profiles/networks';
 import { NetworkTile } from '../profiles/NetworkTile';
 import { parseLink } from '../profiles/parseLink';
 import { RELATION_KINDS } from '../relations';
@@ -47,7 +47,9 @@ export function FeedRow({ feed, showsRelation = false }) {
   const menu = useDisclosure();
   const status = isEnabled ? STATUSES[feed.status] : PAUSED_STATUS;
   const address = formatLink(parseLink(feed.url) ?? { url: feed.url });
-  const name = feed.title || address;
+  const networkLabel = NETWORKS[feed.network].label;
+  // A profile's feed is titled with the person's name, which the row shows already.
+  const name = feed.title === feed.relationName ? networkLabel : feed.title || address;
   // A feed gets createdBy from the server, so one without it was followed on this device.
   const canUnfollow = !feed.createdBy || canDeleteRecord(user, feed);
 
@@ -68,7 +70,7 @@ export function FeedRow({ feed, showsRelation = false }) {
       />
       <ActionSheet
         visible={menu.isOpen}
-        title={name}
+        title={feed.title || feed.relationName}
         subtitle={describeStatus(feed, status)}
         onClose={menu.close}
         actions={[

@@ -15,6 +15,7 @@ function buildFeed(organization, fields) {
     network: 'website',
     title: '',
     status: 'active',
+    ownerId: undefined,
     createdBy: organization.ownerId,
     ...fields,
   });

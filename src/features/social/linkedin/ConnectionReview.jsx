@@ -48,7 +48,7 @@ const GROUPS = {
   },
   possible: {
     label: 'Possible',
-    explanation: 'A contact has the same name. Those you leave open are skipped.',
+    explanation: 'A contact has the same name. Link, add or skip each.',
     emptyTitle: 'Nothing to check',
     bulkChoices: [
       { label: 'Link all', icon: 'link-variant', getChoice: getTickChoice },

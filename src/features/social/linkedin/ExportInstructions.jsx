@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { OfflineBanner, showErrorToast, useOpenUrl } from '../../../components';
+import { OfflineBanner, useOpenUrl, usePickFile } from '../../../components';
 import {
+  Avatar,
   Banner,
   Button,
   Card,
@@ -16,7 +17,6 @@ import {
   Section,
   Text,
 } from '../../../design-system';
-import { usePlatform } from '../../../platform';
 import { useIsOnline } from '../../../sync';
 import { NetworkTile } from '../profiles/NetworkTile';
 
@@ -24,17 +24,14 @@ const EXPORT_PAGE_URL = 'https://www.linkedin.com/mypreferences/d/download-my-da
 
 const STEPS = [
   {
-    icon: 'numeric-1',
     title: 'Ask LinkedIn for your data',
     text: 'In Settings, open Data privacy and request the archive that includes connections.',
   },
   {
-    icon: 'numeric-2',
     title: 'Download it',
     text: 'LinkedIn e-mails you when it is ready, usually within a day.',
   },
   {
-    icon: 'numeric-3',
     title: 'Choose the file here',
     text: 'The ZIP file, or Connections.csv from inside it.',
   },
@@ -42,18 +39,9 @@ const STEPS = [
 
 export function ExportInstructions({ isUploading, errorMessage, onChooseFile, onCancel }) {
   const styles = useStyles();
-  const { documentPicker } = usePlatform();
+  const pickExport = usePickFile(['zip', 'csv'], onChooseFile);
   const isOnline = useIsOnline();
   const openUrl = useOpenUrl();
-
-  async function pickExport() {
-    const file = await documentPicker
-      .pickFile({ extensions: ['zip', 'csv'] })
-      .catch(showErrorToast);
-    if (file) {
-      onChooseFile(file);
-    }
-  }
 
   return (
     <Screen>
@@ -73,11 +61,10 @@ export function ExportInstructions({ isUploading, errorMessage, onChooseFile, on
         </Card>
         <Section title="How to get your export">
           <RowGroup>
-            {STEPS.map(({ icon, title, text }) => (
+            {STEPS.map(({ title, text }, index) => (
               <ListRow
-                key={icon}
-                icon={icon}
-                tone="primary"
+                key={title}
+                leading={<Avatar name={String(index + 1)} shape="square" tone="primary" />}
                 title={title}
                 titleLines={2}
                 subtitle={text}

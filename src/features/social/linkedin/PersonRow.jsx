@@ -47,6 +47,7 @@ export function PersonRow({ person, choice, onPress }) {
     leading: <Avatar name={name} />,
     title: name,
     subtitle: describeJob(connection),
+    subtitleLines: 2,
     onPress,
   };
 

@@ -102,7 +102,9 @@ test('resumes with the batch that failed', async () => {
     Array.from({ length: 501 }, (_, index) => buildPerson(`Berg ${index}`, 'email')),
   );
   network.respondTo('POST', '/linkedin/import', ({ body }) =>
-    body.choices.length === 500 ? { body: RESULT } : { status: 422, body: { message: 'Refused.' } },
+    body.choices.length === 500
+      ? { body: RESULT }
+      : { status: 422, body: { code: 'refused', message: 'Refused.' } },
   );
   await confirmImport();
   await screen.findByText('500 of 501 done. Refused.');
@@ -115,7 +117,10 @@ test('resumes with the batch that failed', async () => {
 });
 
 test('shows why the server refused a file', async () => {
-  await shareExport({ status: 422, body: { message: 'This ZIP file is damaged.' } });
+  await shareExport({
+    status: 422,
+    body: { code: 'invalid', message: 'This ZIP file is damaged.' },
+  });
   expect(await screen.findByText('This ZIP file is damaged.')).toBeOnTheScreen();
 });
 

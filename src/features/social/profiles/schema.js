@@ -21,25 +21,23 @@ export function resolveProfile(entity, { text, network }) {
   return isCompanyHandle ? parseLink(link.url.replace('/in/', '/company/')) : link;
 }
 
-function describeProblem({ text, network }) {
+/** Returns the error of a text that is no link, as `{path, message}`. */
+function findProblem({ text, network }) {
   if (text.includes(':') || text.includes('/')) {
-    return 'Enter a valid web address.';
+    return { path: 'text', message: 'Enter a valid web address.' };
   }
   if (!network) {
-    return 'Choose the network of this handle.';
+    return { path: 'network', message: 'Choose the network of this handle.' };
   }
-  return HANDLE_HINTS[network] ?? `This isn’t a handle on ${NETWORKS[network].label}.`;
+  const message = HANDLE_HINTS[network] ?? `This isn’t a handle on ${NETWORKS[network].label}.`;
+  return { path: 'text', message };
 }
 
 export function createProfileSchema(entity) {
   return object({
-    text: createTextSchema(MAX_URL_LENGTH)
-      .required('Paste a link or type a handle.')
-      .test('link', (text, { parent, createError }) =>
-        !text || resolveProfile(entity, parent)
-          ? true
-          : createError({ message: describeProblem(parent) }),
-      ),
+    text: createTextSchema(MAX_URL_LENGTH).required('Paste a link or type a handle.'),
     network: string().nullable(),
-  });
+  }).test('link', (values, { createError }) =>
+    !values.text || resolveProfile(entity, values) ? true : createError(findProblem(values)),
+  );
 }

@@ -92,6 +92,15 @@ function ProfileForm({ title, entity, record, profileKey }) {
           />
         }
       />
+      {text.includes('/') ? null : (
+        <FormChipsField
+          name="network"
+          label="Network"
+          hint="Only needed for a handle. A link is recognized by itself."
+          options={NETWORK_OPTIONS}
+          onValueChange={applyNetwork}
+        />
+      )}
       {link ? (
         <RowGroup>
           <ListRow
@@ -102,15 +111,6 @@ function ProfileForm({ title, entity, record, profileKey }) {
           />
         </RowGroup>
       ) : null}
-      {text.includes('/') ? null : (
-        <FormChipsField
-          name="network"
-          label="Network"
-          hint="Only needed for a handle. A link is recognized by itself."
-          options={NETWORK_OPTIONS}
-          onValueChange={applyNetwork}
-        />
-      )}
     </FormScreen>
   );
 }
