@@ -83,7 +83,7 @@ test('on records', async ({ page, api, capture }) => {
   await capture('contact-sheet');
   await page.getByRole('dialog').getByRole('button', { name: 'Find on…' }).click();
   await capture('find-on');
-  await getButton(page, 'Find on LinkedIn').click();
+  await closeSheet(page);
   await scrollToSection(page, 'Known by');
   await capture('contact-profiles');
   await getButton(page, 'Add a profile').click();
