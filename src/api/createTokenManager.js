@@ -6,7 +6,8 @@ import { ApiError } from './ApiError';
  * @param {object} options
  * @param {?{accessToken: string, refreshToken: string}} options.tokens Null for an ended session.
  * @param {(tokens: object) => Promise<void>} options.storeTokens Awaited before new tokens are used.
- * @param {(code: string) => void} options.onSessionEnd Called when the server refuses a refresh.
+ * @param {(code: string, refreshToken: string) => void} options.onSessionEnd Called when the server
+ *   refuses a refresh.
  */
 export function createTokenManager({
   tokens: initialTokens,
@@ -40,7 +41,7 @@ export function createTokenManager({
       // A 401 without a code comes from a proxy or a captive portal, not from the server.
       if (tokens && error.status === 401 && error.code) {
         tokens = null;
-        onSessionEnd(error.code);
+        onSessionEnd(error.code, data.refreshToken);
       }
       throw error;
     }

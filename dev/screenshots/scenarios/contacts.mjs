@@ -79,8 +79,10 @@ test('long name', async ({ page, api, capture }) => {
 
 test('organization detail', async ({ page, api, capture }) => {
   await openRecord(page, api, 'organizations', 'Halden Marine');
+  await expect(page.getByRole('button', { name: 'Links' })).toBeVisible();
   await capture('organization');
   await page.getByRole('tab', { name: 'Contacts' }).click();
+  await expect(page.getByRole('button', { name: /Carmen Åberg/ })).toBeVisible();
   await capture('organization-contacts');
   await page.getByRole('tab', { name: 'On a date' }).click();
   await scrollDown(page);

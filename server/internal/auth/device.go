@@ -22,12 +22,13 @@ const (
 	endedSessionRetention = 365 * 24 * time.Hour
 )
 
+// listDevices includes expired sessions, because their devices still hold saved data.
 func (s *Service) listDevices(ctx context.Context) ([]api.Device, error) {
 	caller := principal.FromContext(ctx)
 	var sessions []session
 	err := s.db.WithContext(ctx).Raw(`
 		SELECT * FROM sessions
-		WHERE tenant_id = ? AND user_id = ? AND revoked_at IS NULL AND expires_at > now()
+		WHERE tenant_id = ? AND user_id = ? AND revoked_at IS NULL
 		ORDER BY id = ? DESC, last_used_at DESC LIMIT ?`,
 		caller.TenantID, caller.UserID, caller.SessionID, maxListedDeviceCount).Scan(&sessions).Error
 	if err != nil {

@@ -162,9 +162,19 @@ func advanceSession(db *gorm.DB, current *session, generation int) error {
 	return nil
 }
 
+// signOut deletes the session, whose device holds no data that could be revoked later.
 func (s *Service) signOut(ctx context.Context, secret string) error {
-	return s.expireSessions(ctx,
-		"id = (SELECT session_id FROM refresh_tokens WHERE token_hash = ?)", hashRefreshToken(secret))
+	var deleted []session
+	err := s.db.WithContext(ctx).Clauses(clause.Returning{}).
+		Where("id = (SELECT session_id FROM refresh_tokens WHERE token_hash = ?)", hashRefreshToken(secret)).
+		Delete(&deleted).Error
+	if err != nil {
+		return fmt.Errorf("delete session: %w", err)
+	}
+	if len(deleted) > 0 {
+		s.store.Announce(ctx, deleted[0].TenantID, sessionsUpdateName)
+	}
+	return nil
 }
 
 // expireSessions ends those running sessions of one user that match condition.

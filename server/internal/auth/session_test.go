@@ -103,6 +103,27 @@ func TestRevokedDeviceLearnsThatItIsRevoked(t *testing.T) {
 	refresh(t, lostPhone.RefreshToken).RequireError(http.StatusUnauthorized, "session_revoked")
 }
 
+func TestDeviceCanBeRevokedAfterAPasswordChange(t *testing.T) {
+	t.Parallel()
+	tenant, account := createUserWithPassword(t)
+	lostPhone := tenant.SignIn(account.User)
+	changePassword(account, password, newPassword).RequireStatus(http.StatusNoContent)
+
+	account.DeleteRecord("devices", listDevices(account)[1].GetID())
+
+	refresh(t, lostPhone.RefreshToken).RequireError(http.StatusUnauthorized, "session_revoked")
+}
+
+func TestSignedOutDeviceIsNotListed(t *testing.T) {
+	t.Parallel()
+	tenant := testutil.CreateTenant(t)
+	otherPhone := tenant.SignIn(tenant.Sales.User)
+
+	otherPhone.Post("/auth/logout", testutil.Object{"refreshToken": otherPhone.RefreshToken}).RequireStatus(http.StatusNoContent)
+
+	assert.Len(t, listDevices(tenant.Sales), 1)
+}
+
 func TestDeviceOfAColleagueCannotBeRevoked(t *testing.T) {
 	t.Parallel()
 	tenant := testutil.CreateTenant(t)

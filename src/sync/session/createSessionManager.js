@@ -26,7 +26,8 @@ export function createSessionManager({ platform, entities, dispatch }) {
       entities,
       dispatch,
       storeTokens: (tokens) => writeSession(secureStorage, { ...session, tokens }),
-      onSessionEnd: (code) => enqueueTask(() => endSession(session, code)).catch(reportFailure),
+      onSessionEnd: (code, refreshToken) =>
+        enqueueTask(() => endSession(session, code, refreshToken)).catch(reportFailure),
     });
     const { serverUrl, user, tokens } = session;
     const status = tokens ? 'signedIn' : 'readOnly';
@@ -54,14 +55,48 @@ export function createSessionManager({ platform, entities, dispatch }) {
     await platform.files.clearCache();
   }
 
-  async function endSession(session, code) {
+  async function endSession(session, code, refreshToken) {
     if (code === 'session_revoked') {
       await close({ user: null, endReason: 'revoked' });
       await deleteAccountData(session);
     } else {
       await close({ endReason: 'expired' });
-      await writeSession(secureStorage, { ...session, tokens: null });
+      await writeSession(secureStorage, {
+        ...session,
+        tokens: null,
+        expiredRefreshToken: refreshToken,
+      });
     }
+  }
+
+  function postRefreshToken(serverUrl, url, refreshToken) {
+    const sendRequest = createHttpClient({ serverUrl, network: platform.network });
+    return sendRequest({ method: 'post', url, data: { refreshToken } });
+  }
+
+  // Sign-out works offline too. The device no longer has the token, and the server expires it.
+  function requestLogout(serverUrl, refreshToken) {
+    postRefreshToken(serverUrl, '/auth/logout', refreshToken).catch((error) =>
+      console.info(`logout request failed with status ${error.status}`),
+    );
+  }
+
+  /** Deletes the saved data of an expired `session` if it has been revoked since. Does not wait. */
+  function checkRevocation(session) {
+    const refreshToken = session?.expiredRefreshToken;
+    if (!refreshToken) {
+      return;
+    }
+    async function revokeIfStillStored() {
+      if ((await readSession(secureStorage))?.expiredRefreshToken === refreshToken) {
+        await endSession(session, 'session_revoked');
+      }
+    }
+    postRefreshToken(session.serverUrl, '/auth/refresh', refreshToken).catch((error) => {
+      if (error.code === 'session_revoked') {
+        enqueueTask(revokeIfStillStored).catch(reportFailure);
+      }
+    });
   }
 
   function reportFailure(error) {
@@ -79,6 +114,16 @@ export function createSessionManager({ platform, entities, dispatch }) {
     dispatch(
       updateSession({ status: 'signedOut', serverUrl, user: session?.user ?? null, endReason }),
     );
+    checkRevocation(session);
+  }
+
+  async function openSavedData() {
+    const session = await readSession(secureStorage);
+    // A revocation may have removed the session while this task was queued.
+    if (session) {
+      await open(session);
+      checkRevocation(session);
+    }
   }
 
   async function startSession({ serverUrl, user, accessToken, refreshToken }) {
@@ -91,6 +136,9 @@ export function createSessionManager({ platform, entities, dispatch }) {
     await writeServerUrl(secureStorage, serverUrl);
     await writeSession(secureStorage, session);
     await open(session);
+    if (previousSession?.expiredRefreshToken) {
+      requestLogout(previousSession.serverUrl, previousSession.expiredRefreshToken);
+    }
   }
 
   async function signOut() {
@@ -98,15 +146,7 @@ export function createSessionManager({ platform, entities, dispatch }) {
     const tokens = await close({ user: null, endReason: null });
     await deleteAccountData(session);
     if (tokens) {
-      const sendRequest = createHttpClient({
-        serverUrl: session.serverUrl,
-        network: platform.network,
-      });
-      const data = { refreshToken: tokens.refreshToken };
-      // Sign-out works offline too. The device no longer has the token, and the server expires it.
-      sendRequest({ method: 'post', url: '/auth/logout', data }).catch((error) =>
-        console.info(`logout request failed with status ${error.status}`),
-      );
+      requestLogout(session.serverUrl, tokens.refreshToken);
     }
   }
 
@@ -120,7 +160,7 @@ export function createSessionManager({ platform, entities, dispatch }) {
     startSession: (signIn) => enqueueTask(() => startSession(signIn)),
 
     /** Opens an expired session's saved data read-only. */
-    openSavedData: () => enqueueTask(async () => open(await readSession(secureStorage))),
+    openSavedData: () => enqueueTask(openSavedData),
 
     /** Closes the account and keeps its data, as when leaving read-only mode for Sign-in. */
     closeAccount: () => enqueueTask(() => close({})),

@@ -99,6 +99,32 @@ test('deletes the saved data and reminders of a revoked session', async () => {
   expect(device.platform.notifications.cancelAll).toHaveBeenCalled();
 });
 
+test('deletes the saved data of an expired session that has been revoked since', async () => {
+  const device = await openDeviceWithEndedSession('session_expired');
+  const body = { code: 'session_revoked', message: 'Ended.' };
+  device.network.respondTo('POST', '/auth/refresh', { status: 401, body });
+
+  await device.sessionManager.restoreSession();
+  await waitFor(() => expect(device.getSession().endReason).toBe('revoked'));
+  device.setOnline(false);
+  await signIn(device, TEST_USER);
+
+  expect(await device.readRecord('contacts', contact.id)).toBeNull();
+});
+
+test('signs an expired session out on the server after a new sign-in', async () => {
+  const device = await openDeviceWithEndedSession('session_expired');
+  device.network.respondTo('POST', '/auth/logout', { status: 204 });
+
+  await signIn(device, TEST_USER);
+
+  await waitFor(() =>
+    expect(device.network.listRequests('POST', '/auth/logout')).toMatchObject([
+      { body: { refreshToken: 'refresh-1' } },
+    ]),
+  );
+});
+
 test('deletes the session and its data on sign-out, and tells the server', async () => {
   const device = await openTestAccount({ records: { contacts: [contact] } });
   device.network.respondTo('POST', '/auth/logout', { status: 204 });

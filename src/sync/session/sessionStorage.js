@@ -3,6 +3,8 @@
  * @property {string} serverUrl
  * @property {import('../../api/schema').components['schemas']['User']} user
  * @property {?{accessToken: string, refreshToken: string}} tokens Null once it has expired.
+ * @property {string} [expiredRefreshToken] Grants no access; the server tells by it whether the
+ *   expired session has been revoked since.
  */
 
 const SESSION_KEY = 'session';

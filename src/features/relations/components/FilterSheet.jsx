@@ -6,11 +6,12 @@ import { Extensions } from '../../../extensions';
 import { RELATION_LISTS } from '../listOptions';
 import { useConcernOptions } from '../queries';
 
-/** Changes apply at once, behind the sheet. */
+/** Changes apply at once, behind the sheet. A search is always by name, and is not exported. */
 export function FilterSheet({ visible, onReset, onClose, ...props }) {
   return (
     <Sheet
       visible={visible}
+      tall
       title="Filter and sort"
       onClose={onClose}
       footer={
@@ -21,17 +22,19 @@ export function FilterSheet({ visible, onReset, onClose, ...props }) {
       }
     >
       <FilterFields {...props} />
-      <Extensions
-        name="relationListActions"
-        entity={props.entity}
-        filter={props.view.filter}
-        onClose={onClose}
-      />
+      {props.isSearching ? null : (
+        <Extensions
+          name="relationListActions"
+          entity={props.entity}
+          filter={props.view.filter}
+          onClose={onClose}
+        />
+      )}
     </Sheet>
   );
 }
 
-function FilterFields({ entity, view, onChange }) {
+function FilterFields({ entity, view, isSearching, onChange }) {
   const { filter, sort } = view;
   const labelOptions = useLabelOptions();
   const userOptions = useUserOptions(filter.ownerId);
@@ -40,12 +43,14 @@ function FilterFields({ entity, view, onChange }) {
 
   return (
     <>
-      <ChipsField
-        label="Sort by"
-        options={RELATION_LISTS[entity].sortOptions}
-        value={sort}
-        onChange={(nextSort) => onChange({ filter, sort: nextSort })}
-      />
+      {isSearching ? null : (
+        <ChipsField
+          label="Sort by"
+          options={RELATION_LISTS[entity].sortOptions}
+          value={sort}
+          onChange={(nextSort) => onChange({ filter, sort: nextSort })}
+        />
+      )}
       {labelOptions.length > 0 ? (
         <ChipsField
           label="Any of these labels"

@@ -120,6 +120,7 @@ function RelationsPage({ entity, view, onChangeView, onChangeEntity, onAdd }) {
         visible={filterSheet.isOpen}
         entity={entity}
         view={view}
+        isSearching={Boolean(list.searchText)}
         onChange={onChangeView}
         onReset={() => onChangeView(DEFAULT_VIEW)}
         onClose={filterSheet.close}

@@ -97,6 +97,17 @@ test('sends the active filter with a search', async () => {
   );
 });
 
+test('offers no sort order during a search, which is always by name', async () => {
+  const app = await renderRelations();
+  await searchContacts(app, { body: { items: [], nextCursor: null } });
+  await screen.findByText('No results');
+
+  await pressControl('button', 'Filter and sort');
+
+  expect(await screen.findByText('Any of these labels')).toBeOnTheScreen();
+  expect(screen.queryByText('Sort by')).not.toBeOnTheScreen();
+});
+
 test('offers Retry when the search fails', async () => {
   const app = await renderRelations();
 
