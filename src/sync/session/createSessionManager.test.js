@@ -21,6 +21,7 @@ async function openDeviceWithExpiredToken(refreshResponse) {
   device.network.respondTo('POST', '/contacts', refuseFirstToken);
   device.network.respondTo('GET', '/sync/status', refuseFirstToken);
   device.network.respondTo('POST', '/auth/refresh', refreshResponse);
+  device.network.respondTo('POST', '/auth/logout', { status: 204 });
   device.setOnline(true);
   return device;
 }
@@ -114,7 +115,6 @@ test('deletes the saved data of an expired session that has been revoked since',
 
 test('signs an expired session out on the server after a new sign-in', async () => {
   const device = await openDeviceWithEndedSession('session_expired');
-  device.network.respondTo('POST', '/auth/logout', { status: 204 });
 
   await signIn(device, TEST_USER);
 
