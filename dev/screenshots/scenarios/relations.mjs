@@ -22,8 +22,9 @@ test('contact list', async ({ page, capture }) => {
   await capture('contacts-at-letter');
 
   await page.getByRole('button', { name: 'Filter and sort' }).click();
-  await page.getByRole('checkbox', { name: 'Customer' }).click();
+  await expect(page.getByRole('button', { name: 'Done', exact: true })).toBeInViewport();
   await capture('filter');
+  await page.getByRole('checkbox', { name: 'Customer' }).click();
   await page.getByRole('button', { name: 'Done', exact: true }).click();
 
   await page.getByRole('searchbox').fill('okafor');
