@@ -1,4 +1,4 @@
-import { openLink } from './support/device.js';
+import { openLink, receiveFile } from './support/device.js';
 import { expect, test } from './support/fixtures.mjs';
 
 test.use({ role: 'marketing' });
@@ -34,6 +34,16 @@ async function openAppLink(page, path) {
   await openLink(page, `entente://${path}`);
 }
 
+async function swipeRight(page, row) {
+  // Hovering waits until the screen has stopped sliding in.
+  await row.hover();
+  const { x, y, height } = await row.boundingBox();
+  await page.mouse.move(x + 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 260, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
 test('a mailing to three contacts sends one and skips two', async ({
   page,
   api,
@@ -61,12 +71,16 @@ test('a mailing to three contacts sends one and skips two', async ({
   await expect(page.getByRole('button', { name: /Vos.*No e-mail address.*Skipped/ })).toBeVisible();
 });
 
-test('a recorded response leads to a follow-up call', async ({ page, api, workspace }) => {
+test('a response recorded with a swipe leads to a follow-up call', async ({
+  page,
+  api,
+  workspace,
+}) => {
   const { reader, campaign } = await launchCampaign(api, workspace.domain);
   await openAppLink(page, `campaigns/${campaign.id}`);
   await press(page, /All members/);
 
-  await press(page, /Berg.*Sent/);
+  await swipeRight(page, page.getByRole('button', { name: /Berg.*Sent/ }));
   await press(page, /^Responded$/);
   await expect(page.getByRole('button', { name: /Berg.*Responded/ })).toBeVisible();
   await press(page, 'Back');
@@ -96,4 +110,23 @@ test('the unsubscribe page opts out, and the contact shows how', async ({
   await expect(recipientPage.getByText('You are unsubscribed')).toBeVisible();
   await openAppLink(page, `contacts/${reader.id}`);
   await expect(page.getByText(/^Used the unsubscribe link/)).toBeVisible();
+});
+
+test('a contact that is added to a draft is in its export', async ({ page, api }) => {
+  const contact = await api.createRecord('contacts', { lastName: 'Berg' });
+  const campaign = await api.createRecord('campaigns', { name: 'Spring' });
+  await openAppLink(page, `contacts/${contact.id}`);
+  await press(page, 'More actions');
+  await press(page, 'Add to campaign');
+  await page.getByRole('radio', { name: /Spring/ }).click();
+  await expect(page.getByText('Spring now has 1 member')).toBeVisible();
+
+  await openLink(page, `entente://campaigns/${campaign.id}`);
+  await expect(page.getByText('Audience')).toBeVisible();
+  await press(page, 'More actions');
+  await press(page, /^Export members/);
+  await press(page, /^CSV/);
+
+  const file = await receiveFile(page, page.getByRole('button', { name: 'Share' }));
+  expect(file.buffer.toString()).toContain('Berg,,Waiting');
 });

@@ -22,8 +22,9 @@ func (s *Service) SetCampaignResponse(ctx context.Context, request api.SetCampai
 		if len(members) == 0 {
 			return apperror.NotFound("member")
 		}
-		// A response takes a member out of the queue, to which a finished mailing would never return.
-		if campaign.isLaunched() && (members[0].Status == MemberPending || members[0].Status == MemberSending) {
+		// A response would take the member out of the queue.
+		isMailingOpen := campaign.isLaunched() && campaign.MailingStatus != MailingFinished
+		if isMailingOpen && (members[0].Status == MemberPending || members[0].Status == MemberSending) {
 			return apperror.Refused("member_pending", "This member hasn't been e-mailed yet.")
 		}
 		values := map[string]any{"response": request.Body.Response, "responded_at": tx.Now}

@@ -86,6 +86,13 @@ func TestClearingAResponseRestoresTheDeliveryStatus(t *testing.T) {
 	assert.Equal(t, []string{"Berg sent"}, f.listStatuses())
 }
 
+func TestResponseOfAQueuedMemberIsRefused(t *testing.T) {
+	f := createFixture(t, "Berg")
+	f.schedule()
+
+	f.setResponse("Berg", "responded").RequireError(http.StatusUnprocessableEntity, "member_pending")
+}
+
 func TestActiveCampaignWithoutMailingTakesResponses(t *testing.T) {
 	f := createFixture(t, "Berg")
 	f.UpdateRecord("campaigns", f.getCampaign(), object{"status": "active", "templateId": nil})

@@ -38,7 +38,8 @@ export function useMemberActions(campaign) {
   }
 
   function listChanges(member) {
-    const isQueued = campaign.launchedAt && ['pending', 'sending'].includes(member.status);
+    const isMailingOpen = campaign.launchedAt && campaign.mailingStatus !== 'finished';
+    const isQueued = isMailingOpen && ['pending', 'sending'].includes(member.status);
     const takesResponse = canChange && campaign.status !== 'draft' && !isQueued;
     return {
       responded: takesResponse &&

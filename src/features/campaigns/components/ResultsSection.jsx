@@ -49,7 +49,7 @@ export function ResultsSection({ campaign }) {
               label="Response"
               onPress={() => openMembers('responded')}
             />
-            <StatCard value={formatNumber(counts.unsubscribed)} label="Opted out" />
+            <StatCard value={formatNumber(counts.unsubscribed)} label="New opt-outs" />
           </Inline>
         ) : null}
         <Card>
