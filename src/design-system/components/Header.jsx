@@ -75,5 +75,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   title: { flexShrink: 1 },
   side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget },
   trailingSide: { alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  // The minimum width balances the back button, which keeps a title without actions centred.
+  actions: { minWidth: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
 }));
