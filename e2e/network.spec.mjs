@@ -61,3 +61,20 @@ test('moves a geocoded pin by hand', async ({ page, api }) => {
   const { lat, lng } = await api.getRecord('organizations', kade.id);
   expect([lat > kade.lat, lng < kade.lng]).toEqual([true, true]);
 });
+
+test('pans the graph with a drag', async ({ page, api }) => {
+  const parent = await api.createRecord('organizations', { name: 'Kade' });
+  await api.createRecord('organizations', { name: 'Molen', parentId: parent.id });
+  await openOrganization(page, parent, 'Connections');
+  await getButton(page, /Network/).click();
+  const node = getButton(page, /^Molen$/);
+  await node.click();
+  const start = await node.boundingBox();
+
+  await page.mouse.move(30, start.y);
+  await page.mouse.down();
+  await page.mouse.move(130, start.y, { steps: 10 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await node.boundingBox()).x - start.x).toBeGreaterThan(30);
+});

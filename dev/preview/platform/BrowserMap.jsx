@@ -7,6 +7,8 @@ const REPORT_DELAY_MS = 100;
 const MAX_TAP_TRAVEL = 4;
 const MIN_SCALE = 256;
 const MAX_SCALE = 256 * 2 ** 20;
+const GRID_SPACING = 64;
+const GRID_COLOR = 'rgb(128 128 128 / 12%)';
 const LIGHT_COLORS = { sea: '#d9e8f2', land: '#f4f2ec', border: '#c4bfd0' };
 const DARK_COLORS = { sea: '#101a26', land: '#25212e', border: '#4a4459' };
 
@@ -126,6 +128,19 @@ function toScreenPoint({ x, y }, camera, size) {
   };
 }
 
+/** Draws the borders of map tiles, so that a movement shows where no outline is in view. */
+function drawGrid(context, camera, size) {
+  const spacing = camera.scale / 2 ** Math.floor(Math.log2(camera.scale / GRID_SPACING));
+  const origin = toScreenPoint({ x: 0, y: 0 }, camera, size);
+  context.fillStyle = GRID_COLOR;
+  for (let x = origin.x % spacing; x < size.width; x += spacing) {
+    context.fillRect(x, 0, 1, size.height);
+  }
+  for (let y = origin.y % spacing; y < size.height; y += spacing) {
+    context.fillRect(0, y, size.width, 1);
+  }
+}
+
 function Outlines({ camera, size, colors, ...canvasProps }) {
   const canvasRef = useRef(null);
   const [rings, setRings] = useState([]);
@@ -152,6 +167,7 @@ function Outlines({ camera, size, colors, ...canvasProps }) {
         context.stroke();
       }
     }
+    drawGrid(context, camera, size);
   }, [rings, camera, size, colors, devicePixelRatio]);
 
   return (

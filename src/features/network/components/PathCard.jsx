@@ -13,6 +13,7 @@ import {
 } from '../../../design-system';
 import { useCurrentUser, useIsReadOnly } from '../../../sync';
 import { formatCount } from '../../../utils/format';
+import { omitSubject } from '../links';
 import { NODE_TYPES } from '../nodeTypes';
 import { NodeAvatar } from './NodeAvatar';
 
@@ -100,7 +101,7 @@ function PathStep({ avatar, name, sentence, onPress }) {
         </Text>
         {sentence ? (
           <Text variant="caption" color="textSecondary">
-            {sentence}.
+            {omitSubject(sentence, name)}
           </Text>
         ) : null}
       </View>
