@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { buildMapsUrl, formatAddress, useOpenUrl } from '../../../components';
 import { Button, createThemedStyles, Inline, Stack, Text } from '../../../design-system';
@@ -25,7 +25,7 @@ export function LocationCard({ record, origin, onLeave }) {
     {
       title: 'Open',
       variant: 'primary',
-      run: () => navigation.dispatch(StackActions.push(detailRoute, { id: record.id })),
+      run: () => navigation.push(detailRoute, { id: record.id }),
     },
   ].filter(Boolean);
 

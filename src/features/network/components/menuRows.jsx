@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { ActionRow, ListRow } from '../../../design-system';
 import { getExtensionNode } from '../nodeTypes';
@@ -9,8 +9,7 @@ export function NetworkMenuActions({ onClose, ...props }) {
 
   function openRoute(routeName) {
     onClose();
-    // Inside a sheet, the navigation object is the container's, which has no push method.
-    navigation.dispatch(StackActions.push(routeName, { type, id }));
+    navigation.push(routeName, { type, id });
   }
 
   return (
