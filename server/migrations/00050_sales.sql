@@ -14,6 +14,7 @@ CREATE TABLE sales (
     currency text NOT NULL,
     amount numeric NOT NULL CHECK (amount >= 0),
     exchange_rate numeric,
+    previous_exchange_rate numeric,
     open_probability integer NOT NULL,
     stage_changed_at timestamptz NOT NULL,
     follow_up_date date,

@@ -30,31 +30,43 @@ func hasGlyph(character rune) bool {
 	if character <= unicode.MaxASCII {
 		return true
 	}
+	// The font has Devanagari glyphs, but gofpdf does no shaping and would misspell the words.
+	if unicode.Is(unicode.Devanagari, character) {
+		return false
+	}
 	glyphIndex, err := getParsedFont().GlyphIndex(nil, character)
 	return err == nil && glyphIndex != 0
 }
 
-// FindUnsupportedLetters returns the distinct letters of text that FontFamily cannot draw.
-func FindUnsupportedLetters(text string) []rune {
-	var letters []rune
-	for _, character := range norm.NFC.String(text) {
-		if unicode.IsLetter(character) && !hasGlyph(character) && !slices.Contains(letters, character) {
-			letters = append(letters, character)
-		}
-	}
-	return letters
+// isSignificant reports whether removing character can change the meaning of a text, as it does in
+// "≤ 5 days". Emoji and other pictographs are not significant.
+func isSignificant(character rune) bool {
+	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Sm, unicode.Sc)
 }
 
-// SanitizeText returns text with only line feeds and characters that FontFamily can draw. A letter
-// without a glyph becomes "?", so that the gap is visible; any other, such as an emoji, is removed.
+// FindUnsupportedLetters returns the distinct letters, digits, punctuation marks and mathematical or
+// currency signs of text that FontFamily cannot draw.
+func FindUnsupportedLetters(text string) []rune {
+	var characters []rune
+	for _, character := range norm.NFC.String(text) {
+		if isSignificant(character) && !hasGlyph(character) && !slices.Contains(characters, character) {
+			characters = append(characters, character)
+		}
+	}
+	return characters
+}
+
+// SanitizeText returns text with only line feeds and characters that FontFamily can draw. One that
+// FindUnsupportedLetters reports becomes "?", so callers check first; any other, such as an emoji,
+// is removed.
 func SanitizeText(text string) string {
 	return strings.Map(func(character rune) rune {
 		switch {
 		case character == '\n' || hasGlyph(character):
 			return character
-		case character == '\t':
+		case character == '\t' || unicode.Is(unicode.Zs, character):
 			return ' '
-		case unicode.IsLetter(character):
+		case isSignificant(character):
 			return '?'
 		default:
 			return -1

@@ -15,6 +15,7 @@ func TestSanitizeText(t *testing.T) {
 		"keeps Latin, Greek and Cyrillic": {"Şule Żółć Ωμέγα Иван", "Şule Żółć Ωμέγα Иван"},
 		"removes emoji":                   {"Launch🚀❤️", "Launch"},
 		"marks letters without a glyph":   {"Kade 東京", "Kade ??"},
+		"keeps an ideographic space":      {"Kade\u3000Systems", "Kade Systems"},
 		"composes accents":                {"Bru\u0302le\u0301", "Brûlé"},
 		"keeps only the line feed":        {"one\r\ntwo\tthree", "one\ntwo three"},
 	}
@@ -27,6 +28,14 @@ func TestSanitizeText(t *testing.T) {
 
 func TestFindUnsupportedLettersListsEachOnce(t *testing.T) {
 	assert.Equal(t, []rune("東京"), pdf.FindUnsupportedLetters("Żółć 東京 東 🚀"))
+}
+
+func TestSignsWithoutAGlyphAreUnsupported(t *testing.T) {
+	assert.Equal(t, []rune("≤฿٥"), pdf.FindUnsupportedLetters("≤ 5 × €2 ± ½ – “฿” ٥ ✔️"))
+}
+
+func TestScriptThatNeedsShapingIsUnsupported(t *testing.T) {
+	assert.Equal(t, []rune("कमल"), pdf.FindUnsupportedLetters("कमल"))
 }
 
 func TestWrapTextKeepsBlankLines(t *testing.T) {

@@ -16,6 +16,7 @@ import (
 )
 
 // loadContent gathers what the PDF of version shows. A draft is dated as if it were sent today.
+// It returns a 422 for text that the PDF cannot show.
 func loadContent(scope *record.Scope, version *Proposal) (pdf.Proposal, error) {
 	proposedSale, err := record.Get[sale.Sale](scope, version.SaleID)
 	if err != nil {
@@ -46,7 +47,7 @@ func loadContent(scope *record.Scope, version *Proposal) (pdf.Proposal, error) {
 	for index, line := range version.Lines {
 		lines[index] = pdf.ProposalLine{Line: line.Line, Name: line.Name, Description: line.Description, Unit: line.Unit}
 	}
-	return pdf.Proposal{
+	content := pdf.Proposal{
 		Number:       version.Number,
 		Version:      version.Version,
 		Title:        proposedSale.Title,
@@ -59,7 +60,8 @@ func loadContent(scope *record.Scope, version *Proposal) (pdf.Proposal, error) {
 		Terms:        version.Terms,
 		Currency:     version.Currency,
 		Lines:        lines,
-	}, nil
+	}
+	return content, checkPrintable(content)
 }
 
 func buildSender(workspace *tenant.Workspace, owner *user.User) pdf.Party {

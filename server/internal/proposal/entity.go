@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"entente/server/internal/apperror"
+	"entente/server/internal/document"
 	"entente/server/internal/money"
 	"entente/server/internal/record"
 	"entente/server/internal/sale"
@@ -23,6 +24,7 @@ func registerProposals(store *record.Store) {
 		Validate: validateProposal,
 	})
 	record.BeforeWrite(store, guardContent)
+	record.BeforeWrite(store, refuseDocumentReplacement)
 	record.AfterWrite(store, copySubtotalToSale)
 }
 
@@ -36,7 +38,7 @@ func validateProposal(tx *record.Tx, change record.Change[Proposal]) error {
 		return err
 	}
 	if proposedSale.Stage.IsClosed() {
-		return apperror.Refused("sale_closed", "This sale is closed. Reopen it to work on its proposal.")
+		return newSaleClosedError()
 	}
 
 	current.Status = cmp.Or(current.Status, StatusDraft)
@@ -48,6 +50,10 @@ func validateProposal(tx *record.Tx, change record.Change[Proposal]) error {
 		return nil
 	}
 	return assignVersion(tx, current)
+}
+
+func newSaleClosedError() error {
+	return apperror.Refused("sale_closed", "This sale is closed. Reopen it to work on its proposal.")
 }
 
 func validateContent(current *Proposal) error {
@@ -119,6 +125,18 @@ func guardContent(tx *record.Tx, change record.Change[Proposal]) error {
 	default:
 		return nil
 	}
+}
+
+// refuseDocumentReplacement keeps an upload from becoming the PDF that a proposal opens and mails.
+func refuseDocumentReplacement(tx *record.Tx, change record.Change[document.Document]) error {
+	if change.Previous == nil || change.Previous.Version == change.Current.Version {
+		return nil
+	}
+	isProposal, err := record.Exists[Proposal](tx, "document_id = ?", change.Current.ID)
+	if isProposal {
+		return apperror.Refused("proposal_frozen", "The PDF of a proposal can't be replaced. Add this file as a new document.")
+	}
+	return err
 }
 
 // copySubtotalToSale gives an open sale the subtotal of its draft or, once the draft is deleted, of

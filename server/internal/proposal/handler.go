@@ -57,6 +57,9 @@ func (h *Handler) StoreProposal(ctx context.Context, request api.StoreProposalRe
 		if err != nil {
 			return api.Job{}, err
 		}
+		if err := refuseExpiredDraft(tx, version); err != nil {
+			return api.Job{}, err
+		}
 		created, err := h.service.enqueueStorage(tx, version)
 		if err != nil {
 			return api.Job{}, err

@@ -30,7 +30,11 @@ func (s *Service) registerJobs() {
 	job.Register(s.runner, job.Kind[jobPayload]{Name: storeJobKind, Run: s.runStoreJob})
 }
 
+// enqueueStorage refuses a version that cannot be rendered, so that it is never frozen without a PDF.
 func (s *Service) enqueueStorage(tx *record.Tx, version *Proposal) (*job.Job, error) {
+	if _, err := loadContent(&tx.Scope, version); err != nil {
+		return nil, err
+	}
 	return s.runner.Enqueue(tx, job.Request{
 		Kind:     storeJobKind,
 		Payload:  jobPayload{version.ID},

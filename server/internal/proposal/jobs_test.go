@@ -88,3 +88,23 @@ func TestMailingADraftsDocumentMarksItSent(t *testing.T) {
 
 	assert.Subset(t, tenant.Sales.GetRecord("proposals", draft.GetID()), object{"status": "sent", "documentId": documentID})
 }
+
+func TestUploadCannotReplaceThePDFOfASentVersion(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	documentID := storeDocument(client, createSentProposal(client, createSale(client).GetID(), "10"))
+
+	actual := client.Upload("/documents/"+documentID+"/versions", nil, "other.txt", []byte("Other prices"))
+
+	actual.RequireError(http.StatusUnprocessableEntity, "proposal_frozen")
+}
+
+func TestExpiredDraftIsNotStoredForMailing(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	draft := client.UpdateRecord("proposals", createDraft(client, createSale(client).GetID(), "10"), object{"validUntil": "2020-01-31"})
+
+	actual := runAction(client, draft, "store", nil).RequireError(http.StatusUnprocessableEntity, "proposal_expired")
+
+	assert.Equal(t, "This proposal would already have expired. Choose a later date.", actual["message"])
+}

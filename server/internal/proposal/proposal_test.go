@@ -136,6 +136,28 @@ func TestAcceptWinsTheSaleForTheSentAmount(t *testing.T) {
 	assert.Subset(t, client.GetRecord("sales", saleID), object{"stage": "won", "probability": 100.0, "amount": "25"})
 }
 
+func TestAcceptingAgainKeepsTheClosingDate(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	saleID := createSale(client).GetID()
+	sent := createSentProposal(client, saleID, "10")
+	runAction(client, sent, "accept", object{"closedAt": "2026-12-30T12:00:00Z"}).RequireStatus(http.StatusOK)
+
+	runAction(client, sent, "accept", object{}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "2026-12-30T12:00:00.000Z", client.GetRecord("sales", saleID)["closedAt"])
+}
+
+func TestAcceptDoesNotOverwriteALoss(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	saleID := createSale(client).GetID()
+	sent := createSentProposal(client, saleID, "10")
+	client.UpdateRecord("sales", client.GetRecord("sales", saleID), object{"stage": "lost", "lostReason": "Price"})
+
+	runAction(client, sent, "accept", object{}).RequireError(http.StatusUnprocessableEntity, "sale_closed")
+}
+
 func TestDeletingARevisionRestoresTheSentAmount(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales

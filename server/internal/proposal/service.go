@@ -86,6 +86,22 @@ func MarkSentByDocument(tx *record.Tx, documentID uuid.UUID) error {
 	return freezeDraft(tx, draft, proposedSale, sendOptions{ValidUntil: validUntil})
 }
 
+// refuseExpiredDraft keeps a draft that MarkSentByDocument would not freeze from being mailed.
+func refuseExpiredDraft(tx *record.Tx, version *Proposal) error {
+	if version.Status != StatusDraft || version.ValidUntil == nil {
+		return nil
+	}
+	workspace, err := tenant.GetWorkspace(tx)
+	if err == nil && version.ValidUntil.Before(workspace.GetDate(tx.Now.Time).Time) {
+		return newExpiredError()
+	}
+	return err
+}
+
+func newExpiredError() error {
+	return apperror.Refused("proposal_expired", "This proposal would already have expired. Choose a later date.")
+}
+
 // freezeDraft supersedes earlier versions, moves a lead to the proposal stage and plans the follow-up.
 func freezeDraft(tx *record.Tx, draft *Proposal, proposedSale *sale.Sale, options sendOptions) error {
 	workspace, err := tenant.GetWorkspace(tx)
@@ -96,7 +112,7 @@ func freezeDraft(tx *record.Tx, draft *Proposal, proposedSale *sale.Sale, option
 	sentOn := workspace.GetDate(sentAt.Time)
 	validUntil := cmp.Or(options.ValidUntil, draft.ValidUntil, new(sentOn.AddDays(sale.ValidityDays)))
 	if validUntil.Before(sentOn.Time) {
-		return apperror.InvalidField("validUntil", "This proposal would already have expired. Choose a later date.")
+		return newExpiredError()
 	}
 
 	if err := supersedeVersions(tx, draft.SaleID); err != nil {
@@ -131,6 +147,7 @@ func supersedeVersions(tx *record.Tx, saleID uuid.UUID) error {
 }
 
 // accept marks the sent version id as accepted, and its sale as won for that version's subtotal.
+// It never changes the result of a closed sale, which a request from an offline phone may find.
 func accept(tx *record.Tx, id uuid.UUID, closedAt *database.Instant) error {
 	version, proposedSale, err := loadForEditor(tx, id)
 	if err != nil {
@@ -138,6 +155,12 @@ func accept(tx *record.Tx, id uuid.UUID, closedAt *database.Instant) error {
 	}
 	if version.Status == StatusDraft || version.Status == StatusSuperseded {
 		return apperror.Refused("proposal_not_sent", "Only the version that was sent last can be accepted.")
+	}
+	if version.Status == StatusAccepted && proposedSale.Stage == sale.StageWon {
+		return nil
+	}
+	if proposedSale.Stage.IsClosed() {
+		return newSaleClosedError()
 	}
 	version.Status = StatusAccepted
 	if err := record.Update(tx, version); err != nil {

@@ -64,6 +64,8 @@ type Sale struct {
 	SortKey        string                     `json:"sortKey" record:"derived"`
 	AmountHistory  database.List[AmountEntry] `json:"-"`
 	FractionDigits int32                      `json:"-"`
+	// PreviousExchangeRate is the frozen rate that reopening cleared, which an undo restores.
+	PreviousExchangeRate *decimal.Decimal `json:"-"`
 }
 
 // TableName implements record.Model.

@@ -124,6 +124,19 @@ func TestUndoingAStageChangeRemovesItFromHistory(t *testing.T) {
 	assert.Equal(t, []string{"lead"}, listStages(actual))
 }
 
+func TestUndoingAReopeningRestoresTheFrozenRate(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Manager
+	rate := client.CreateRecord("exchange-rates", object{"currency": "USD", "rate": "0.9"})
+	won := client.UpdateRecord("sales", createSale(client, object{"currency": "USD"}), object{"stage": "won"})
+	client.UpdateRecord("exchange-rates", rate, object{"rate": "0.5"})
+	reopened := client.UpdateRecord("sales", won, object{"stage": "lead"})
+
+	actual := client.UpdateRecord("sales", reopened, object{"stage": "won", "stageChangedAt": won["stageChangedAt"]})
+
+	assert.Equal(t, "0.9", actual["exchangeRate"])
+}
+
 func TestProposalSentAtSetsValidUntil(t *testing.T) {
 	t.Parallel()
 	actual := createSale(testutil.CreateTenant(t).Sales, object{"proposalSentAt": "2027-01-12T09:00:00Z"})

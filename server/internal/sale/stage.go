@@ -33,6 +33,7 @@ func applyInitialStage(current *Sale, now database.Instant) {
 // applyStageChange updates the fields that follow from the stage of an edited sale.
 func applyStageChange(previous, current *Sale, now database.Instant) {
 	defer enforceStageInvariants(current)
+	defer restoreRateOnUndo(previous, current)
 	if current.Stage == previous.Stage {
 		current.StageChangedAt = previous.StageChangedAt
 		return
@@ -49,6 +50,19 @@ func applyStageChange(previous, current *Sale, now database.Instant) {
 	isReopened := previous.Stage.IsClosed() && !current.Stage.IsClosed()
 	if isReopened && current.Probability == previous.Probability {
 		current.Probability = previous.OpenProbability
+	}
+}
+
+// restoreRateOnUndo gives a sale whose reopening is undone the rate at which it first closed. It
+// needs the updated StageHistory, which only an undo shortens.
+func restoreRateOnUndo(previous, current *Sale) {
+	switch {
+	case current.Currency != previous.Currency:
+		current.PreviousExchangeRate = nil
+	case previous.Stage.IsClosed() && !current.Stage.IsClosed():
+		current.PreviousExchangeRate = previous.ExchangeRate
+	case !previous.Stage.IsClosed() && current.Stage.IsClosed() && len(current.StageHistory) < len(previous.StageHistory):
+		current.ExchangeRate = previous.PreviousExchangeRate
 	}
 }
 
