@@ -87,6 +87,7 @@ const proposalsEntity = {
   fields: {
     saleId: { label: 'Sale', entity: 'sales' },
     lines: { label: 'Lines', format: summarizeLines },
+    currency: { label: 'Currency' },
     introduction: { label: 'Introduction' },
     terms: { label: 'Terms' },
     validUntil: { label: 'Valid until', type: 'date' },

@@ -83,6 +83,7 @@ export const proposalSchema = object({
   introduction: createTextSchema(5000),
   terms: createTextSchema(20000),
   validUntil: string().nullable(),
+  currency: string().required(),
 });
 
 export const exchangeRateSchema = object({

@@ -16,6 +16,7 @@ export function useReportScope({ storageKey, defaultPeriod, ownerId, concernId }
   const { from, to, label } = resolvePeriod(storedPeriod.value, useToday());
   const ownerName = useRecord('users', ownerId).data?.name ?? 'Team';
   const concernName = useRecord('organizations', concernId).data?.name;
+  const subject = joinParts(ownerName, concernName);
   const params = { from, to, ownerId: ownerId ?? undefined, concernId: concernId ?? undefined };
 
   return {
@@ -24,7 +25,8 @@ export function useReportScope({ storageKey, defaultPeriod, ownerId, concernId }
     periodLabel: label,
     isLoading: storedPeriod.isLoading,
     params,
-    description: joinParts(formatRange(params), ownerName, concernName),
+    subject,
+    description: joinParts(formatRange(params), subject),
     openBreakdown: (title, query) =>
       navigation.push('SalesBreakdown', { title, query: { ...params, ...query } }),
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 
 import {
   FormDateField,
@@ -14,6 +15,7 @@ import { showToast } from '../../../design-system';
 import { useRecord, useRecordWriter } from '../../../sync';
 import { getToday } from '../../../utils/format';
 import { calculateTotals } from '../../../utils/money';
+import { FormCurrencyField } from '../components/FormCurrencyField';
 import { LinesField } from '../components/proposal/LinesField';
 import { NoAccessScreen, WaitingScreen } from '../components/StateScreens';
 import { useSalesPermissions } from '../hooks/useSalesPermissions';
@@ -68,15 +70,16 @@ function ProposalEditor({ draft, source, sale }) {
   const saveRecord = useSaveRecord('proposals', draft);
   const form = useEditorForm({
     schema: proposalSchema,
-    defaultValues: pickFormValues(EMPTY_VALUES, source),
+    // Existing prices keep their currency, even if the sale's has changed since.
+    defaultValues: pickFormValues({ ...EMPTY_VALUES, currency: sale.currency }, source),
   });
-  const { currency } = sale;
+  const currency = useWatch({ control: form.control, name: 'currency' });
   const newTitle = source.lines ? 'New version' : 'New proposal';
 
   async function saveProposal(values) {
     const { subtotal } = calculateTotals(values.lines, currency);
     await updateRecord('sales', sale, buildAmountChange({ subtotal, currency }));
-    return saveRecord({ ...values, currency, saleId: sale.id });
+    return saveRecord({ ...values, saleId: sale.id });
   }
 
   function leaveEditor(savedDraft) {
@@ -107,6 +110,7 @@ function ProposalEditor({ draft, source, sale }) {
         minimumDate={getToday()}
         clearable
       />
+      <FormCurrencyField />
     </FormScreen>
   );
 }

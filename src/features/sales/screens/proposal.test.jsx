@@ -129,6 +129,17 @@ test('a new version starts from the lines of the sent one', async () => {
   });
 });
 
+test('a new version keeps the currency of its prices after the sale’s has changed', async () => {
+  const app = await renderRoute(['ProposalEditor', { saleId: sale.id }], {
+    sales: [{ ...sale, currency: 'JPY' }],
+    proposals: [sentProposal],
+  });
+
+  await pressElement('button', 'Save draft');
+
+  expect((await waitForRequestBody(app, 'POST', '/proposals')).currency).toBe('EUR');
+});
+
 test('a sent version cannot be edited', async () => {
   await renderRoute(['ProposalEditor', { id: sentProposal.id }], { proposals: [sentProposal] });
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ChipRow, ListRow, RowGroup } from '../../../../design-system';
 import { HorizontalBarChart } from '../../../../design-system/charts';
-import { formatNumber } from '../../../../utils/format';
+import { formatNumber, joinParts } from '../../../../utils/format';
 import { formatCompactMoney, formatMoney } from '../../../../utils/moneyFormat';
 import { formatSaleCount } from '../../formatSale';
 import { useReportExport } from '../../hooks/useReportExport';
@@ -76,7 +76,10 @@ function StagesCard({ cockpit: { currency, pipeline, stages }, scope }) {
   return (
     <ChartCard
       title="Pipeline by stage"
-      subtitle={`${formatMoney(pipeline.amount, currency)} open in ${formatSaleCount(pipeline.count)}`}
+      subtitle={joinParts(
+        `${formatMoney(pipeline.amount, currency)} open in ${formatSaleCount(pipeline.count)}`,
+        scope.subject,
+      )}
       emptyMessage={pipeline.count === 0 ? 'No sale is open.' : null}
     >
       <HorizontalBarChart
