@@ -2,9 +2,7 @@ package docx
 
 import (
 	"errors"
-	"fmt"
 	"io"
-	"path"
 	"strconv"
 
 	"github.com/beevik/etree"
@@ -15,7 +13,18 @@ const MaxCombinedBytes = 12 << 20
 
 // GetMaxCombinedCount returns the number of records that MergeAll takes for this template.
 func (template *Template) GetMaxCombinedCount() int {
-	return int(MaxCombinedBytes / template.findEntry(template.mainPartName).UncompressedSize64)
+	var recordBytes uint64
+	for _, name := range template.textPartNames {
+		if name == template.mainPartName || template.hasFields(name) {
+			recordBytes += template.findEntry(name).UncompressedSize64
+		}
+	}
+	return int(MaxCombinedBytes / recordBytes)
+}
+
+func (template *Template) hasFields(partName string) bool {
+	part := template.parts[partName]
+	return part != nil && len(findElements(part.Root(), placeholderTag)) > 0
 }
 
 // MergeAll writes one document in which each record starts a new section on a new page.
@@ -41,9 +50,18 @@ func (template *Template) MergeAll(output io.Writer, records []Record) error {
 		}
 		endSection(body)
 		startSection(nextBody)
+		if err := template.clearInheritedHeadersAndFooters(parts, nextBody); err != nil {
+			return err
+		}
+		if err := template.copyNotes(parts, nextBody, records[index]); err != nil {
+			return err
+		}
 		for _, child := range nextBody.ChildElements() {
 			body.AddChild(child)
 		}
+	}
+	if len(records) > 1 && len(findElements(body, "w:endnoteReference")) > 0 {
+		moveEndnotesToSectionEnd(parts)
 	}
 	for index, drawing := range findElements(body, "wp:docPr") {
 		drawing.CreateAttr("id", strconv.Itoa(index+1))
@@ -86,46 +104,6 @@ func ensureFinalSection(body *etree.Element) *etree.Element {
 		return properties
 	}
 	return body.CreateElement("w:sectPr")
-}
-
-// copyHeadersAndFooters gives the sections in body their own copy of each header and footer that
-// holds a field, filled from record.
-func (template *Template) copyHeadersAndFooters(parts map[string]*etree.Document, body *etree.Element, record Record, recordIndex int) error {
-	relationships := parts[getRelationshipsName(template.mainPartName)]
-	for _, reference := range findElements(body, "w:headerReference", "w:footerReference") {
-		relationshipID := reference.SelectAttrValue("r:id", "")
-		relationship := findChildByAttribute(relationships, "Id", relationshipID)
-		if relationship == nil {
-			return fmt.Errorf("%w: relationship %q is missing", ErrInvalid, relationshipID)
-		}
-		partName := resolveTarget(template.mainPartName, relationship)
-		if template.parts[partName] == nil || len(findElements(template.parts[partName].Root(), placeholderTag)) == 0 {
-			continue
-		}
-		copyID := fmt.Sprintf("%sCopy%d", relationshipID, recordIndex)
-		copyName := fmt.Sprintf("%s/copy%d-%s", path.Dir(partName), recordIndex, path.Base(partName))
-		reference.CreateAttr("r:id", copyID)
-		if parts[copyName] != nil {
-			continue
-		}
-		parts[copyName] = template.fillPart(partName, record)
-		removeUniqueMarkers(parts[copyName].Root())
-
-		relationshipCopy := relationship.Copy()
-		relationshipCopy.CreateAttr("Id", copyID)
-		relationshipCopy.CreateAttr("Target", "/"+copyName)
-		relationships.Root().AddChild(relationshipCopy)
-		if override := findChildByAttribute(parts[contentTypesName], "PartName", "/"+partName); override != nil {
-			overrideCopy := override.Copy()
-			overrideCopy.CreateAttr("PartName", "/"+copyName)
-			parts[contentTypesName].Root().AddChild(overrideCopy)
-		}
-		// The copy refers to the same images, such as a logo.
-		if imageRelationships := template.parts[getRelationshipsName(partName)]; imageRelationships != nil {
-			parts[getRelationshipsName(copyName)] = imageRelationships
-		}
-	}
-	return nil
 }
 
 func findChildByAttribute(document *etree.Document, key, value string) *etree.Element {

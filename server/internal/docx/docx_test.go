@@ -19,13 +19,28 @@ import (
 )
 
 func parseBody(t require.TestingT, body string) *docx.Template {
-	var content bytes.Buffer
-	archive := zip.NewWriter(&content)
-	for name, xml := range map[string]string{
+	return parsePackage(t, body, nil)
+}
+
+// parsePackage relates each of relatedParts to the main part, with its key as name, type and id.
+func parsePackage(t require.TestingT, body string, relatedParts map[string]string) *docx.Template {
+	parts := map[string]string{
 		"[Content_Types].xml": `<Types/>`,
 		"_rels/.rels":         `<Relationships><Relationship Type="x/officeDocument" Target="/word/main.xml"/></Relationships>`,
 		"word/main.xml":       `<w:document><w:body>` + body + `</w:body></w:document>`,
-	} {
+	}
+	relationships := ""
+	for key, xml := range relatedParts {
+		parts["word/"+key+".xml"] = xml
+		relationships += `<Relationship Id="` + key + `" Type="x/` + key + `" Target="` + key + `.xml"/>`
+	}
+	if relationships != "" {
+		parts["word/_rels/main.xml.rels"] = `<Relationships>` + relationships + `</Relationships>`
+	}
+
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	for name, xml := range parts {
 		writer, err := archive.Create(name)
 		require.NoError(t, err)
 		_, err = writer.Write([]byte(xml))
