@@ -6,7 +6,6 @@ import (
 	"encoding/base64"
 	"fmt"
 	"io"
-	"net/http"
 	"path"
 	"slices"
 	"time"
@@ -30,6 +29,7 @@ const (
 	calendarFileName = "calendar.ics"
 	xlsxFileName     = "data.xlsx"
 	csvFileName      = "data.csv"
+	calendarMIMEType = "text/calendar; charset=utf-8"
 	signatureBytes   = 20
 )
 
@@ -74,44 +74,34 @@ func (s *Service) GetLiveFile(ctx context.Context, request api.GetLiveFileReques
 	case err != nil:
 		return nil, err
 	case link.QueryID == nil && request.FileName == calendarFileName:
-		return buildCalendarResponse(scope)
+		return s.buildResponse(ctx, calendarMIMEType, func(output io.Writer) error { return writeCalendar(output, scope) })
 	case link.QueryID != nil && (request.FileName == xlsxFileName || request.FileName == csvFileName):
-		return buildQueryResponse(scope, *link.QueryID, spreadsheet.Format(path.Ext(request.FileName)[1:]))
+		format := spreadsheet.Format(path.Ext(request.FileName)[1:])
+		return s.buildResponse(ctx, format.MIMEType(), func(output io.Writer) error {
+			return writeQueryResults(output, scope, *link.QueryID, format)
+		})
 	default:
 		return nil, errUnknownLink
 	}
 }
 
-func buildCalendarResponse(scope *record.Scope) (api.GetLiveFileResponseObject, error) {
+func writeCalendar(output io.Writer, scope *record.Scope) error {
 	events, err := calendar.ListFeedEvents(scope)
-	return fileResponse{
-		mimeType:     "text/calendar; charset=utf-8",
-		writeContent: func(output io.Writer) error { return ics.Write(output, ics.MethodPublish, "Entente", events) },
-	}, err
+	if err != nil {
+		return err
+	}
+	return ics.Write(output, ics.MethodPublish, "Entente", events)
 }
 
-func buildQueryResponse(scope *record.Scope, queryID uuid.UUID, format spreadsheet.Format) (api.GetLiveFileResponseObject, error) {
+func writeQueryResults(output io.Writer, scope *record.Scope, queryID uuid.UUID, format spreadsheet.Format) error {
 	matches, err := query.Resolve(scope, selection.Selection{QueryID: &queryID})
 	if err != nil {
-		return nil, err
+		return err
 	}
 	// Excel refers to the sheet by name, so renaming the query must not rename it.
 	sheet, err := export.BuildSheet(scope, matches, "Entente")
-	return fileResponse{
-		mimeType:     format.MIMEType(),
-		writeContent: func(output io.Writer) error { return spreadsheet.Write(output, format, sheet) },
-	}, err
-}
-
-type fileResponse struct {
-	mimeType     string
-	writeContent func(output io.Writer) error
-}
-
-// VisitGetLiveFileResponse streams the file.
-func (r fileResponse) VisitGetLiveFileResponse(writer http.ResponseWriter) error {
-	writer.Header().Set("Content-Type", r.mimeType)
-	writer.Header().Set("Cache-Control", "private, no-store")
-	writer.Header().Set("X-Robots-Tag", "noindex")
-	return r.writeContent(writer)
+	if err != nil {
+		return err
+	}
+	return spreadsheet.Write(output, format, sheet)
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -42,6 +43,8 @@ type Service struct {
 	store     *record.Store
 	key       signing.Key
 	publicURL string
+	// fileSlots bounds the files that are generated at the same time.
+	fileSlots *semaphore.Weighted
 }
 
 // NewService adds to store the rules that revoke a link when its user loses access.
@@ -58,7 +61,13 @@ func NewService(settings config.Config, db *gorm.DB, store *record.Store) *Servi
 		}
 		return deleteLinks(tx, "query_id = ? AND user_id <> ?", change.Current.ID, change.Current.OwnerID)
 	})
-	return &Service{db: db, store: store, key: signing.DeriveKey([]byte(settings.SecretKey), "live-link"), publicURL: settings.PublicURL}
+	return &Service{
+		db:        db,
+		store:     store,
+		key:       signing.DeriveKey([]byte(settings.SecretKey), "live-link"),
+		publicURL: settings.PublicURL,
+		fileSlots: semaphore.NewWeighted(maxConcurrentFileCount),
+	}
 }
 
 func deleteLinks(tx *record.Tx, condition string, arguments ...any) error {

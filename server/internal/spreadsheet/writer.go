@@ -58,7 +58,8 @@ const formulaPrefixes = "=+-@\t\r"
 // literalPattern matches signed numbers and phone numbers, which hold no operator or function.
 var literalPattern = regexp.MustCompile(`^[+-][\d .]+$`)
 
-// Write streams sheet to output without holding its rows in memory.
+// Write streams sheet to output without holding its rows in memory. Large workbooks are written one
+// at a time, so output must not be a network connection.
 func Write(output io.Writer, format Format, sheet Sheet) error {
 	if format == FormatCSV {
 		return writeCSV(output, sheet)

@@ -1,12 +1,14 @@
 package spreadsheet
 
 import (
+	"archive/zip"
 	"errors"
 	"fmt"
 	"io"
 	"iter"
 	"strconv"
 	"strings"
+	"sync"
 	"time"
 	"unicode/utf16"
 	"unicode/utf8"
@@ -23,7 +25,13 @@ const (
 	// columnPadding leaves room for the filter button and for digit grouping.
 	columnPadding  = 4
 	dateTimeLayout = "2006-01-02 15:04"
+	// LargeSheetRowCount is the row count from which a workbook holds largeSheetMutex.
+	LargeSheetRowCount = 2000
 )
+
+// largeSheetMutex bounds the memory of the process: excelize buffers the first 16 MiB of each sheet
+// before it switches to a temporary file, so only one large workbook is written at a time.
+var largeSheetMutex sync.Mutex
 
 // builtInNumberFormats are the ECMA-376 format ids, which follow the locale of the reader.
 var builtInNumberFormats = map[CellType]int{
@@ -75,6 +83,10 @@ func writeXLSX(output io.Writer, sheet Sheet) (err error) {
 		if err != nil {
 			return err
 		}
+		if rowNumber == LargeSheetRowCount {
+			largeSheetMutex.Lock()
+			defer largeSheetMutex.Unlock()
+		}
 		if err := writeRow(row); err != nil {
 			return fmt.Errorf("write row %d: %w", rowNumber, err)
 		}
@@ -82,7 +94,9 @@ func writeXLSX(output io.Writer, sheet Sheet) (err error) {
 	if err := stream.Flush(); err != nil {
 		return fmt.Errorf("flush sheet %q: %w", sheet.Name, err)
 	}
-	return workbook.Write(output)
+	// The default ZIP writer collects the whole archive in memory before it writes to output.
+	workbook.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(output) })
+	return workbook.Write(io.Discard)
 }
 
 // startSheet writes everything above the first data row and returns the style id of each column.
