@@ -9,19 +9,16 @@ import (
 
 	"entente/server/internal/database"
 	"entente/server/internal/importmap"
-	"entente/server/internal/label"
 	"entente/server/internal/principal"
-	"entente/server/internal/record"
 	"entente/server/internal/relation"
 	"entente/server/internal/socialprofile"
 	"entente/server/internal/textnorm"
+	"entente/server/internal/user"
 )
 
 const (
-	maxEmailLength     = 254
-	maxLabelNameLength = 50
-	maxLabelCount      = 100
-	maxNotesLength     = 20000
+	maxEmailLength = 254
+	maxNotesLength = 20000
 )
 
 // setFields copies each value that the row has to the field of that key.
@@ -72,70 +69,21 @@ func applySocialURLs(row *rowResult, details *relation.Details) {
 // ownerID belongs to a new record.
 func (b *batch) applyOwner(row *rowResult, ownerID *uuid.UUID) {
 	name := row.Values["owner"]
-	owner := b.usersByName[textnorm.Fold(name)]
+	candidates := b.usersByName[textnorm.Fold(name)]
 	mayHandOver := *ownerID == uuid.Nil || *ownerID == b.caller.UserID || b.caller.HasRole(principal.RoleAdmin, principal.RoleManager)
 	switch {
-	case name == "" || owner != nil && owner.ID == *ownerID:
-	case owner == nil:
+	case name == "" || slices.ContainsFunc(candidates, func(candidate *user.User) bool { return candidate.ID == *ownerID }):
+	case len(candidates) == 0:
 		row.addWarning("“%s” isn't an active colleague, so that owner is left out.", name)
+	case len(candidates) > 1:
+		row.addWarning("Several colleagues are called “%s”, so that owner is left out. Use their e-mail address.", name)
 	case !mayHandOver:
 		row.addWarning("Only the owner, a sales lead or an administrator can change an owner, so it stays as it is.")
-	case b.entity == importmap.EntitySale && owner.Role == principal.RoleMarketing:
-		row.addWarning("%s works in marketing and can't own sales, so that owner is left out.", owner.Name)
+	case b.entity == importmap.EntitySale && candidates[0].Role == principal.RoleMarketing:
+		row.addWarning("%s works in marketing and can't own sales, so that owner is left out.", candidates[0].Name)
 	default:
-		*ownerID = owner.ID
+		*ownerID = candidates[0].ID
 	}
-}
-
-func (b *batch) loadLabels() error {
-	labels, err := record.Find[label.Label](b.reader, "true")
-	if err != nil {
-		return err
-	}
-	b.labelIDsByName = map[string]uuid.UUID{}
-	for _, stored := range labels {
-		b.labelIDsByName[textnorm.Fold(stored.Name)] = stored.ID
-	}
-	return nil
-}
-
-func (b *batch) applyLabels(row *rowResult, details *relation.Details) error {
-	labelIDs := slices.Clone(details.Labels)
-	for _, name := range row.Lists["labels"] {
-		labelID, err := b.findOrCreateLabel(name)
-		if err != nil {
-			return err
-		}
-		if labelID == uuid.Nil {
-			row.addWarning("There is no label “%s”, so it is left out. An administrator can add it.", name)
-			continue
-		}
-		labelIDs = append(labelIDs, labelID)
-	}
-	if b.labelID != nil {
-		labelIDs = append(labelIDs, *b.labelID)
-	}
-	if details.Labels = database.Deduplicate(labelIDs); len(details.Labels) > maxLabelCount {
-		return newRowError("It would have more than %d labels.", maxLabelCount)
-	}
-	return nil
-}
-
-// findOrCreateLabel returns uuid.Nil for a label that is missing and that the caller cannot create.
-func (b *batch) findOrCreateLabel(name string) (uuid.UUID, error) {
-	key := textnorm.Fold(name)
-	labelID, exists := b.labelIDsByName[key]
-	if exists || !b.caller.HasRole(principal.RoleAdmin) || len([]rune(name)) > maxLabelNameLength {
-		return labelID, nil
-	}
-	created := label.Label{Base: record.Base{ID: uuid.New()}, Name: name, Color: "neutral"}
-	if b.tx != nil {
-		if err := record.Create(b.tx, &created); err != nil {
-			return uuid.Nil, err
-		}
-	}
-	b.labelIDsByName[key] = created.ID
-	return created.ID, nil
 }
 
 func checkEmails(row *rowResult) error {

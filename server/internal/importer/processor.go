@@ -52,7 +52,7 @@ type processor struct {
 	workspace *tenant.Workspace
 	today     database.Date
 	// usersByName holds the active users by folded name and by e-mail address.
-	usersByName map[string]*user.User
+	usersByName map[string][]*user.User
 	// contactIDsByProfile is loaded when the first row with a social profile needs it.
 	contactIDsByProfile  map[string]uuid.UUID
 	newOrganizationCount int
@@ -64,7 +64,7 @@ type batch struct {
 	*processor
 	reader record.Reader
 	tx     *record.Tx
-	// labelIDsByName is keyed by folded name.
+	// labelIDsByName is keyed by buildLabelKey.
 	labelIDsByName map[string]uuid.UUID
 }
 
@@ -73,10 +73,11 @@ func newProcessor(scope *record.Scope, source *Import, workspace *tenant.Workspa
 	if err != nil {
 		return nil, err
 	}
-	usersByName := map[string]*user.User{}
+	usersByName := map[string][]*user.User{}
 	for index, activeUser := range users {
-		usersByName[textnorm.Fold(activeUser.Name)] = &users[index]
-		usersByName[activeUser.Email] = &users[index]
+		for _, key := range database.Deduplicate([]string{textnorm.Fold(activeUser.Name), activeUser.Email}) {
+			usersByName[key] = append(usersByName[key], &users[index])
+		}
 	}
 	return &processor{
 		entity:      source.Entity,

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"entente/server/internal/testutil"
 )
@@ -87,6 +88,30 @@ func TestImportingAnUneditedExportChangesNothing(t *testing.T) {
 		}
 	}
 	assert.Equal(t, expected, client.Get("/sync/status").GetObject())
+}
+
+func TestImportingAnExportKeepsALabelWithACommaWhole(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Admin
+	label := client.CreateRecord("labels", object{"name": "Oil, gas", "color": "info"})
+	client.CreateRecord("contacts", object{"lastName": "Berg", "labels": []string{label.GetID()}})
+
+	importFile(t, client, "contact", exportAll(client, "contact", "csv"))
+
+	assert.Equal(t, []any{label.GetID()}, getOnlyRecord(t, client, "contacts")["labels"])
+}
+
+func TestImportingAnExportKeepsOwnersWhoShareAName(t *testing.T) {
+	t.Parallel()
+	tenant := testutil.CreateTenant(t)
+	require.NoError(t, tenant.Server.DB.Table("users").Where("tenant_id = ?", tenant.ID).Update("name", "Jan Smit").Error)
+	tenant.Sales.CreateRecord("contacts", object{"lastName": "Berg"})
+	tenant.Manager.CreateRecord("contacts", object{"lastName": "Vos"})
+	expected := tenant.Admin.ListRecords("contacts")
+
+	importFile(t, tenant.Admin, "contact", exportAll(tenant.Admin, "contact", "csv"))
+
+	assert.Equal(t, expected, tenant.Admin.ListRecords("contacts"))
 }
 
 func TestAnEditedExportUpdatesItsRecordsById(t *testing.T) {
