@@ -65,6 +65,12 @@ func TestParseReadsADurationProperty(t *testing.T) {
 	assert.Equal(t, 90*time.Minute, parseEvent(t, "DTSTART:20270329T090000Z", "DURATION:PT1H30M").Duration)
 }
 
+func TestParseMarksAnEventWithARuleOrFurtherDatesAsRecurring(t *testing.T) {
+	for _, line := range []string{"RRULE:FREQ=WEEKLY", "RDATE:20270405T090000Z"} {
+		assert.True(t, parseEvent(t, "DTSTART:20270329T090000Z", line).IsRecurring, line)
+	}
+}
+
 func TestParseLeavesRoomsOutOfTheAttendees(t *testing.T) {
 	event := parseEvent(t, "DTSTART:20270329T090000Z", `ATTENDEE;CN="Berg, Bo":MAILTO:Bo@kade.example`, "ATTENDEE;CUTYPE=ROOM:mailto:room@kade.example")
 	assert.Equal(t, []ics.Participant{{Name: "Berg, Bo", Email: "bo@kade.example"}}, event.Attendees)

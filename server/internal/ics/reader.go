@@ -37,7 +37,7 @@ func Parse(text string, defaultLocation *time.Location) ([]Event, error) {
 			Summary:     getValue(&component.ComponentBase, ical.ComponentPropertySummary),
 			Description: getValue(&component.ComponentBase, ical.ComponentPropertyDescription),
 			Location:    getValue(&component.ComponentBase, ical.ComponentPropertyLocation),
-			IsRecurring: component.HasProperty(ical.ComponentPropertyRrule),
+			IsRecurring: component.HasProperty(ical.ComponentPropertyRrule) || component.HasProperty(ical.ComponentPropertyRdate),
 			IsCancelled: isCancellation || getValue(&component.ComponentBase, ical.ComponentPropertyStatus) == string(ical.ObjectStatusCancelled),
 		}
 		if err := event.readTimes(component, timeParser{calendar, defaultLocation}); err != nil {

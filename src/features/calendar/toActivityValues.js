@@ -11,6 +11,7 @@ export function toActivityValues(event) {
     event.location && `Location: ${event.location}`,
     event.unknownAttendees.length > 0 &&
       `Also invited: ${event.unknownAttendees.slice(0, 10).join(', ')}`,
+    event.isRecurring && 'The first date of a repeating appointment.',
   ].filter(Boolean);
 
   return {

@@ -19,6 +19,11 @@ test('keeps the location and unknown participants in the notes', () => {
   expect(actual.notes).toBe('Location: Delft\nAlso invited: Bo Vos\n\nAgenda');
 });
 
+test('says in the notes that the event repeats', () => {
+  const actual = toActivityValues({ ...event, isRecurring: true });
+  expect(actual.notes).toBe('The first date of a repeating appointment.');
+});
+
 test('sets no reminder for an event without an alarm', () => {
   expect(toActivityValues(event).reminderMin).toBeNull();
 });

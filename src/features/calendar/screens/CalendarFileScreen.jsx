@@ -89,10 +89,13 @@ function EventCard({ event, isOnlyEvent }) {
         <EventDetail icon="map-marker-outline" text={event.location} />
         <EventDetail icon="account-multiple-outline" text={names} />
         <EventDetail icon="text" text={event.notes} />
-        <EventDetail
-          icon="repeat"
-          text={event.isRecurring ? 'This repeats. Only this date is added.' : ''}
-        />
+        {event.isRecurring ? (
+          <Banner
+            tone="warning"
+            icon="repeat"
+            message="This appointment repeats. Only its first date is added, so plan the others yourself."
+          />
+        ) : null}
         {event.existingActivityId ? (
           <Button
             title="Already in your planner"
