@@ -12,6 +12,7 @@ import {
   SegmentedControl,
   useDisclosure,
 } from '../../../design-system';
+import { Extensions } from '../../../extensions';
 import { useHasPulled, useRefresh } from '../../../sync';
 import { useExport } from '../../exports';
 import { ListView } from '../components/list/ListView';
@@ -52,7 +53,9 @@ export function SalesScreen({ navigation, route }) {
     if (isEmpty) {
       return (
         <ScreenScrollView {...refresh}>
-          <NoSalesState />
+          <NoSalesState>
+            {canCreate ? <Extensions name="emptyListActions" entity="sales" /> : null}
+          </NoSalesState>
         </ScreenScrollView>
       );
     }
