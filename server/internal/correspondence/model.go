@@ -54,8 +54,9 @@ const (
 )
 
 // SecretAddressPattern matches a user's personal archive address and captures its token. It does
-// not depend on the archive mailbox, so an address of an earlier mailbox is redacted too.
-var SecretAddressPattern = regexp.MustCompile(`(?i)[\w.%-]+\+(crm[a-z2-7]{20})@[\w.-]*\w`)
+// not depend on the archive mailbox, so an address of an earlier mailbox is redacted too. A
+// mailto link may have its "+" and "@" percent-encoded.
+var SecretAddressPattern = regexp.MustCompile(`(?i)[\w.%-]+(?:\+|%2B)(crm[a-z2-7]{20})(?:@|%40)[\w.-]*\w`)
 
 // largeColumns are left out of queries that need only the metadata.
 var largeColumns = []string{"body", "html", "search_text"}

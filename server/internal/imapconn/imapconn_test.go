@@ -177,3 +177,27 @@ func TestAppendOnceAddsOneCopy(t *testing.T) {
 	messageCount, _ := server.CountMessages("Sent")
 	assert.Equal(t, 1, messageCount)
 }
+
+func TestReadFolderSavesPositionWithinInterruptedBatch(t *testing.T) {
+	server, connection := startSession(t)
+	server.Deliver(imapconn.Inbox, []byte(firstMessage))
+	server.Deliver(imapconn.Inbox, []byte(secondMessage))
+	var position imapconn.Position
+	require.Error(t, connection.ReadFolder(imapconn.ReadOptions{
+		Folder: imapconn.Inbox, MaxBytes: 100,
+		Handle: func(content []byte) error {
+			if string(content) == secondMessage {
+				return errors.New("timeout")
+			}
+			return nil
+		},
+		SavePosition: func(savedPosition imapconn.Position) error {
+			position = savedPosition
+			return nil
+		},
+	}))
+
+	messages, _ := readInbox(t, connection, imapconn.ReadOptions{Position: position})
+
+	assert.Equal(t, []string{secondMessage}, messages)
+}

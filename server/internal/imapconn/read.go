@@ -30,7 +30,7 @@ type ReadOptions struct {
 	// MaxBytes+1 bytes of a message are passed to Handle at most, so that it can tell an oversized one.
 	MaxBytes int64
 	Handle   func(content []byte) error
-	// SavePosition is called after each batch. The messages of an interrupted batch are handled again.
+	// SavePosition is called after each batch, and for the handled start of an interrupted one.
 	SavePosition func(position Position) error
 }
 
@@ -58,12 +58,20 @@ func (c *Connection) ReadFolder(options ReadOptions) error {
 		return fmt.Errorf("search folder %q: %w", options.Folder, err)
 	}
 	for batch := range slices.Chunk(uids, batchSize) {
-		if err := c.readBatch(batch, options); err != nil {
-			return fmt.Errorf("read folder %q from UID %d: %w", options.Folder, batch[0], err)
+		pendingUIDs, readErr := c.readBatch(batch, options)
+		completedCount := len(batch)
+		if readErr != nil && len(pendingUIDs) > 0 {
+			completedCount = slices.Index(batch, slices.Min(pendingUIDs))
 		}
-		position.LastUID = uint32(batch[len(batch)-1])
-		if err := options.SavePosition(position); err != nil {
-			return err
+		// Without this, a batch that takes longer than the caller's timeout would never be passed.
+		if completedCount > 0 {
+			position.LastUID = uint32(batch[completedCount-1])
+			if err := options.SavePosition(position); err != nil {
+				return err
+			}
+		}
+		if readErr != nil {
+			return fmt.Errorf("read folder %q from UID %d: %w", options.Folder, batch[0], readErr)
 		}
 	}
 	return nil
@@ -81,40 +89,68 @@ func (c *Connection) searchAfter(lastUID imap.UID, since time.Time) ([]imap.UID,
 	return uids, nil
 }
 
-func (c *Connection) readBatch(uids []imap.UID, options ReadOptions) error {
+// readBatch returns those of uids that it has neither handled nor filtered out.
+func (c *Connection) readBatch(uids []imap.UID, options ReadOptions) ([]imap.UID, error) {
+	pendingUIDs := slices.Clone(uids)
 	if options.Filter != nil {
-		var err error
-		if uids, err = c.filterByAddresses(uids, options.Filter); err != nil || len(uids) == 0 {
-			return err
+		acceptedUIDs, err := c.filterByAddresses(uids, options.Filter)
+		if err != nil {
+			return pendingUIDs, err
 		}
+		pendingUIDs = slices.DeleteFunc(pendingUIDs, func(uid imap.UID) bool { return !slices.Contains(acceptedUIDs, uid) })
 	}
-	command := c.client.Fetch(imap.UIDSetNum(uids...), &imap.FetchOptions{
-		BodySection: []*imap.FetchItemBodySection{{Peek: true}},
+	if len(pendingUIDs) == 0 {
+		return nil, nil
+	}
+	command := c.client.Fetch(imap.UIDSetNum(pendingUIDs...), &imap.FetchOptions{
+		UID: true, BodySection: []*imap.FetchItemBodySection{{Peek: true}},
 	})
 	for message := command.Next(); message != nil; message = command.Next() {
-		if err := handleMessage(message, options); err != nil {
+		handledUID, err := handleMessage(message, options)
+		if err != nil {
 			_ = command.Close()
-			return err
+			return pendingUIDs, err
 		}
+		pendingUIDs = slices.DeleteFunc(pendingUIDs, func(uid imap.UID) bool { return uid == handledUID })
 	}
-	return command.Close()
+	return pendingUIDs, command.Close()
 }
 
-func handleMessage(message *imapclient.FetchMessageData, options ReadOptions) error {
+// handleMessage returns the UID of message, or 0 if the response had no content.
+func handleMessage(message *imapclient.FetchMessageData, options ReadOptions) (imap.UID, error) {
+	var uid imap.UID
+	isHandled := false
 	for item := message.Next(); item != nil; item = message.Next() {
+		if uidItem, isUID := item.(imapclient.FetchItemDataUID); isUID {
+			uid = uidItem.UID
+		}
 		section, isBody := item.(imapclient.FetchItemDataBodySection)
 		if !isBody || section.Literal == nil {
 			continue
 		}
-		content, err := io.ReadAll(io.LimitReader(section.Literal, options.MaxBytes+1))
+		content, err := readLiteral(section.Literal, options.MaxBytes+1)
 		if err != nil {
-			return fmt.Errorf("read message: %w", err)
+			return 0, err
 		}
 		if err := options.Handle(content); err != nil {
-			return err
+			return 0, err
 		}
+		isHandled = true
 	}
-	return nil
+	if !isHandled {
+		return 0, nil
+	}
+	return uid, nil
+}
+
+// readLiteral returns the first maxBytes of literal. It checks the announced size, because a
+// connection that closes in the middle of a literal reads as a plain io.EOF.
+func readLiteral(literal imap.LiteralReader, maxBytes int64) ([]byte, error) {
+	content := make([]byte, min(literal.Size(), maxBytes))
+	if _, err := io.ReadFull(literal, content); err != nil {
+		return nil, fmt.Errorf("read message of %d bytes: %w", literal.Size(), err)
+	}
+	return content, nil
 }
 
 func (c *Connection) filterByAddresses(uids []imap.UID, filter func(emails []string) (bool, error)) ([]imap.UID, error) {

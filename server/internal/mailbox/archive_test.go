@@ -2,6 +2,7 @@ package mailbox_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -120,4 +121,14 @@ func TestReviewedMailJoinsItsThreadOnceFiled(t *testing.T) {
 
 	assert.NotEqual(t, root["threadId"], reviewed["threadId"])
 	assert.Equal(t, root["threadId"], actual["threadId"])
+}
+
+func TestPercentEncodedSecretAddressIsNotStored(t *testing.T) {
+	f := createFixture(t)
+	encodedAddress := strings.Replace(f.connectArchive(), "+", "%2B", 1)
+
+	item := f.deliverAndPoll(imapconn.Inbox, mailtest.BuildEML("From: "+finnEmail, "Content-Type: text/html", "",
+		`Cc: <a href="mailto:`+encodedAddress+`">Archive</a>`))
+
+	assert.NotContains(t, string(f.Get("/correspondence/"+item.GetID()+"/content").RequireStatus(http.StatusOK).Body), "2Bcrm")
 }

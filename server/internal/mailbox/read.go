@@ -110,7 +110,7 @@ func (p *poll) readPersonalFolders(ctx context.Context) error {
 func (p *poll) readFolder(ctx context.Context, options imapconn.ReadOptions, archive archiveFunc) error {
 	options.Position, options.MaxBytes = p.mailbox.Positions[options.Folder], mailparse.MaxFileBytes
 	options.Handle = func(content []byte) error {
-		message, err := mailparse.Parse(content)
+		message, err := parseMessage(content)
 		if err == nil {
 			err = archive(ctx, message, content)
 			if _, isRefusal := errors.AsType[*apperror.Error](err); !isRefusal {
@@ -126,12 +126,23 @@ func (p *poll) readFolder(ctx context.Context, options imapconn.ReadOptions, arc
 	return p.connection.ReadFolder(options)
 }
 
+// parseMessage turns a panic into an error, so that one message cannot block its folder for good.
+func parseMessage(content []byte) (message *mailparse.Message, err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("parse message of %d bytes: panic: %v", len(content), recovered)
+		}
+	}()
+	return mailparse.Parse(content)
+}
+
 func (p *poll) savePosition(ctx context.Context, folder string, position imapconn.Position) error {
 	if p.mailbox.Positions == nil {
 		p.mailbox.Positions = database.Map[imapconn.Position]{}
 	}
 	p.mailbox.Positions[folder], p.hasProgress = position, true
-	result := p.DB.WithContext(ctx).Model(p.mailbox).Select("positions", "skipped_count").Updates(p.mailbox)
+	// The position is saved after pollTimeout too, so that the next poll continues from it.
+	result := p.DB.WithContext(context.WithoutCancel(ctx)).Model(p.mailbox).Select("positions", "skipped_count").Updates(p.mailbox)
 	if result.Error != nil {
 		return fmt.Errorf("save position in folder %q: %w", folder, result.Error)
 	}

@@ -75,7 +75,7 @@ func (p *parser) parseEML(content []byte, depth int) (*Message, error) {
 	if len(header) > maxHeaderBytes || !hasMailHeader(header) {
 		return nil, ErrNotMail
 	}
-	root, err := newMIMEParser().ReadParts(bytes.NewReader(content))
+	root, err := newMIMEParser().ReadParts(bytes.NewReader(removeSoftBreakPadding(content)))
 	if _, isTooManyParts := errors.AsType[*enmime.TooManyPartsError](err); isTooManyParts || errors.Is(err, ErrTooComplex) {
 		return nil, ErrTooComplex
 	}

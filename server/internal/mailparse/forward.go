@@ -52,6 +52,7 @@ func ExtractInlineForward(forward *Message) *Message {
 		HTML:        forward.HTML,
 		Attachments: forward.Attachments,
 	}
+	original.IsAutoReply = autoReplySubjectPattern.MatchString(original.Subject)
 	original.References = slices.DeleteFunc(slices.Clone(forward.References), func(id string) bool { return id == original.MessageID })
 	return original
 }

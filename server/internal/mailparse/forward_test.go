@@ -43,3 +43,8 @@ func TestExtractInlineForwardKeepsForwardDateForNumericDate(t *testing.T) {
 func TestExtractInlineForwardIgnoresOrdinaryText(t *testing.T) {
 	assert.Nil(t, ExtractInlineForward(&Message{Text: "From: Delft\nTo: Leeds\n\nThe route."}))
 }
+
+func TestExtractInlineForwardRecognizesAutomaticReply(t *testing.T) {
+	actual := ExtractInlineForward(&Message{Text: "From: finn@kade.example\nSubject: Automatic reply: Plan\n\nAway"})
+	assert.True(t, actual.IsAutoReply)
+}

@@ -21,6 +21,14 @@ func Redact(message *Message, content []byte, secretPattern *regexp.Regexp) ([]b
 	if err != nil {
 		return nil, err
 	}
+	if message.Report != nil {
+		message.Report.Recipients = slices.DeleteFunc(message.Report.Recipients, func(status DeliveryStatus) bool {
+			return secretPattern.MatchString(status.Email)
+		})
+		// The status and the returned message are in the file, although they are not displayed.
+		_, reportBody := splitHeader(normalizeFile(content))
+		hasContentSecret = hasContentSecret || secretPattern.Match(reportBody)
+	}
 	isOutlookFile := IsOutlookFile(content)
 	switch {
 	case content == nil || hasContentSecret || isOutlookFile && (hasBcc || hasEnvelopeSecret):
@@ -44,6 +52,10 @@ func redactContent(message *Message, secretPattern *regexp.Regexp) (bool, error)
 		if secretPattern.MatchString(*text) {
 			*text, hasSecret = secretPattern.ReplaceAllString(*text, redactedText), true
 		}
+	}
+	// Markup such as <wbr> or a character reference can split an address. The text remains.
+	if secretPattern.MatchString(ConvertHTMLToText(message.HTML)) {
+		message.HTML, hasSecret = "", true
 	}
 	for index := range message.Attachments {
 		attachment := &message.Attachments[index]

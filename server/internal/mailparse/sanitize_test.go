@@ -80,3 +80,19 @@ func TestRedactConvertsOutlookFileWithBcc(t *testing.T) {
 	}}))
 	assert.Empty(t, mustParse(t, actual).Bcc)
 }
+
+func TestRedactRemovesSecretAddressThatMarkupSplits(t *testing.T) {
+	actual := redactFile(t, mailtest.BuildEML("From: a@kade.example", "Content-Type: text/html", "", "archive+a<wbr>bc@entente.example"))
+	assert.NotContains(t, string(actual), "bc@entente.example")
+}
+
+func TestRedactRemovesSecretAddressFromDeliveryReport(t *testing.T) {
+	content := mailtest.BuildDeliveryReport("1@entente", "archive+abc@entente.example", "failed", "5.2.2")
+	message := mustParse(t, content)
+
+	actual, err := Redact(message, content, secretPattern)
+
+	require.NoError(t, err)
+	assert.NotContains(t, string(actual), "archive+abc")
+	assert.Empty(t, message.Report.Recipients)
+}

@@ -58,7 +58,9 @@ export function Composer({ initialDraft }) {
   const { handOff, confirmSent, keepDraft } = useHandOff(draftState);
   const { insertTemplate, mergeWarning } = useTemplateInsertion(draftState);
   const addAttachment = (attachment) =>
-    changeDraft(({ attachments }) => ({ attachments: [...attachments, attachment] }));
+    changeDraft(({ attachments }) => ({
+      attachments: [...attachments.filter(({ id }) => id !== attachment.id), attachment],
+    }));
   const uploader = useAttachmentUpload(addAttachment);
 
   function editFields(changes) {

@@ -1,4 +1,5 @@
-import { TextInput, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Pressable, TextInput, View } from 'react-native';
 
 import { attachPositions, ContactRow, getContactName, isEmailAddress } from '../../../components';
 import { createWordQuery, selectRecords } from '../../../database';
@@ -46,6 +47,9 @@ export function RecipientField({
 }) {
   const { colors, isDark } = useTheme();
   const styles = useLineStyles();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const isCollapsed = !isFocused && typedText === '' && emails.length > 0;
   const contacts = useContactsByEmails(emails).data ?? [];
   const isSuggesting = typedText.trim() !== '' || Boolean(organizationId && emails.length === 0);
   const { data: matches } = useSuggestions(
@@ -79,6 +83,13 @@ export function RecipientField({
     );
   }
 
+  function finishEditing() {
+    setIsFocused(false);
+    if (isComplete(typedText)) {
+      addEmails(parseRecipients(typedText));
+    }
+  }
+
   function removeLastOnBackspace({ nativeEvent }) {
     if (nativeEvent.key === 'Backspace' && typedText === '') {
       onChange(emails.slice(0, -1), '');
@@ -108,13 +119,19 @@ export function RecipientField({
 
   return (
     <View>
-      <View style={styles.line}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current.focus()}
+        style={styles.line}
+      >
         <Text color="textTertiary" aria-hidden style={styles.label}>
           {label}
         </Text>
         <View style={styles.chips}>
           {emails.map(renderChip)}
           <TextInput
+            ref={inputRef}
             aria-label={label}
             value={typedText}
             inputMode="email"
@@ -127,13 +144,14 @@ export function RecipientField({
             onChangeText={changeText}
             onSubmitEditing={submitText}
             onKeyPress={removeLastOnBackspace}
-            onBlur={() => isComplete(typedText) && addEmails(parseRecipients(typedText))}
-            style={styles.input}
+            onFocus={() => setIsFocused(true)}
+            onBlur={finishEditing}
+            style={[styles.input, isCollapsed && styles.collapsedInput]}
             {...inputProps}
           />
         </View>
         {trailing}
-      </View>
+      </Pressable>
       {error ? (
         <View style={styles.error}>
           <FieldError message={error} />

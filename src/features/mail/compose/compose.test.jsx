@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeFile } from '../../../testing/createFakePlatform';
 import { fillField, FINN, pressButton } from '../../../testing/mail';
 import { buildRecord, TEST_USER } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
@@ -74,6 +75,71 @@ test('repeats a request of unknown outcome under the same id', async () => {
 
   await screen.findByText('E-mail sent');
   expect(new Set(listSentBodies(network).map(({ id }) => id)).size).toBe(1);
+});
+
+describe('after an attempt whose response was lost', () => {
+  async function loseResponse() {
+    const { network } = await openComposer();
+    network.respondTo('POST', '/outgoing-mails', { status: 408 });
+    await pressButton('Send');
+    await screen.findByText(/Something went wrong/);
+    const [mail] = listSentBodies(network);
+    network.respondTo('POST', '/outgoing-mails', {
+      status: 422,
+      body: { code: 'duplicate_id', message: 'This e-mail has already been saved.' },
+    });
+    network.respondTo('GET', `/outgoing-mails/${mail.id}`, {
+      body: network.changeRecord('outgoing-mails', { ...mail, status: 'sent' }),
+    });
+  }
+
+  test('reports an unchanged draft as sent', async () => {
+    await loseResponse();
+    await pressButton('Send');
+    expect(await screen.findByText('E-mail sent')).toBeOnTheScreen();
+  });
+
+  test('keeps a changed draft and says that the first version went out', async () => {
+    await loseResponse();
+    await fillField('Message', '<p>The price is 900.</p>');
+
+    await pressButton('Send');
+
+    expect(await screen.findByText(/first try did go through/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('<p>The price is 900.</p>');
+  });
+});
+
+describe('a file from the phone', () => {
+  const file = createFakeFile({ name: 'Plan.pdf', mimeType: 'application/pdf' });
+
+  async function attachFile(uploadResponse) {
+    const app = await openComposer();
+    app.platform.documentPicker.pickFile.mockResolvedValue(file);
+    app.platform.files.upload.mockResolvedValue(uploadResponse);
+    await pressButton('Attach a file');
+    await pressButton(/From this phone/);
+    return app;
+  }
+
+  test('is uploaded and sent with the mail', async () => {
+    const { name, mimeType, sizeBytes } = file;
+    const attachment = { id: 'upload-1', isUpload: true, name, mimeType, sizeBytes };
+    const { network } = await attachFile({ status: 201, body: JSON.stringify(attachment) });
+    respondToSend(network, { status: 'sent' });
+    await screen.findByRole('button', { name: 'Remove Plan.pdf' });
+
+    await pressButton('Send');
+
+    await screen.findByText('E-mail sent');
+    expect(listSentBodies(network)).toMatchObject([{ attachments: [attachment] }]);
+  });
+
+  test('is not attached when its upload fails', async () => {
+    await attachFile({ status: 500, body: '' });
+    expect(await screen.findByText(/Something went wrong on the server/)).toBeOnTheScreen();
+    expect(screen.queryByText('Plan.pdf')).toBeNull();
+  });
 });
 
 test('disables sending offline', async () => {

@@ -24,6 +24,8 @@ export const useLineStyles = createThemedStyles(({ colors, sizes, spacing, typog
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // The margin cancels the input's basis and the gap before it, so it never starts a row.
+  collapsedInput: { flexBasis: 1, marginLeft: -(spacing.xs + 1) },
   subject: { fontFamily: typography.bodyStrong.fontFamily },
   error: { paddingHorizontal: 14, paddingBottom: spacing.sm },
 }));

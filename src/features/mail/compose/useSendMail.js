@@ -5,22 +5,31 @@ import { getErrorMessage } from '../../../api';
 import { showToast, useHaptics } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useAccount, useOutbox, useRecordWriter } from '../../../sync';
-import { pickMailFields } from './draftRules';
+import { hasSameContent, pickMailFields } from './draftRules';
 
 const POLL_DELAYS_MS = [150, 250, 400, 600, 800, 1000, 1500, 2000];
+const EARLIER_VERSION_REASON =
+  'Your first try did go through, without the changes you made since. Send again for a second e-mail with this text.';
 
 const sleep = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 const isSettled = (mail) => mail.status === 'sent' || mail.status === 'failed';
 
-/** The draft's `sendId` is the id of the mail, so a repeat after a lost response sends nothing. */
+/**
+ * The draft's `sendId` is the id of the mail, so a repeat after a lost response sends nothing.
+ * `isOutdated` tells that the server has an earlier attempt, and that the draft has changed since.
+ */
 async function submitMail(apiClient, draft) {
   try {
-    return await apiClient.post('/outgoing-mails', { id: draft.sendId, ...pickMailFields(draft) });
+    const fields = { id: draft.sendId, ...pickMailFields(draft) };
+    return { mail: await apiClient.post('/outgoing-mails', fields), isOutdated: false };
   } catch (error) {
     if (error.code !== 'duplicate_id') {
       throw error;
     }
-    return apiClient.get(`/outgoing-mails/${draft.sendId}`);
+    return {
+      mail: await apiClient.get(`/outgoing-mails/${draft.sendId}`),
+      isOutdated: !hasSameContent(draft, { ...draft, ...draft.submittedFields }),
+    };
   }
 }
 
@@ -55,7 +64,11 @@ export function useSendMail({ saveDraft, removeDraft }, onFieldErrors) {
     if (hasPendingChanges) {
       await synchronize();
     }
-    const queuedMail = await submitMail(apiClient, draft);
+    const { mail: queuedMail, isOutdated } = await submitMail(apiClient, draft);
+    if (isOutdated && queuedMail.status !== 'failed') {
+      await saveDraft({ sendId: null, failureReason: EARLIER_VERSION_REASON });
+      return;
+    }
     await removeDraft();
     const mail = await waitUntilSettled(apiClient, queuedMail);
     await storeRecords('outgoing-mails', [mail]);
@@ -80,12 +93,18 @@ export function useSendMail({ saveDraft, removeDraft }, onFieldErrors) {
     }
     isInProgress.current = true;
     setIsSending(true);
+    const isFirstAttempt = !draft.sendId;
+    const attempt = isFirstAttempt
+      ? { sendId: createUuid(), submittedFields: pickMailFields(draft) }
+      : {};
     try {
-      await transmitDraft({ ...draft, sendId: draft.sendId ?? createUuid(), failureReason: '' });
+      await transmitDraft({ ...draft, ...attempt, failureReason: '' });
     } catch (error) {
       haptics.trigger('error');
       onFieldErrors(error.fieldErrors ?? {});
-      await saveDraft({ failureReason: getErrorMessage(error) });
+      // A refused first attempt stored nothing, so the corrected draft is a first attempt again.
+      const reset = isFirstAttempt && error.status === 422 ? { sendId: null } : {};
+      await saveDraft({ ...reset, failureReason: getErrorMessage(error) });
     } finally {
       isInProgress.current = false;
       setIsSending(false);
