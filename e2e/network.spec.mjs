@@ -17,7 +17,7 @@ test('refuses to make a subsidiary the parent of its own parent', async ({ page,
   await openOrganization(page, parent, 'Concern tree');
 
   await getButton(page, 'Arrange Kade').click();
-  await getButton(page, 'Move under another company').click();
+  await getButton(page, 'Move under another').click();
   await page.getByRole('dialog', { name: 'Parent of Kade' }).getByText('Molen').click();
 
   await expect(page.getByText('Kade can’t be placed under Molen')).toBeVisible();

@@ -24,7 +24,7 @@ export function ConcernSheets({ edit, onChange }) {
             onPress: () => onChange({ member, step: 'child' }),
           },
           {
-            label: 'Move under another company',
+            label: 'Move under another',
             icon: 'file-tree-outline',
             onPress: () => onChange({ member, step: 'parent' }),
           },

@@ -63,7 +63,9 @@ export function ConnectionsTab(props) {
               icon="handshake-outline"
               tone="success"
               title="Who can introduce me?"
+              titleLines={2}
               subtitle="The shortest ways from your team"
+              subtitleLines={2}
               showChevron
               onPress={() => navigation.push('Introductions', reference)}
             />

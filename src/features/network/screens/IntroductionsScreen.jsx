@@ -17,7 +17,7 @@ import { MAX_STEP_COUNT } from '../introductions/findIntroductions';
 import { NODE_TYPES } from '../nodeTypes';
 import { useIntroductions } from '../useIntroductions';
 
-const TITLE = 'Who can introduce me?';
+const TITLE = 'Introductions';
 
 /** Route parameters: the target's `type` and `id`. Without them, the user chooses one. */
 export function IntroductionsScreen({ route }) {
