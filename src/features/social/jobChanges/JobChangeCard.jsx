@@ -28,7 +28,7 @@ export function JobChangeCard({ suggestion, showsContact = true }) {
   const { contact, company, position, organizationId, createdAt } = suggestion;
   const name = getContactName(contact);
   const isNewRole = organizationId !== null && organizationId === contact.position?.organizationId;
-  const source = `LinkedIn import · ${formatRelativeDay(createdAt)}`;
+  const source = `LinkedIn · ${formatRelativeDay(createdAt)}`;
   const badge = (
     <Badge tone={isNewRole ? 'success' : 'info'} label={isNewRole ? 'New role' : 'New job'} />
   );

@@ -118,7 +118,7 @@ export function ConnectionReview({ review: { people, unnamedCount, warnings }, o
           onChange={setGroup}
         />
         <SearchField
-          label="Search name, company or role"
+          label="Search name or company"
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -88,7 +88,7 @@ test('links a possible match that the user confirms', async () => {
 test('applies a bulk choice to the search results only', async () => {
   const { network } = await reviewPeople(PEOPLE);
   await pressControl('New 2', 'tab');
-  await fireEvent.changeText(screen.getByLabelText('Search name, company or role'), 'molen');
+  await fireEvent.changeText(screen.getByLabelText('Search name or company'), 'molen');
   await pressControl('Select all');
   await confirmImport();
   expect(await listSentChoices(network)).toEqual([

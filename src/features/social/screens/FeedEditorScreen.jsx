@@ -66,6 +66,7 @@ function FeedForm({ entity, record, feeds }) {
                 leading={<NetworkTile network={link.network} />}
                 title={formatLink(link)}
                 subtitle={NETWORKS[link.network].label}
+                titleLines={1}
                 checked={link.url === url}
                 onPress={() =>
                   form.setValue('url', link.url, { shouldDirty: true, shouldValidate: true })
