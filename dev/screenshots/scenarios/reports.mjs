@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures.mjs';
 const TITLES_BY_TAB = {
   Sales: 'Sales per month',
   'New relations': 'New relations',
-  Organizations: 'Contacts per organization',
+  'Contacts per organization': 'Contacts per organization',
   'Job changes': 'Job changes',
   Favours: 'Favours',
   Campaigns: 'Campaign results',
@@ -27,6 +27,6 @@ test('reports', async ({ page, capture }) => {
   for (const [tabName, title] of Object.entries(TITLES_BY_TAB)) {
     await page.getByRole('tab', { name: tabName }).last().click();
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
-    await capture(tabName.toLowerCase().replace(' ', '-'));
+    await capture(tabName.toLowerCase().replaceAll(' ', '-'));
   }
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { showErrorToast } from '../../components';
-import { useLocalValue, useWorkspace } from '../../sync';
+import { useHasPulled, useIsOnline, useLocalValue, useWorkspace } from '../../sync';
 import { useTemplates } from '../templates';
 import { getDefaultSheetCode } from './sheets';
 
@@ -11,6 +11,8 @@ import { getDefaultSheetCode } from './sheets';
  */
 export function usePrintoutOptions(selection, initialKind = 'label') {
   const workspace = useWorkspace();
+  const isOnline = useIsOnline();
+  const hasPulledTemplates = useHasPulled('templates');
   const stored = useLocalValue('printing.settings');
   const [kind, setKind] = useState(initialKind);
   const [templateId, setTemplateId] = useState(null);
@@ -24,7 +26,8 @@ export function usePrintoutOptions(selection, initialKind = 'label') {
     windowSide: 'left',
     ...stored.value,
   };
-  const isLoading = stored.isLoading || templates === undefined;
+  const isLoading =
+    stored.isLoading || templates === undefined || (isOnline && !hasPulledTemplates);
   const isComplete = !isLoading && (kind === 'label' || template !== undefined);
 
   function changeSettings(changes) {

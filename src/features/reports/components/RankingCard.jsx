@@ -9,6 +9,12 @@ import { buildCountTable } from '../cells';
 const INITIAL_BAR_COUNT = 10;
 const MAX_BAR_COUNT = 50;
 
+function describeLimit(barCount, exportedCount, groupCount) {
+  const exported =
+    exportedCount < groupCount ? `the largest ${formatNumber(exportedCount)}` : 'all';
+  return `Showing ${formatNumber(barCount)} of ${formatNumber(groupCount)}. The Excel file has ${exported}.`;
+}
+
 /**
  * A bar per group. The spreadsheet has all `groups`, also those beyond the last bar.
  *
@@ -35,7 +41,7 @@ export function RankingCard({ groups, groupCount, headers, onPressGroup, ...card
         <HorizontalBarChart bars={bars} onPressBar={onPressGroup} />
         {groupCount > bars.length ? (
           <Text variant="caption" color="textTertiary">
-            {`Showing ${formatNumber(bars.length)} of ${formatNumber(groupCount)}. The spreadsheet has ${formatNumber(groups.length)}.`}
+            {describeLimit(bars.length, groups.length, groupCount)}
           </Text>
         ) : null}
       </ChartCard>

@@ -21,7 +21,12 @@ const VIEWS = [
   { value: 'activities', label: 'Activities', Component: ActivitiesView },
   { value: 'sales', label: 'Sales', Component: SalesView },
   { value: 'newRelations', label: 'New relations', Component: NewRelationsView },
-  { value: 'employees', label: 'Organizations', Component: EmployeesView, ignoresPeriod: true },
+  {
+    value: 'employees',
+    label: 'Contacts per organization',
+    Component: EmployeesView,
+    ignoresPeriod: true,
+  },
   { value: 'jobChanges', label: 'Job changes', Component: JobChangesView },
   { value: 'favours', label: 'Favours', Component: FavoursView },
   { value: 'campaigns', label: 'Campaigns', Component: CampaignsView },
