@@ -11,7 +11,7 @@ import { useStartedCampaigns } from '../queries';
 
 const STATUSES = Object.entries(MEMBER_STATUSES).map(([key, status]) => ({ key, ...status }));
 const TOTALS = [
-  { key: 'mailed', label: 'Mailed' },
+  { key: 'total', label: 'Members' },
   { key: 'responded', label: 'Responded', valueColor: 'success' },
   { key: 'unsubscribed', label: 'Opted out' },
 ];
