@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'd3-',
-  'internmap',
   'supercluster',
   'kdbush',
   'fast-check',
