@@ -131,6 +131,14 @@ func validateMail(tx *record.Tx, change record.Change[OutgoingMail]) error {
 		return nil
 	}
 	mail := change.Current
+	// This comes first, because a repeated request would otherwise fail on its deleted uploads.
+	isRepeated, err := record.Exists[OutgoingMail](tx, "id = ?", mail.ID)
+	if err != nil {
+		return err
+	}
+	if isRepeated {
+		return apperror.Refused("duplicate_id", "This e-mail has already been saved.")
+	}
 	fields := apperror.Fields{}
 	fields.Check(len(mail.ToEmails) > 0, "to", "Add a recipient.")
 	for fieldName, emails := range map[string][]string{"to": mail.ToEmails, "cc": mail.CcEmails, "bcc": mail.BccEmails} {

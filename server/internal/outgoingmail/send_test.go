@@ -137,6 +137,15 @@ func TestSameIDIsSentOnce(t *testing.T) {
 	assert.Equal(t, "First", f.getDeliveredMessage().Subject)
 }
 
+func TestRepeatedRequestIsRecognizedAfterItsUploadWasDeleted(t *testing.T) {
+	f := createFixture(t)
+	upload := f.Upload("/mail-uploads", nil, "photo.jpg", []byte("jpeg")).RequireStatus(http.StatusCreated).GetObject()
+	fields := object{"id": uuid.NewString(), "attachments": []object{upload}}
+	f.sendMail(fields)
+
+	f.postMail(fields).RequireError(http.StatusUnprocessableEntity, "duplicate_id")
+}
+
 func TestRefusedMailKeepsItsTextAndIsNotArchived(t *testing.T) {
 	f := createFixture(t)
 	f.tenant.Server.Mail.RefuseRecipient(f.finnEmail, 550)

@@ -91,7 +91,24 @@ describe('after an attempt whose response was lost', () => {
     network.respondTo('GET', `/outgoing-mails/${mail.id}`, {
       body: network.changeRecord('outgoing-mails', { ...mail, status: 'sent' }),
     });
+    return { network, mail };
   }
+
+  test('takes a new id once that attempt has failed and been deleted', async () => {
+    const { network, mail } = await loseResponse();
+    network.respondTo('GET', `/outgoing-mails/${mail.id}`, {
+      status: 404,
+      body: { code: 'not_found', message: 'This e-mail no longer exists.' },
+    });
+    await pressButton('Send');
+    await screen.findByText('This e-mail no longer exists.');
+    respondToSend(network, { status: 'sent' });
+
+    await pressButton('Send');
+
+    await screen.findByText('E-mail sent');
+    expect(listSentBodies(network).at(-1).id).not.toBe(mail.id);
+  });
 
   test('reports an unchanged draft as sent', async () => {
     await loseResponse();

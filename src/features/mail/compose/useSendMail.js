@@ -102,8 +102,9 @@ export function useSendMail({ saveDraft, removeDraft }, onFieldErrors) {
     } catch (error) {
       haptics.trigger('error');
       onFieldErrors(error.fieldErrors ?? {});
-      // A refused first attempt stored nothing, so the corrected draft is a first attempt again.
-      const reset = isFirstAttempt && error.status === 422 ? { sendId: null } : {};
+      // A refused first attempt stored nothing, and only a failed mail can have been deleted.
+      const isUnsent = (isFirstAttempt && error.status === 422) || error.code === 'not_found';
+      const reset = isUnsent ? { sendId: null } : {};
       await saveDraft({ ...reset, failureReason: getErrorMessage(error) });
     } finally {
       isInProgress.current = false;
