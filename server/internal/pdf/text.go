@@ -44,9 +44,9 @@ func isSignificant(character rune) bool {
 	return unicode.In(character, unicode.Letter, unicode.Number, unicode.Punct, unicode.Sm, unicode.Sc)
 }
 
-// FindUnsupportedLetters returns the distinct letters, digits, punctuation marks and mathematical or
+// FindUnsupportedCharacters returns the distinct letters, digits, punctuation marks and mathematical or
 // currency signs of text that FontFamily cannot draw.
-func FindUnsupportedLetters(text string) []rune {
+func FindUnsupportedCharacters(text string) []rune {
 	var characters []rune
 	for _, character := range norm.NFC.String(text) {
 		if isSignificant(character) && !hasGlyph(character) && !slices.Contains(characters, character) {
@@ -57,7 +57,7 @@ func FindUnsupportedLetters(text string) []rune {
 }
 
 // SanitizeText returns text with only line feeds and characters that FontFamily can draw. One that
-// FindUnsupportedLetters reports becomes "?", so callers check first; any other, such as an emoji,
+// FindUnsupportedCharacters reports becomes "?", so callers check first; any other, such as an emoji,
 // is removed.
 func SanitizeText(text string) string {
 	return strings.Map(func(character rune) rune {

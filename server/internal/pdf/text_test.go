@@ -26,16 +26,16 @@ func TestSanitizeText(t *testing.T) {
 	}
 }
 
-func TestFindUnsupportedLettersListsEachOnce(t *testing.T) {
-	assert.Equal(t, []rune("東京"), pdf.FindUnsupportedLetters("Żółć 東京 東 🚀"))
+func TestFindUnsupportedCharactersListsEachOnce(t *testing.T) {
+	assert.Equal(t, []rune("東京"), pdf.FindUnsupportedCharacters("Żółć 東京 東 🚀"))
 }
 
 func TestSignsWithoutAGlyphAreUnsupported(t *testing.T) {
-	assert.Equal(t, []rune("≤฿٥"), pdf.FindUnsupportedLetters("≤ 5 × €2 ± ½ – “฿” ٥ ✔️"))
+	assert.Equal(t, []rune("≤฿٥"), pdf.FindUnsupportedCharacters("≤ 5 × €2 ± ½ – “฿” ٥ ✔️"))
 }
 
 func TestScriptThatNeedsShapingIsUnsupported(t *testing.T) {
-	assert.Equal(t, []rune("कमल"), pdf.FindUnsupportedLetters("कमल"))
+	assert.Equal(t, []rune("कमल"), pdf.FindUnsupportedCharacters("कमल"))
 }
 
 func TestWrapTextKeepsBlankLines(t *testing.T) {

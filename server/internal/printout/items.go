@@ -173,5 +173,5 @@ func (p *plan) buildContent(paragraphs []pdf.Paragraph, values mergefield.Values
 }
 
 func hasUnsupportedLetters(content pdf.Letter) bool {
-	return len(pdf.FindUnsupportedLetters(content.Address+content.Subject+formatPlainText(content.Paragraphs))) > 0
+	return len(pdf.FindUnsupportedCharacters(content.Address+content.Subject+formatPlainText(content.Paragraphs))) > 0
 }

@@ -101,12 +101,12 @@ func (p *plan) checkSharedText(scope *record.Scope) error {
 }
 
 func checkScript(sourceName, text string) error {
-	letters := pdf.FindUnsupportedLetters(text)
-	if len(letters) == 0 {
+	characters := pdf.FindUnsupportedCharacters(text)
+	if len(characters) == 0 {
 		return nil
 	}
 	return apperror.Refused(reasonUnsupportedScript, fmt.Sprintf(
-		"%s has characters that can't be printed, such as %.5s. Latin, Greek and Cyrillic letters work.", sourceName, string(letters)))
+		"%s has characters that can't be printed, such as %.5s. Latin, Greek and Cyrillic letters work.", sourceName, string(characters)))
 }
 
 func (p *plan) loadRecordIDs(scope *record.Scope, selected selection.Selection) error {

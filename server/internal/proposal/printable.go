@@ -15,7 +15,7 @@ const maxListedCharacterCount = 10
 // font cannot draw, and those characters.
 func checkPrintable(content pdf.Proposal) error {
 	for _, part := range listTextParts(content) {
-		if characters := pdf.FindUnsupportedLetters(part.text); len(characters) > 0 {
+		if characters := pdf.FindUnsupportedCharacters(part.text); len(characters) > 0 {
 			return apperror.Refused("unsupported_script", fmt.Sprintf(
 				"The PDF can't show %s in %s. Write it in Latin, Greek or Cyrillic letters.",
 				formatCharacters(characters), part.label))
