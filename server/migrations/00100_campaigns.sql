@@ -67,5 +67,9 @@ CREATE TABLE campaign_exclusions (
     FOREIGN KEY (tenant_id, contact_id) REFERENCES contacts (tenant_id, id)
 );
 
+-- Includes deleted contacts, whose opt-out still covers their address.
+CREATE INDEX contacts_opted_out_email ON contacts (tenant_id, email) WHERE opt_out;
+
 -- +goose Down
+DROP INDEX contacts_opted_out_email;
 DROP TABLE campaign_exclusions, campaign_members, campaigns;

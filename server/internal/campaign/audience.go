@@ -19,11 +19,16 @@ const MaxMemberCount = 50_000
 
 // buildSkipReasonSQL returns an SQL expression for the Reason not to mail a row of contacts at the
 // address in emailColumn. Its value is empty if the contact can be mailed.
+// An opt-out also covers its address, so deleting a contact and importing it again does not lift it.
 func buildSkipReasonSQL(emailColumn string) string {
 	return fmt.Sprintf(`CASE
 		WHEN contacts.deleted_at IS NOT NULL THEN 'contact_deleted'
 		WHEN contacts.opt_out THEN 'opted_out'
 		WHEN %[1]s = '' THEN 'no_email'
+		WHEN EXISTS (
+			SELECT FROM contacts AS opted_out
+			WHERE opted_out.tenant_id = contacts.tenant_id AND opted_out.email = %[1]s AND opted_out.opt_out
+		) THEN 'opted_out'
 		WHEN EXISTS (
 			SELECT FROM bounces
 			WHERE bounces.tenant_id = contacts.tenant_id AND bounces.email = %[1]s AND bounces.deleted_at IS NULL

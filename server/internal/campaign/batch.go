@@ -138,7 +138,8 @@ func (s *Service) finishBatch(tx *record.Tx, payload batchPayload, pauseReason P
 func (s *Service) continueMailing(tx *record.Tx, campaign *Campaign) error {
 	campaign.MailingStatus, campaign.PauseReason = MailingSending, ""
 	var nextAttemptAt *time.Time
-	err := queryMembers(tx, campaign.ID).Where("status = ?", MemberPending).
+	// Several interrupted attempts can leave more unarchived mail than one batch archives.
+	err := queryMembers(tx, campaign.ID).Where("(status = ? OR delivery_status = ? AND NOT is_archived)", MemberPending, MemberSent).
 		Select("min(coalesce(next_attempt_at, ?))", time.Now()).Row().Scan(&nextAttemptAt)
 	if err != nil {
 		return fmt.Errorf("find next attempt of campaign %s: %w", campaign.ID, err)

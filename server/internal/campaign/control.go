@@ -118,7 +118,7 @@ func (s *Service) RetryCampaignMembers(ctx context.Context, request api.RetryCam
 		}
 		if queuedCount == 0 {
 			return apperror.Refused("nothing_to_retry",
-				"There is nothing to send again. If delivery is unknown, send to that member separately.")
+				"There is nothing to send again. Correct an address that bounced first. If delivery is unknown, send to that member separately.")
 		}
 		if campaign.MailingStatus == MailingPaused {
 			return nil
@@ -130,16 +130,22 @@ func (s *Service) RetryCampaignMembers(ctx context.Context, request api.RetryCam
 
 // requeueFailedMembers takes the contact's current address, since a user may have corrected it,
 // unless another member already has that address. A mail whose delivery is unknown may have arrived,
-// so it is queued only when contactID names its member.
+// so it is queued only when contactID names its member. A member who would be skipped stays failed,
+// and can be retried once their address is corrected. A bounced mail is already archived under its
+// member's id and Message-ID, so its replacement gets new ones.
 func requeueFailedMembers(tx *record.Tx, campaign *Campaign, contactID *uuid.UUID) (int64, error) {
-	const statement = `
+	statement := `
 		UPDATE campaign_members AS members
-		SET delivery_status = 'pending', status_reason = '', attempt_count = 0, next_attempt_at = NULL, email = contacts.email
+		SET delivery_status = 'pending', status_reason = '', attempt_count = 0, next_attempt_at = NULL,
+			email = contacts.email, is_archived = false,
+			id = CASE members.status_reason WHEN 'bounced' THEN gen_random_uuid() ELSE members.id END,
+			message_id = CASE members.status_reason WHEN 'bounced' THEN '' ELSE members.message_id END
 		FROM contacts
 		WHERE members.tenant_id = @tenant AND members.campaign_id = @campaign AND members.status = 'failed'
 			AND contacts.tenant_id = members.tenant_id AND contacts.id = members.contact_id
 			AND coalesce(members.contact_id = @contact, members.status_reason <> 'delivery_unknown')
-			AND (contacts.email IN ('', members.email) OR contacts.email NOT IN (
+			AND ` + buildSkipReasonSQL("contacts.email") + ` = ''
+			AND (contacts.email = members.email OR contacts.email NOT IN (
 				SELECT email FROM campaign_members WHERE tenant_id = @tenant AND campaign_id = @campaign))`
 	result := tx.DB().Exec(statement, map[string]any{"tenant": campaign.TenantID, "campaign": campaign.ID, "contact": contactID})
 	if result.Error != nil {

@@ -2,6 +2,7 @@ package campaign_test
 
 import (
 	"net/http"
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -193,4 +194,32 @@ func TestFiveFailuresInARowPauseTheMailing(t *testing.T) {
 
 	f.waitUntil("mailing pauses", func() bool { return f.getCampaign()["pauseReason"] == "refusals" })
 	assert.Subset(t, f.getCampaign().GetObject("counts"), object{"failed": 5.0, "pending": 1.0})
+}
+
+func TestMailingFinishesOnlyWhenEverySentMailIsArchived(t *testing.T) {
+	lastNames := make([]string, 101)
+	for index := range lastNames {
+		lastNames[index] = "Berg" + strconv.Itoa(index)
+	}
+	f := createFixture(t, lastNames...)
+	f.schedule()
+	db := f.tenant.Server.DB
+	require.NoError(t, db.Exec("UPDATE campaign_members SET delivery_status = 'sent' WHERE tenant_id = ?", f.tenant.ID).Error)
+
+	f.skipDelaysUntilFinished()
+
+	var archivedCount int64
+	require.NoError(t, db.Table("correspondence").Where("campaign_id = ?", f.id).Count(&archivedCount).Error)
+	assert.EqualValues(t, len(lastNames), archivedCount)
+}
+
+func TestSentMailOfDeletedContactIsArchived(t *testing.T) {
+	f := createFixture(t, "Berg")
+	f.schedule()
+	require.NoError(t, f.tenant.Server.DB.Exec("UPDATE campaign_members SET delivery_status = 'sent' WHERE tenant_id = ?", f.tenant.ID).Error)
+	f.DeleteRecord("contacts", f.contacts["Berg"].GetID())
+
+	f.skipDelaysUntilFinished()
+
+	assert.Equal(t, []string{"Berg sent"}, f.listStatuses())
 }

@@ -85,7 +85,7 @@ func (s *Service) signIDs(ids []byte) []byte {
 	return s.unsubscribeKey.Hash(string(ids))[:signatureLength]
 }
 
-// findSubscription returns nil for a token that is altered, or whose contact has been erased.
+// findSubscription returns nil for a token that is altered, or whose member does not exist.
 func (s *Service) findSubscription(ctx context.Context, token string) (*subscription, error) {
 	decoded, decodeErr := base64.RawURLEncoding.DecodeString(token)
 	isSigned := decodeErr == nil && len(decoded) == 2*idLength+signatureLength &&
@@ -94,14 +94,9 @@ func (s *Service) findSubscription(ctx context.Context, token string) (*subscrip
 		return nil, nil
 	}
 	tenantID, memberID := uuid.UUID(decoded[:idLength]), uuid.UUID(decoded[idLength:2*idLength])
-	// A merge of two members of one campaign drops one of them; their archived mail keeps the link working.
-	const statement = `
-		SELECT tenant_id, id, campaign_id, contact_id, email FROM campaign_members WHERE tenant_id = @tenant AND id = @id
-		UNION ALL
-		SELECT tenant_id, id, campaign_id, contact_id, to_emails ->> 0 FROM correspondence
-		WHERE tenant_id = @tenant AND id = @id AND contact_id IS NOT NULL`
+	const statement = `SELECT tenant_id, id, campaign_id, contact_id, email FROM campaign_members WHERE tenant_id = ? AND id = ?`
 	var found []subscription
-	if err := s.store.Read(ctx).DB().Raw(statement, map[string]any{"tenant": tenantID, "id": memberID}).Scan(&found).Error; err != nil {
+	if err := s.store.Read(ctx).DB().Raw(statement, tenantID, memberID).Scan(&found).Error; err != nil {
 		return nil, fmt.Errorf("find member %s: %w", memberID, err)
 	}
 	if len(found) == 0 {
@@ -135,6 +130,17 @@ func optOut(tx *record.Tx, found *subscription) error {
 		return err
 	}
 	return updateCountsByID(tx, found.CampaignID)
+}
+
+// liftAddressOptOut clears the opt-out of the deleted contacts that had the address of a contact
+// whom a user opts in again.
+func liftAddressOptOut(tx *record.Tx, change record.Change[contact.Contact]) error {
+	current := change.Current
+	if change.Action != record.ActionUpdate || !change.HasChanged("optOut") || current.OptOut || current.Email == "" {
+		return nil
+	}
+	values := map[string]any{"opt_out": false, "opt_out_at": nil, "opt_out_source": ""}
+	return record.UpdateDerived[contact.Contact](tx, values, "opt_out AND email = ? AND deleted_at IS NOT NULL", current.Email)
 }
 
 func (s *Service) buildUnsubscribePage(ctx context.Context, found *subscription) (unsubscribePage, error) {

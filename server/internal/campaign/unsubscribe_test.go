@@ -7,8 +7,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"entente/server/internal/campaign"
-	"entente/server/internal/record"
 	"entente/server/internal/testutil"
 )
 
@@ -80,14 +78,40 @@ func TestUnsubscribeOfDeletedContactSurvivesRestore(t *testing.T) {
 	assert.Equal(t, true, f.RestoreRecord("contacts", f.contacts["Berg"].GetID())["optOut"])
 }
 
-func TestUnsubscribeLinkWorksAfterItsMemberRowIsMergedAway(t *testing.T) {
-	f := createFixture(t, "Berg", "Bergh")
+func TestOneClickAcceptsMultipartBody(t *testing.T) {
+	f := createFixture(t, "Berg")
 	f.sendMailing()
-	f.tenant.Write(func(tx *record.Tx) error {
-		return campaign.MoveMembers(tx, f.getContactID("Bergh"), f.getContactID("Berg"))
-	})
+	body := "--b\r\nContent-Disposition: form-data; name=\"List-Unsubscribe\"\r\n\r\nOne-Click\r\n--b--\r\n"
 
-	postOneClick(t, f.getUnsubscribeURL("Bergh")).RequireStatus(http.StatusOK)
+	testutil.NewAnonymousClient(t).Send(http.MethodPost, f.getUnsubscribeURL("Berg"), "multipart/form-data; boundary=b", []byte(body)).
+		RequireStatus(http.StatusOK)
 
-	assert.Equal(t, true, f.getContact("Bergh")["optOut"])
+	assert.Equal(t, true, f.getContact("Berg")["optOut"])
+}
+
+// recreateOptedOutContact opts a contact out, deletes it, and creates another with its address.
+func (f *fixture) recreateOptedOutContact(lastName string) {
+	f.updateContact(lastName, object{"optOut": true})
+	f.DeleteRecord("contacts", f.contacts[lastName].GetID())
+	f.contacts[lastName] = f.CreateRecord("contacts", object{"lastName": lastName, "email": f.getEmail(lastName)})
+}
+
+func TestOptOutOfDeletedContactCoversNewContactWithItsAddress(t *testing.T) {
+	f := createFixture(t, "Berg")
+	f.recreateOptedOutContact("Berg")
+
+	f.sendMailing()
+
+	assert.Equal(t, []string{"Berg skipped opted_out"}, f.listStatuses())
+}
+
+func TestOptingInAgainLiftsOptOutOfDeletedContact(t *testing.T) {
+	f := createFixture(t, "Berg")
+	f.recreateOptedOutContact("Berg")
+	f.updateContact("Berg", object{"optOut": true})
+	f.updateContact("Berg", object{"optOut": false})
+
+	f.sendMailing()
+
+	assert.Equal(t, []string{"Berg sent"}, f.listStatuses())
 }
