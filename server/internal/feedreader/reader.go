@@ -7,12 +7,16 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"mime"
 	"net/http"
 	"net/netip"
 	"net/url"
+	"regexp"
 	"time"
+	"unicode/utf8"
 
 	"entente/server/internal/safedial"
+	"entente/server/internal/textdecode"
 )
 
 // The limits of one Read.
@@ -28,7 +32,10 @@ const (
 	acceptTypes = "application/rss+xml, application/atom+xml, application/xml;q=0.9, text/html;q=0.8, */*;q=0.1"
 )
 
-var errTooManyRedirects = errors.New("redirect count exceeds MaxRedirectCount")
+var (
+	errTooManyRedirects        = errors.New("redirect count exceeds MaxRedirectCount")
+	encodingDeclarationPattern = regexp.MustCompile(`^\s*<\?xml[^>]*\sencoding\s*=`)
+)
 
 // Source is an address with the validators of its last response.
 type Source struct {
@@ -139,7 +146,22 @@ func (r *Reader) download(ctx context.Context, source Source) (*document, *Failu
 	if len(body) > MaxBodyBytes {
 		return nil, &Failure{Message: fmt.Sprintf("The feed is larger than %d MB.", MaxBodyBytes>>20)}
 	}
+	body = decodeBody(body, response.Header.Get("Content-Type"))
 	source.ETag = removeInvalidText(response.Header.Get("ETag"))
 	source.LastModified = removeInvalidText(response.Header.Get("Last-Modified"))
 	return &document{source: source, finalURL: response.Request.URL, body: body}, nil
+}
+
+// decodeBody converts body to UTF-8 when only contentType names its charset. The parser handles an
+// encoding in the XML declaration.
+func decodeBody(body []byte, contentType string) []byte {
+	_, parameters, _ := mime.ParseMediaType(contentType)
+	if parameters["charset"] == "" || utf8.Valid(body) || encodingDeclarationPattern.Match(body) {
+		return body
+	}
+	text, _, err := textdecode.Decode(body, parameters["charset"])
+	if err != nil {
+		return body
+	}
+	return []byte(text)
 }

@@ -102,6 +102,16 @@ func TestFeedInAnotherCharsetIsDecoded(t *testing.T) {
 	}
 }
 
+func TestCharsetInContentTypeAppliesWithoutADeclaration(t *testing.T) {
+	result, failure := readFeed(t, func(writer http.ResponseWriter, _ *http.Request) {
+		writer.Header().Set("Content-Type", "application/rss+xml; charset=windows-1251")
+		_, _ = io.WriteString(writer, buildRSS("<item><title>\xcf\xee\xf0\xf2</title></item>"))
+	})
+
+	require.Nil(t, failure)
+	assert.Equal(t, "Порт", result.Items[0].Title)
+}
+
 func TestFeedIsFoundThroughThePageLink(t *testing.T) {
 	routes := http.NewServeMux()
 	routes.Handle("/", respondWith(`<!doctype html><link rel="stylesheet" href="a.css"><LINK REL="alternate" type="application/rss+xml" href="/news.xml">`))

@@ -29,6 +29,9 @@ const candidateSQL = `
 	UNION SELECT id FROM contacts WHERE tenant_id = @tenant AND deleted_at IS NULL
 		AND sort_key = ANY(ARRAY(SELECT jsonb_array_elements_text(@sortKeys)))`
 
+// recentJobDayCount is how long an export or a profile may lag behind the end of an employment.
+const recentJobDayCount = 365
+
 // job is an employment with the name of its organization.
 type job struct {
 	ContactID        uuid.UUID
@@ -36,6 +39,8 @@ type job struct {
 	OrganizationName string
 	RoleTitle        string
 	IsCurrent        bool
+	// IsRecent reports that the employment is current or ended within recentJobDayCount days.
+	IsRecent bool
 }
 
 // entry is a contact with what an import compares and changes.
@@ -115,9 +120,12 @@ func (d *directory) loadDetails(reader record.Reader) error {
 		return err
 	}
 	contactIDs := database.UUIDArray(slices.Collect(maps.Keys(d.byID)))
+	today := workspace.GetDate(time.Now())
 	var jobs []job
 	err = record.Query[employment.Employment](reader).
-		Select("contact_id, organization_id, organizations.name AS organization_name, role_title, end_date IS NULL OR end_date > ? AS is_current", workspace.GetDate(time.Now())).
+		Select(`contact_id, organization_id, organizations.name AS organization_name, role_title,
+			end_date IS NULL OR end_date > ? AS is_current, end_date IS NULL OR end_date > ? AS is_recent`,
+			today, today.AddDays(-recentJobDayCount)).
 		Joins("JOIN organizations ON organizations.tenant_id = employments.tenant_id AND organizations.id = organization_id").
 		Where("contact_id = ANY(?)", contactIDs).Order("is_primary DESC, employments.created_at").Scan(&jobs).Error
 	if err != nil {

@@ -4,6 +4,7 @@ import (
 	"maps"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -176,6 +177,20 @@ func TestWhichJobsBecomeSuggestions(t *testing.T) {
 		result := importRows(client, nil, "Ana,Berg,https://www.linkedin.com/in/ana-berg,,"+job+",")
 
 		assert.Equal(t, expected, result["suggestionCount"], job)
+	}
+}
+
+func TestFormerJobIsSuggestedOnlyAYearAfterItsEnd(t *testing.T) {
+	t.Parallel()
+	for monthsSinceEnd, expected := range map[int]float64{2: 0, 14: 1} {
+		client := testutil.CreateTenant(t).Sales
+		importRows(client, nil, anaRow)
+		endDate := time.Now().AddDate(0, -monthsSinceEnd, 0).Format(time.DateOnly)
+		client.UpdateRecord("employments", client.ListRecords("employments")[0], object{"endDate": endDate})
+
+		result := importRows(client, nil, anaRow)
+
+		assert.Equal(t, expected, result["suggestionCount"], endDate)
 	}
 }
 

@@ -72,10 +72,12 @@ func isSameJob(connection Connection, company, position string) bool {
 		(connection.Position == "" || buildPositionKey(position) == buildPositionKey(connection.Position))
 }
 
-// needsSuggestion reports whether the job of connection is neither among the contact's employments
-// nor suggested already. A past employment counts, because an export or a profile can be out of date.
+// needsSuggestion reports whether the job of connection is neither among the contact's recent
+// employments nor suggested already. An older employment does not count: the contact has returned to it.
 func (e *entry) needsSuggestion(connection Connection) bool {
 	return connection.Company != "" &&
-		!slices.ContainsFunc(e.jobs, func(each job) bool { return isSameJob(connection, each.OrganizationName, each.RoleTitle) }) &&
+		!slices.ContainsFunc(e.jobs, func(each job) bool {
+			return each.IsRecent && isSameJob(connection, each.OrganizationName, each.RoleTitle)
+		}) &&
 		!slices.ContainsFunc(e.suggestions, func(each jobsuggestion.Suggestion) bool { return isSameJob(connection, each.Company, each.Position) })
 }

@@ -17,7 +17,7 @@ const employment = buildRecord('employments', {
   isPrimary: true,
 });
 
-async function renderSuggestion(fields, options) {
+async function renderSuggestion(fields, { employments = [employment], ...options } = {}) {
   const suggestion = buildRecord('job-suggestions', {
     contactId: ana.id,
     company: 'Molen',
@@ -29,7 +29,7 @@ async function renderSuggestion(fields, options) {
   const records = {
     organizations: [kade, molen],
     contacts: [ana],
-    employments: [employment],
+    employments,
     'job-suggestions': [suggestion],
   };
   return { suggestion, ...(await renderApp({ records, ...options })) };
@@ -75,4 +75,16 @@ test('a job that someone entered by hand is no longer suggested', async () => {
   await renderSuggestion({ company: 'Kade', position: 'buyer' }, { route: ['JobChanges'] });
 
   expect(await screen.findByText('No open job changes')).toBeOnTheScreen();
+});
+
+test('a return to a former job is suggested', async () => {
+  const formerEmployment = { ...employment, isPrimary: false, endDate: '2015-06-30' };
+  await renderSuggestion(
+    { company: 'Kade', position: 'Buyer' },
+    { employments: [formerEmployment], route: ['JobChanges'] },
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Accept the job change of Ana Berg' }),
+  ).toBeOnTheScreen();
 });

@@ -36,6 +36,8 @@ export const useJobSuggestions = defineLocalPagedQuery({
          SELECT 1 FROM employments AS employment
          CROSS JOIN organizations AS employer ON employer.id = employment.organization_id
          WHERE employment.contact_id = contact.id
+           AND (employment.end_date IS NULL
+             OR employment.end_date >= date(suggestion.data ->> 'createdAt'))
            AND employment.role_title = suggestion.data ->> 'position' COLLATE NOCASE
            AND (employer.id = suggestion.data ->> 'organizationId'
              OR employer.name = suggestion.data ->> 'company' COLLATE NOCASE))

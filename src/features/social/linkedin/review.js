@@ -14,12 +14,22 @@ export function isLinkedInExport({ name }) {
   return /^connections( ?\(\d+\))?\.csv$|linkedindataexport.*\.zip$/i.test(name);
 }
 
+function countPeopleByContactId(people) {
+  const counts = new Map();
+  for (const { contactId } of people.flatMap((person) => person.candidates)) {
+    counts.set(contactId, (counts.get(contactId) ?? 0) + 1);
+  }
+  return counts;
+}
+
 /**
- * Gives each person an `index`, a `name`, a `group` and a `searchText`.
+ * Gives each person an `index`, a `name`, a `group`, a `searchText` and `isAmbiguous`, which is
+ * true for a possible match with several candidates or with one that another person has too.
  *
  * @param {import('../../../api/schema').components['schemas']['LinkedInPerson'][]} people
  */
 export function preparePeople(people) {
+  const personCounts = countPeopleByContactId(people);
   return people.map((person, index) => {
     const { company, position } = person.connection;
     const name = getContactName(person.connection);
@@ -29,17 +39,20 @@ export function preparePeople(people) {
       index,
       name,
       group,
+      isAmbiguous:
+        group === 'possible' &&
+        (person.candidates.length > 1 || personCounts.get(person.candidates[0].contactId) > 1),
       searchText: foldText(`${name} ${company} ${position}`),
     };
   });
 }
 
-/** Returns the choice that a tick stands for. A possible match needs a single candidate. */
-export function getTickChoice({ group, candidates }) {
+/** Returns the choice that a tick stands for. An ambiguous person keeps `currentChoice`. */
+export function getTickChoice({ group, candidates, isAmbiguous }, currentChoice = SKIP) {
   if (group === 'new') {
     return CREATE;
   }
-  return candidates.length === 1 ? candidates[0].contactId : SKIP;
+  return isAmbiguous ? currentChoice : candidates[0].contactId;
 }
 
 /** Only certain matches start ticked. The result is indexed like `people`. */
@@ -47,11 +60,11 @@ export function buildInitialChoices(people) {
   return people.map((person) => (person.group === 'matched' ? getTickChoice(person) : SKIP));
 }
 
-/** Returns `choices` with `getChoice(person)` for each of `people`. */
+/** Returns `choices` with `getChoice(person, currentChoice)` for each of `people`. */
 export function applyChoices(choices, people, getChoice) {
   const changedChoices = [...choices];
   for (const person of people) {
-    changedChoices[person.index] = getChoice(person);
+    changedChoices[person.index] = getChoice(person, choices[person.index]);
   }
   return changedChoices;
 }
