@@ -48,6 +48,16 @@ test('calls from the card of a pin', async () => {
   await waitFor(() => expect(platform.openUrl).toHaveBeenCalledWith('tel:+4755'));
 });
 
+test('closes the card of a pin on a tap on the map', async () => {
+  await renderMap();
+  await press('1 relation');
+  await screen.findByRole('button', { name: 'Call' });
+
+  await fireEvent(screen.getByLabelText('Map of relations'), 'press');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Call' })).toBeNull());
+});
+
 test('says how many relations are missing', async () => {
   await renderMap();
 

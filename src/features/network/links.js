@@ -1,3 +1,4 @@
+import { formatDate } from '../../utils/format';
 import { describeConnection } from './kinds';
 
 /**
@@ -10,6 +11,7 @@ import { describeConnection } from './kinds';
  * @property {string} kind The connection's kind or the employment's role.
  * @property {0 | 1} isReversed The neighbour is the `to` end, the employer or the parent.
  * @property {0 | 1} isPast
+ * @property {0 | 1} isUpcoming The employment starts after today.
  * @property {?string} startDate
  * @property {?string} endDate
  */
@@ -18,7 +20,7 @@ export const LINK_ENTITIES = ['connections', 'employments', 'contacts', 'organiz
 
 export const CONTACT_NAME_SQL = `trim(contact.first_name || ' ' || contact.last_name)`;
 
-// Parameters: the origins' ids as JSON, then today's date. A deleted neighbour has no row to join.
+// Parameters: the origins' ids as JSON, then today's date twice. A deleted neighbour has no row to join.
 const LINKS_SQL = `WITH origin (id) AS (SELECT value FROM json_each(?)),
   edge (originId, id, type, source, linkId, kind, isReversed, startDate, endDate) AS (
     SELECT to_id, from_id, from_type, 'connection', id, kind, 0, NULL, NULL
@@ -34,7 +36,7 @@ const LINKS_SQL = `WITH origin (id) AS (SELECT value FROM json_each(?)),
     UNION ALL SELECT contact_id, organization_id, 'org', 'employment', id, role_title, 1, start_date, end_date
     FROM employments WHERE contact_id IN origin),
   link AS (
-    SELECT edge.*, coalesce(edge.endDate <= ?, 0) AS isPast,
+    SELECT edge.*, coalesce(edge.endDate <= ?, 0) AS isPast, coalesce(edge.startDate > ?, 0) AS isUpcoming,
       coalesce(organization.name, ${CONTACT_NAME_SQL}) AS name,
       coalesce(organization.sort_key, contact.sort_key) AS sortKey,
       contact.last_activity_at AS lastActivityAt
@@ -50,6 +52,7 @@ export function selectFromLinks(database, { originIds, today }, sql, parameters 
   return database.executeSql(`${LINKS_SQL} ${sql}`, [
     JSON.stringify(originIds),
     today,
+    today,
     ...parameters,
   ]);
 }
@@ -57,7 +60,7 @@ export function selectFromLinks(database, { originIds, today }, sql, parameters 
 /** Returns the condition on `link` for a filter of `{source, includesPast}`. */
 export function buildLinkCondition({ source = null, includesPast = true }) {
   return {
-    sql: 'source = coalesce(?, source) AND (? OR NOT isPast)',
+    sql: 'source = coalesce(?, source) AND (? OR NOT (isPast OR isUpcoming))',
     parameters: [source, includesPast ? 1 : 0],
   };
 }
@@ -70,8 +73,12 @@ export function formatYears(startDate, endDate) {
   return startYear === endYear ? endYear : `${startYear}–${endYear}`;
 }
 
-function describeEmployment({ kind, isPast, startDate, endDate }, personName, employerName) {
+function describeEmployment(link, personName, employerName) {
+  const { kind, isPast, isUpcoming, startDate, endDate } = link;
   const role = kind ? ` as ${kind}` : '';
+  if (isUpcoming) {
+    return `${personName} starts at ${employerName}${role} on ${formatDate(startDate)}`;
+  }
   return isPast
     ? `${personName} worked at ${employerName}${role}, ${formatYears(startDate, endDate)}`
     : `${personName} works at ${employerName}${role}`;

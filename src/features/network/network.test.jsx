@@ -70,6 +70,24 @@ describe('network monitor', () => {
     expect(await screen.findByText('Nothing of this kind')).toBeOnTheScreen();
   });
 
+  test('does not describe a future employment as current', async () => {
+    const employments = [buildJob(ana, kade, '2999-01-01')];
+    await renderApp({ records: { ...relations, employments }, route });
+
+    await press('Kade');
+
+    expect(screen.getByText(/^Ana Berg starts at Kade.* on .*2999/)).toBeOnTheScreen();
+  });
+
+  test('leaves a future employment out of the current links', async () => {
+    const employments = [buildJob(ana, kade, '2999-01-01')];
+    await renderApp({ records: { ...relations, employments }, route });
+
+    await press('Current only');
+
+    expect(await screen.findByText('Nothing of this kind')).toBeOnTheScreen();
+  });
+
   test('collapses a large staff into a group that opens the list', async () => {
     const staff = Array.from({ length: 126 }, (_, index) => buildPerson('Kim', `${100 + index}`));
     const employments = staff.map((contact) => buildJob(contact, kade));

@@ -28,10 +28,10 @@ export async function findLinkedSteps(database, frontier, { target, today }) {
     { originIds: [...stepsById.keys()], today },
     `SELECT * FROM link
      WHERE CASE source
-       WHEN 'employment' THEN NOT isReversed AND coalesce(startDate <= ?, 1) AND (NOT isPast OR originId = ?)
+       WHEN 'employment' THEN NOT isReversed AND NOT isUpcoming AND (NOT isPast OR originId = ?)
        ELSE kind <> 'competitor' END
      ORDER BY isPast, lastActivityAt DESC LIMIT ${MAX_ROW_COUNT}`,
-    [today, target.id],
+    [target.id],
   );
   return links.map((link) => {
     const next = stepsById.get(link.originId);
