@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
@@ -42,6 +42,18 @@ test('opens the filled link in the app, and from there in the browser', async ()
   await userEvent.press(await screen.findByRole('button', { name: 'Open in browser' }));
 
   expect(platform.openUrl).toHaveBeenCalledWith('https://erp.example/find?name=Kade&number=123');
+});
+
+test.each([
+  ['tel:+3115', 1],
+  ['otherapp://open', 0],
+])('hands the page link %s to the phone %i times', async (linkUrl, expectedCount) => {
+  const route = ['WebPage', { url: 'https://erp.example', title: 'Invoices' }];
+  const { platform } = await renderApp({ route });
+
+  await fireEvent(await screen.findByLabelText('Invoices'), 'openLink', linkUrl);
+
+  expect(platform.openUrl).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('blocks a link and names the missing field', async () => {

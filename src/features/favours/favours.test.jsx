@@ -56,6 +56,16 @@ test('counts a favour for the organization where the contact worked on its date'
   expect(screen.queryByText('Dinner')).toBeNull();
 });
 
+test.each([
+  ['given', 'Balance +€80.50'],
+  ['received', 'Balance -€80.50'],
+])('signs the balance of a value that was %s', async (direction, expected) => {
+  const favours = [{ ...buildFavour('Tickets', '2020-06-30'), direction, value: '80.5' }];
+  await renderApp({ records: { ...records, favours }, route: ['Favours'] });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('shows the latest year first and another on request', async () => {
   await renderApp({ records, route: ['Favours'] });
   await screen.findByText('Reference');

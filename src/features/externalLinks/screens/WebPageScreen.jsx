@@ -15,6 +15,9 @@ import {
 import { usePlatform } from '../../../platform';
 import { getHost } from '../urlTemplate';
 
+// A page may start a call or an e-mail, but no other app.
+const EXTERNAL_SCHEME_PATTERN = /^(mailto|tel):/i;
+
 /** Shows the route's `url` in the app. No entente:// link leads here. */
 export function WebPageScreen({ route }) {
   const { url, title } = route.params;
@@ -25,6 +28,12 @@ export function WebPageScreen({ route }) {
   const openUrl = useOpenUrl();
   const [status, setStatus] = useState('loading');
   const openInBrowser = () => openUrl(url);
+
+  function openPageLink(linkUrl) {
+    if (EXTERNAL_SCHEME_PATTERN.test(linkUrl)) {
+      openUrl(linkUrl);
+    }
+  }
 
   return (
     <Screen>
@@ -50,6 +59,7 @@ export function WebPageScreen({ route }) {
             url={url}
             accessibilityLabel={title}
             style={styles.page}
+            onOpenLink={openPageLink}
             onError={() => setStatus('failed')}
             onLoadEnd={() => setStatus((current) => (current === 'failed' ? current : 'loaded'))}
           />

@@ -1,14 +1,17 @@
 import { Inline, StatCard } from '../../../design-system';
-import { formatNumber, joinParts } from '../../../utils/format';
+import { formatNumber } from '../../../utils/format';
 import { calculateNetValue } from '../balance';
 import { DIRECTIONS } from '../directions';
 import { useFormatValue } from '../useFormatValue';
+
+const getPlusSign = (value) => (Number(value) > 0 ? '+' : '');
 
 export function BalanceCards({ balance }) {
   const formatValue = useFormatValue();
   const netValue = calculateNetValue(balance);
   const netCount = balance.given.count - balance.received.count;
-  const describeValue = (value) => value !== '0' && formatValue(value);
+  const buildLabel = (label, value, sign = '') =>
+    value === '0' ? label : `${label}\n${sign}${formatValue(value)}`;
 
   return (
     <Inline align="stretch">
@@ -18,14 +21,14 @@ export function BalanceCards({ balance }) {
           icon={icon}
           tone={tone}
           value={formatNumber(balance[direction].count)}
-          label={joinParts(label, describeValue(balance[direction].value))}
+          label={buildLabel(label, balance[direction].value)}
         />
       ))}
       <StatCard
         icon="scale-balance"
         tone="info"
-        value={`${netCount > 0 ? '+' : ''}${formatNumber(netCount)}`}
-        label={joinParts('Balance', describeValue(netValue))}
+        value={`${getPlusSign(netCount)}${formatNumber(netCount)}`}
+        label={buildLabel('Balance', netValue, getPlusSign(netValue))}
       />
     </Inline>
   );
