@@ -178,7 +178,7 @@ func createItem(tx *record.Tx, item *Correspondence, arrival Arrival, files []pe
 		item.UserID = new(tx.Principal.UserID)
 	}
 	item.Status = StatusReview
-	isVerified := !tx.Principal.IsSystem() || answeredMail != nil
+	isVerified := !tx.Principal.IsSystem() || answeredMail != nil && reportsOnlyRecipients(item, answeredMail)
 	if isVerified {
 		if err := fileItem(tx, item, arrival.Links, relatives); err != nil {
 			return err

@@ -1,6 +1,8 @@
 package correspondence
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 
 	"entente/server/internal/database"
@@ -31,6 +33,14 @@ func registerBounces(store *record.Store) {
 		// A flag belongs to its contact, which everyone may edit.
 		Authorize:    func(*record.Tx, record.Change[Bounce]) error { return nil },
 		SkipsHistory: true,
+	})
+}
+
+// reportsOnlyRecipients is false for a delivery report on an address to which sentMail did not go.
+// Every recipient knows the Message-ID, and could otherwise have any contact flagged.
+func reportsOnlyRecipients(report, sentMail *Correspondence) bool {
+	return !slices.ContainsFunc(report.DeliveryStatuses, func(status DeliveryStatus) bool {
+		return !slices.Contains(sentMail.ToEmails, status.Recipient) && !slices.Contains(sentMail.CcEmails, status.Recipient)
 	})
 }
 

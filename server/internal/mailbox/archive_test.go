@@ -104,6 +104,14 @@ func TestBounceOfSentMailFlagsTheAddress(t *testing.T) {
 	assert.Equal(t, []string{finnEmail}, testutil.PluckStrings(f.ListRecords("bounces"), "email"))
 }
 
+func TestBounceOfAnAddressThatWasNotMailedFlagsNothing(t *testing.T) {
+	f := createFixture(t)
+	f.connectArchive()
+	f.CreateRecord("contacts", object{"lastName": "Vos", "email": "vos@molen.example"})
+	f.deliverAndPoll(imapconn.Inbox, mailtest.BuildDeliveryReport(f.sendToFinn(), "vos@molen.example", "failed", "5.1.1"))
+	assert.Empty(t, f.ListRecords("bounces"))
+}
+
 func TestBounceOfUnknownMailFlagsNothing(t *testing.T) {
 	f := createFixture(t)
 	f.connectArchive()

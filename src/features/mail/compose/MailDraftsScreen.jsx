@@ -71,12 +71,11 @@ export function MailDraftsScreen({ navigation }) {
         title={title}
         subtitle={subtitle}
         detail={
-          entry.failureReason
-            ? `Not sent. ${entry.failureReason}`
-            : joinParts(
-                formatListDate(entry.savedAt),
-                convertHtmlToText(entry.body).replace(/\s+/g, ' '),
-              )
+          entry.failureReason ||
+          joinParts(
+            formatListDate(entry.savedAt),
+            convertHtmlToText(entry.body).replace(/\s+/g, ' '),
+          )
         }
         action={
           <IconButton

@@ -215,7 +215,7 @@ test('reopens a mail that failed after the composer had closed', async () => {
   });
   await renderApp({ records: { 'outgoing-mails': [failedMail] }, route: ['MailDrafts'] });
 
-  await pressButton(/Not sent/);
+  await pressButton(new RegExp(REFUSAL));
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('<p>Shall we?</p>');
 });
