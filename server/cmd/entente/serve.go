@@ -16,8 +16,8 @@ import (
 	"entente/server/internal/app"
 	"entente/server/internal/config"
 	"entente/server/internal/database"
-	"entente/server/internal/httpserver"
 	"entente/server/internal/geocode"
+	"entente/server/internal/httpserver"
 )
 
 const (
