@@ -75,11 +75,14 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
   /** Stores this week's activities, so that Home is usable before the first pull ends. */
   async function prefetchActivities() {
     const today = startOfDay(new Date());
-    const page = await fetchPage('activities', {
-      startFrom: addDays(today, -1).toISOString(),
-      startTo: addDays(today, 7).toISOString(),
-    });
-    await localStore.commit(() => ({ recordsByEntity: new Map([['activities', page.items]]) }));
+    const startFrom = addDays(today, -1).toISOString();
+    const startTo = addDays(today, 7).toISOString();
+    let cursor = null;
+    do {
+      const page = await fetchPage('activities', { startFrom, startTo, cursor });
+      await localStore.commit(() => ({ recordsByEntity: new Map([['activities', page.items]]) }));
+      cursor = page.nextCursor;
+    } while (cursor);
   }
 
   /** Returns the entities with changes, after noting as pulled those that have no records. */

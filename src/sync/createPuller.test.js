@@ -76,6 +76,21 @@ test('resumes an interrupted pull at its cursor after a restart', async () => {
   expect(network.listRequests('GET', '/contacts')[requestCount].params.cursor).toBe('page-2');
 });
 
+test("prefetches every page of this week's activities", async () => {
+  const activities = ['First', 'Second'].map((subject) => buildRecord('activities', { subject }));
+  const { platform, network } = await createTestDevice({ records: { activities } });
+  const [first, second] = network.listRecords('activities');
+  network.respondTo('GET', '/activities', ({ params }) => {
+    const page = params.cursor ? { items: [second] } : { items: [first], nextCursor: 'page-2' };
+    return params.startFrom ? { body: page } : { status: 429 };
+  });
+  const app = await startApp(platform);
+
+  await app.synchronize();
+
+  expect(await app.readRecord('activities', second.id)).toMatchObject({ subject: 'Second' });
+});
+
 test('clears the cache and keeps the outbox when the sync epoch changes', async () => {
   const device = await openTestAccount({ records });
   device.network.respondTo('POST', '/contacts', { status: 429 });

@@ -13,6 +13,7 @@ import (
 	"entente/server/internal/correspondence"
 	"entente/server/internal/export"
 	"entente/server/internal/job"
+	"entente/server/internal/memorygate"
 	"entente/server/internal/mergefield"
 	"entente/server/internal/pdf"
 	"entente/server/internal/record"
@@ -31,6 +32,11 @@ type itemCounts struct {
 }
 
 func (s *Service) runPrintout(ctx context.Context, run *job.Run, printPlan *plan) error {
+	// gofpdf keeps every page in memory.
+	if !printPlan.IsPreview && len(printPlan.RecordIDs) > silentRecordCount {
+		release := memorygate.Acquire()
+		defer release()
+	}
 	if printPlan.Kind == template.KindLabel {
 		return s.printLabels(ctx, run, printPlan)
 	}

@@ -8,13 +8,14 @@ import (
 	"iter"
 	"strconv"
 	"strings"
-	"sync"
 	"time"
 	"unicode/utf16"
 	"unicode/utf8"
 
 	"github.com/shopspring/decimal"
 	"github.com/xuri/excelize/v2"
+
+	"entente/server/internal/memorygate"
 )
 
 const (
@@ -25,13 +26,10 @@ const (
 	// columnPadding leaves room for the filter button and for digit grouping.
 	columnPadding  = 4
 	dateTimeLayout = "2006-01-02 15:04"
-	// LargeSheetRowCount is the row count from which a workbook holds largeSheetMutex.
+	// LargeSheetRowCount is the row count from which a workbook holds the memory gate: excelize
+	// buffers the first 16 MiB of a sheet before it switches to a temporary file.
 	LargeSheetRowCount = 2000
 )
-
-// largeSheetMutex bounds the memory of the process: excelize buffers the first 16 MiB of each sheet
-// before it switches to a temporary file, so only one large workbook is written at a time.
-var largeSheetMutex sync.Mutex
 
 // builtInNumberFormats are the ECMA-376 format ids, which follow the locale of the reader.
 var builtInNumberFormats = map[CellType]int{
@@ -84,8 +82,8 @@ func writeXLSX(output io.Writer, sheet Sheet) (err error) {
 			return err
 		}
 		if rowNumber == LargeSheetRowCount {
-			largeSheetMutex.Lock()
-			defer largeSheetMutex.Unlock()
+			release := memorygate.Acquire()
+			defer release()
 		}
 		if err := writeRow(row); err != nil {
 			return fmt.Errorf("write row %d: %w", rowNumber, err)

@@ -15,10 +15,14 @@ import (
 	"entente/server/internal/docx"
 	"entente/server/internal/export"
 	"entente/server/internal/job"
+	"entente/server/internal/memorygate"
 	"entente/server/internal/query"
 	"entente/server/internal/record"
 	"entente/server/internal/selection"
 )
+
+// From gatedRecordCount records on, the combined document is large enough for the memory gate.
+const gatedRecordCount = 50
 
 const (
 	jobKind = "word-merge"
@@ -86,6 +90,10 @@ func newLetterLimitError(maxCount int) error {
 }
 
 func (s *Service) runMerge(ctx context.Context, run *job.Run, payload jobPayload) error {
+	if len(payload.RecordIDs) >= gatedRecordCount {
+		release := memorygate.Acquire()
+		defer release()
+	}
 	scope := s.store.Read(ctx)
 	template, err := record.Get[WordTemplate](scope, payload.TemplateID)
 	if err != nil {
