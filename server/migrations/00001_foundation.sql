@@ -8,8 +8,9 @@ CREATE TABLE record_columns (
     tenant_id uuid NOT NULL,
     id uuid NOT NULL,
     created_at timestamptz NOT NULL,
-    updated_at timestamptz NOT NULL,
-    sync_timestamp timestamptz NOT NULL,
+    -- The API has milliseconds. A finer value would never equal a conflict token or pass a cursor.
+    updated_at timestamptz(3) NOT NULL,
+    sync_timestamp timestamptz(3) NOT NULL,
     deleted_at timestamptz,
     created_by uuid,
     updated_by uuid,
