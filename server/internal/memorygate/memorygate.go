@@ -20,6 +20,8 @@ func Acquire() (release func()) {
 	// Memory that earlier work left to the runtime would otherwise add to the peak.
 	debug.FreeOSMemory()
 	return func() {
+		// Without a collection, the next heap goal would be twice the size of the finished work.
+		debug.FreeOSMemory()
 		debug.SetGCPercent(previousGCPercent)
 		gate.Unlock()
 	}

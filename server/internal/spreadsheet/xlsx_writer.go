@@ -38,7 +38,14 @@ var builtInNumberFormats = map[CellType]int{
 
 var sheetNameCleaner = strings.NewReplacer(":", " ", `\`, " ", "/", " ", "?", " ", "*", " ", "[", "(", "]", ")", "'", "’")
 
-func writeXLSX(output io.Writer, sheet Sheet) (err error) {
+// writeXLSX releases the memory gate once the workbook is unreachable, so that its buffer is freed.
+func writeXLSX(output io.Writer, sheet Sheet) error {
+	release := func() {}
+	defer func() { release() }()
+	return writeWorkbook(output, sheet, func() { release = memorygate.Acquire() })
+}
+
+func writeWorkbook(output io.Writer, sheet Sheet, onLargeSheet func()) (err error) {
 	workbook := excelize.NewFile()
 	defer func() { err = errors.Join(err, workbook.Close()) }()
 
@@ -82,8 +89,7 @@ func writeXLSX(output io.Writer, sheet Sheet) (err error) {
 			return err
 		}
 		if rowNumber == LargeSheetRowCount {
-			release := memorygate.Acquire()
-			defer release()
+			onLargeSheet()
 		}
 		if err := writeRow(row); err != nil {
 			return fmt.Errorf("write row %d: %w", rowNumber, err)
