@@ -33,16 +33,17 @@ func (t town) getPoint() Point {
 	return Point{Lat: float64(t.lat) / unitsPerDegree, Lng: float64(t.lng) / unitsPerDegree}
 }
 
-// nameEntry holds the hash of a name instead of the name, which halves the memory of the index.
-type nameEntry struct {
-	hash      uint64
-	townIndex int
-}
+// nameEntry holds the hash of a name in its upper bits and a town's index in the lower ones. The
+// index of all names then takes under 4 MB.
+type nameEntry uint64
+
+// townIndexMask leaves room for 262,144 towns.
+const townIndexMask = 1<<18 - 1
 
 type gazetteer struct {
 	// towns are ordered by descending population.
 	towns []town
-	// names are ordered by hash, then by townIndex.
+	// names are sorted, so the towns of one name are adjacent and in the order of towns.
 	names    []nameEntry
 	hashSeed maphash.Seed
 	zipCodes map[string]Point
@@ -75,9 +76,12 @@ func parseGazetteer(compressed []byte) (*gazetteer, error) {
 			return nil, fmt.Errorf("line %q: %w", scanner.Text(), err)
 		}
 	}
-	slices.SortFunc(data.names, func(left, right nameEntry) int {
-		return cmp.Or(cmp.Compare(left.hash, right.hash), cmp.Compare(left.townIndex, right.townIndex))
-	})
+	if len(data.towns) > townIndexMask {
+		return nil, fmt.Errorf("%d towns exceed townIndexMask", len(data.towns))
+	}
+	slices.Sort(data.names)
+	// The copies have no spare capacity.
+	data.names, data.towns = slices.Clone(data.names), slices.Clone(data.towns)
 	return data, scanner.Err()
 }
 
@@ -101,21 +105,23 @@ func (g *gazetteer) addLine(columns []string) error {
 	copy(place.country[:], code)
 	copy(place.state[:], code[2:])
 	for _, name := range columns[4:] {
-		g.names = append(g.names, nameEntry{maphash.String(g.hashSeed, name), len(g.towns)})
+		g.names = append(g.names, g.hashName(name)|nameEntry(len(g.towns)))
 	}
 	g.towns = append(g.towns, place)
 	return nil
 }
 
+func (g *gazetteer) hashName(name string) nameEntry {
+	return nameEntry(maphash.String(g.hashSeed, name) &^ townIndexMask)
+}
+
 // findTowns returns the towns called name, most populous first.
 func (g *gazetteer) findTowns(name string) []town {
-	hash := maphash.String(g.hashSeed, placename.Normalize(name))
-	index, _ := slices.BinarySearchFunc(g.names, hash, func(entry nameEntry, target uint64) int {
-		return cmp.Compare(entry.hash, target)
-	})
+	hash := g.hashName(placename.Normalize(name))
+	index, _ := slices.BinarySearch(g.names, hash)
 	var towns []town
-	for ; index < len(g.names) && g.names[index].hash == hash; index++ {
-		towns = append(towns, g.towns[g.names[index].townIndex])
+	for ; index < len(g.names) && g.names[index]&^townIndexMask == hash; index++ {
+		towns = append(towns, g.towns[g.names[index]&townIndexMask])
 	}
 	return towns
 }
