@@ -26,11 +26,12 @@ func DecodeCursor(encoded string) (Cursor, error) {
 	idText, key, _ := strings.Cut(string(decoded), " ")
 	id, parseErr := uuid.Parse(idText)
 	if decodeErr != nil || parseErr != nil {
-		return Cursor{}, newInvalidCursorError()
+		return Cursor{}, NewInvalidCursorError()
 	}
 	return Cursor{Key: key, ID: id}, nil
 }
 
-func newInvalidCursorError() error {
+// NewInvalidCursorError returns the 422 for a cursor that the list did not issue.
+func NewInvalidCursorError() error {
 	return apperror.InvalidField("cursor", "This page doesn't belong to this list.")
 }

@@ -97,7 +97,7 @@ func orderBySyncTimestamp(query *gorm.DB, cursor *Cursor) (*gorm.DB, error) {
 	if cursor != nil {
 		syncTimestamp, err := database.ParseInstant(cursor.Key)
 		if err != nil {
-			return nil, newInvalidCursorError()
+			return nil, NewInvalidCursorError()
 		}
 		query = query.Where("(sync_timestamp, id) > (?, ?)", syncTimestamp, cursor.ID)
 	}

@@ -6,6 +6,7 @@ import (
 	"maps"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/database"
@@ -25,6 +26,9 @@ type Resource interface {
 	// Delete skips the conflict check if updatedAt is nil.
 	Delete(tx *Tx, id uuid.UUID, updatedAt *database.Instant) error
 	Restore(tx *Tx, id uuid.UUID) (JSON, error)
+	QueryWithDeleted(scope *Scope) *gorm.DB
+	// LoadWithDeleted returns, by id, the records among ids that the caller may see.
+	LoadWithDeleted(scope *Scope, ids []uuid.UUID) (map[uuid.UUID]StoredRecord, error)
 
 	isSearchable() bool
 	loadSynced(scope *Scope, ids []uuid.UUID, records map[recordKey]any) error
