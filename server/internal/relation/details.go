@@ -43,6 +43,8 @@ type Details struct {
 	OwnerID      uuid.UUID                `json:"ownerId"`
 	SortKey      string                   `json:"sortKey" record:"derived"`
 	SearchText   string                   `json:"-"`
+	// MergedIntoID is set on a deleted record that was merged into another.
+	MergedIntoID *uuid.UUID `json:"-"`
 }
 
 // GetDetails implements Model for the structs that embed Details.
