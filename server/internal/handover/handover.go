@@ -81,30 +81,17 @@ func setActive(tx *record.Tx, userID uuid.UUID, isActive bool) (*user.User, erro
 	return account, record.Update(tx, account)
 }
 
-// reassignRecords moves the records of every owned entity, one batch per transaction.
 func (h *Handler) reassignRecords(ctx context.Context, run *job.Run, handover payload) error {
 	successor, err := record.Get[user.User](h.store.Read(ctx), handover.SuccessorID)
 	if err != nil {
 		return err
 	}
-	recordCount := 0
-	for {
-		var countsByEntity map[string]int
-		err := h.store.Write(ctx, func(tx *record.Tx) (err error) {
-			countsByEntity, err = record.ReassignOwnedRecords(tx, handover.UserID, handover.SuccessorID, record.BatchSize)
-			return err
-		})
-		if err != nil {
-			return err
-		}
-		if len(countsByEntity) == 0 {
-			run.SetResult(describeResult(recordCount, successor.Name), map[string]any{"recordCount": recordCount})
-			return nil
-		}
-		for _, count := range countsByEntity {
-			recordCount += count
-		}
+	recordCount, err := h.store.ReassignOwnedRecords(ctx, handover.UserID, handover.SuccessorID)
+	if err != nil {
+		return err
 	}
+	run.SetResult(describeResult(recordCount, successor.Name), map[string]any{"recordCount": recordCount})
+	return nil
 }
 
 func describeResult(recordCount int, successorName string) string {

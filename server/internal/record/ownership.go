@@ -2,8 +2,6 @@ package record
 
 import (
 	"fmt"
-	"maps"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -58,55 +56,6 @@ func IsOwnedBy[T Model](model *T, userID uuid.UUID) bool {
 		ownerID = GetBase(model).CreatedBy
 	}
 	return ownerID != nil && *ownerID == userID
-}
-
-// ReassignOwnedRecords hands over up to limit undeleted records of shared entities from one user to
-// another, and returns their count by entity name. Call it in a new transaction until the result is
-// empty.
-func ReassignOwnedRecords(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (map[string]int, error) {
-	counts := map[string]int{}
-	for _, name := range slices.Sorted(maps.Keys(tx.store.resources)) {
-		if limit <= 0 || fromUserID == toUserID {
-			break
-		}
-		count, err := tx.store.resources[name].reassign(tx.Privileged(), fromUserID, toUserID, limit)
-		if err != nil {
-			return nil, err
-		}
-		if count > 0 {
-			counts[name] = count
-		}
-		limit -= count
-	}
-	return counts, nil
-}
-
-func (t *table[T]) reassign(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (int, error) {
-	if getOwnerField(new(T)) == nil || t.PrivateTo != "" {
-		return 0, nil
-	}
-	query := Query[T](tx).Where("owner_id = ?", fromUserID)
-	if t.HandoverCondition != "" {
-		query = query.Where(t.HandoverCondition)
-	}
-	if t.Visibility != nil {
-		// What only the previous owner could see stays private.
-		visibility := t.Visibility(principal.Principal{TenantID: tx.Principal.TenantID, UserID: toUserID})
-		query = query.Where("("+visibility.SQL+")", visibility.Vars...)
-	}
-	var models []T
-	if err := query.Limit(limit).Find(&models).Error; err != nil {
-		return 0, fmt.Errorf("find %s of user %s: %w", t.Name, fromUserID, err)
-	}
-	batch := NewBatch[T](tx)
-	for index := range models {
-		current := models[index]
-		*getOwnerField(&current) = toUserID
-		if err := batch.Update(&models[index], &current); err != nil {
-			return 0, err
-		}
-	}
-	return len(models), batch.Flush()
 }
 
 // getOwnerField returns a pointer to the owner field of model, or nil if it has none.

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -65,21 +64,18 @@ func TestDeactivatedUserCannotBecomeOwner(t *testing.T) {
 	tenant.Sales.Post("/contacts", object{"lastName": "Berg", "ownerId": tenant.Marketing.GetUserID()}).RequireFieldError("ownerId")
 }
 
-func TestReassignHandsOverEveryEntityUpToLimit(t *testing.T) {
+func TestReassignHandsOverEveryEntityOnce(t *testing.T) {
 	t.Parallel()
 	tenant := testutil.CreateTenant(t)
 	createActivity(tenant.Sales)
 	tenant.Sales.CreateRecord("contacts", object{"lastName": "Berg"})
 	tenant.Sales.CreateRecord("contacts", object{"lastName": "Smit"})
-	reassign := func(toUserID uuid.UUID) (counts map[string]int) {
-		tenant.Write(func(tx *record.Tx) (err error) {
-			counts, err = record.ReassignOwnedRecords(tx, tenant.Sales.User.ID, toUserID, 2)
-			return err
-		})
-		return counts
+	reassignRecords := func() int {
+		recordCount, err := tenant.Server.Store.ReassignOwnedRecords(tenant.NewSystemContext(), tenant.Sales.User.ID, tenant.Manager.User.ID)
+		require.NoError(t, err)
+		return recordCount
 	}
 
-	assert.Equal(t, map[string]int{"activities": 1, "contacts": 1}, reassign(tenant.Manager.User.ID))
-	assert.Equal(t, map[string]int{"contacts": 1}, reassign(tenant.Manager.User.ID))
-	assert.Empty(t, reassign(tenant.Manager.User.ID))
+	assert.Equal(t, 3, reassignRecords())
+	assert.Equal(t, 0, reassignRecords())
 }

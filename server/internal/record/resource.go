@@ -32,7 +32,7 @@ type Resource interface {
 
 	isSearchable() bool
 	loadSynced(scope *Scope, ids []uuid.UUID, records map[recordKey]any) error
-	reassign(tx *Tx, fromUserID, toUserID uuid.UUID, limit int) (int, error)
+	reassign(ctx context.Context, store *Store, fromUserID, toUserID uuid.UUID) (int, error)
 	buildLatestTimestampQuery(scope *Scope) (query any, isSynced bool)
 }
 
