@@ -51,11 +51,24 @@ function assignColumns(group, maximumColumnCount) {
   return spans.map((span) => ({ ...span, columnCount }));
 }
 
+function getExtent(group) {
+  return {
+    startMinute: group[0].startMinute,
+    endMinute: Math.max(...group.map((span) => span.endMinute)),
+    count: group.length,
+  };
+}
+
 /**
  * Places the activities of `day` so that overlapping ones are side by side. Those that need more
- * than `maximumColumnCount` columns are counted by hour in `overflows`.
+ * than `maximumColumnCount` columns are counted by hour in `overflows`. `overlaps` has the extent
+ * of each run of overlapping activities.
  *
- * @returns {{blocks: Block[], overflows: {hour: number, count: number}[]}}
+ * @returns {{
+ *   blocks: Block[],
+ *   overflows: {hour: number, count: number}[],
+ *   overlaps: {startMinute: number, endMinute: number, count: number}[],
+ * }}
  */
 export function layOutDay(activities, day, maximumColumnCount) {
   const spans = activities
@@ -63,9 +76,8 @@ export function layOutDay(activities, day, maximumColumnCount) {
     .sort(
       (left, right) => left.startMinute - right.startMinute || right.endMinute - left.endMinute,
     );
-  const placedSpans = groupOverlappingSpans(spans).flatMap((group) =>
-    assignColumns(group, maximumColumnCount),
-  );
+  const groups = groupOverlappingSpans(spans);
+  const placedSpans = groups.flatMap((group) => assignColumns(group, maximumColumnCount));
 
   const blocks = [];
   const overflowCountsByHour = new Map();
@@ -77,5 +89,9 @@ export function layOutDay(activities, day, maximumColumnCount) {
       overflowCountsByHour.set(hour, (overflowCountsByHour.get(hour) ?? 0) + 1);
     }
   }
-  return { blocks, overflows: [...overflowCountsByHour].map(([hour, count]) => ({ hour, count })) };
+  return {
+    blocks,
+    overflows: [...overflowCountsByHour].map(([hour, count]) => ({ hour, count })),
+    overlaps: groups.filter((group) => group.length > 1).map(getExtent),
+  };
 }

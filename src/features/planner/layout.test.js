@@ -39,6 +39,14 @@ test('counts the activities that need more columns than there are', () => {
   expect(overflows).toEqual([{ hour: 9, count: 3 }]);
 });
 
+test('gives the extent of overlapping activities only', () => {
+  const activities = ['09:00', '09:30', '14:00'].map((time) => buildActivity(time, 60));
+
+  expect(layOutDay(activities, DAY, 2).overlaps).toEqual([
+    { startMinute: 540, endMinute: 630, count: 2 },
+  ]);
+});
+
 test('splits an activity at midnight', () => {
   const activity = buildActivity('23:00', 180);
 

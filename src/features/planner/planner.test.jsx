@@ -37,6 +37,15 @@ test('shows Sunday in the week view', async () => {
   expect(await screen.findByLabelText(BLOCK_NAME)).toBeOnTheScreen();
 });
 
+test('opens the day from overlapping activities in the week view', async () => {
+  await openPlanner([buildActivity(), buildActivity({ id: 'overlapping', subject: 'Site visit' })]);
+  await press('Week', 'tab');
+
+  await press(/^2 activities on /);
+
+  expect(await screen.findByRole('tab', { name: 'Day', selected: true })).toBeOnTheScreen();
+});
+
 test('shows an activity of several days on its last day', async () => {
   await openPlanner([buildActivity({ startAt: getInstant(-4), durationMin: 4 * 24 * 60 })]);
 

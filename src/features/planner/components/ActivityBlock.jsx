@@ -55,6 +55,35 @@ export function ActivityBlock({ block, isNarrow, isDragged, guardPress }) {
   }
 
   const icon = activity.done ? 'check-circle' : type.icon;
+  const content = isDragged ? (
+    <View style={[styles.block, styles.placeholder]} />
+  ) : (
+    <View
+      style={[styles.block, isNarrow && styles.narrow, { backgroundColor: tones[tone].container }]}
+    >
+      {isNarrow ? (
+        <NarrowContent
+          icon={icon}
+          tone={tone}
+          subject={columnCount === 1 ? activity.subject : ''}
+          height={height}
+        />
+      ) : (
+        <WideContent
+          icon={icon}
+          tone={tone}
+          activity={activity}
+          details={details || formatTimeRange(activity)}
+          height={height}
+        />
+      )}
+    </View>
+  );
+
+  // Half a column of the week is too narrow to tap, so DayColumn lays one button over the overlap.
+  if (isNarrow && columnCount > 1) {
+    return <View style={[styles.frame, frame]}>{content}</View>;
+  }
 
   return (
     <Pressable
@@ -74,34 +103,7 @@ export function ActivityBlock({ block, isNarrow, isDragged, guardPress }) {
       style={({ pressed }) => [styles.frame, frame, pressed && styles.pressed]}
       onPress={guardPress(() => navigation.navigate('ActivityDetail', { id: activity.id }))}
     >
-      {isDragged ? (
-        <View style={[styles.block, styles.placeholder]} />
-      ) : (
-        <View
-          style={[
-            styles.block,
-            isNarrow && styles.narrow,
-            { backgroundColor: tones[tone].container },
-          ]}
-        >
-          {isNarrow ? (
-            <NarrowContent
-              icon={icon}
-              tone={tone}
-              subject={columnCount === 1 ? activity.subject : ''}
-              height={height}
-            />
-          ) : (
-            <WideContent
-              icon={icon}
-              tone={tone}
-              activity={activity}
-              details={details || formatTimeRange(activity)}
-              height={height}
-            />
-          )}
-        </View>
-      )}
+      {content}
     </Pressable>
   );
 }

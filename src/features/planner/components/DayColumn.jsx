@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Badge, createThemedStyles } from '../../../design-system';
-import { formatWeekdayDate } from '../../../utils/format';
+import { formatTime, formatWeekdayDate } from '../../../utils/format';
 import { combineDayAndMinute } from '../../activities';
 import { HOURS } from '../days';
 import { formatHour } from '../formatCalendar';
@@ -13,6 +13,7 @@ export function DayColumn({
   day,
   blocks,
   overflows,
+  overlaps,
   isNarrow,
   draggedId,
   currentMinute,
@@ -24,7 +25,7 @@ export function DayColumn({
   const dayLabel = formatWeekdayDate(day);
 
   return (
-    <View style={[styles.column, isNarrow && styles.narrowColumn]}>
+    <View style={styles.column}>
       {HOURS.map((hour) => (
         <Pressable
           key={hour}
@@ -34,7 +35,11 @@ export function DayColumn({
           aria-hidden={isNarrow}
           tabIndex={isNarrow ? -1 : 0}
           disabled={!onPlan}
-          style={({ pressed }) => [styles.slot, pressed && styles.pressedSlot]}
+          style={({ pressed }) => [
+            styles.slot,
+            isNarrow && styles.narrowSlot,
+            pressed && styles.pressedSlot,
+          ]}
           onPress={guardPress(() => onPlan(combineDayAndMinute(day, hour * 60)))}
         />
       ))}
@@ -48,6 +53,16 @@ export function DayColumn({
             guardPress={guardPress}
           />
         ))}
+        {isNarrow
+          ? overlaps.map((overlap) => (
+              <OverlapButton
+                key={overlap.startMinute}
+                day={day}
+                overlap={overlap}
+                onPress={guardPress(() => onShowMore(day))}
+              />
+            ))
+          : null}
         {overflows.map(({ hour, count }) => (
           <Pressable
             key={hour}
@@ -75,13 +90,33 @@ export function DayColumn({
   );
 }
 
+function OverlapButton({ day, overlap: { startMinute, endMinute, count }, onPress }) {
+  const styles = useStyles();
+  const startTime = formatTime(combineDayAndMinute(day, startMinute));
+  const frame = {
+    top: convertMinutesToPoints(startMinute),
+    height: convertMinutesToPoints(endMinute - startMinute),
+  };
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${count} activities on ${formatWeekdayDate(day)} from ${startTime}`}
+      style={({ pressed }) => [styles.overlap, frame, pressed && styles.pressedOverlap]}
+      onPress={onPress}
+    />
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   column: { flex: 1 },
-  narrowColumn: { borderLeftWidth: 1, borderColor: colors.border },
   slot: { height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: colors.border },
+  narrowSlot: { borderLeftWidth: 1 },
   pressedSlot: { backgroundColor: colors.primaryContainer },
   blocks: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   wideBlocks: { right: spacing.md },
+  overlap: { position: 'absolute', left: 0, right: 0, borderRadius: radii.sm },
+  pressedOverlap: { backgroundColor: colors.surface, opacity: 0.3 },
   overflow: {
     position: 'absolute',
     right: 0,

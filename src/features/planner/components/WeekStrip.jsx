@@ -48,7 +48,7 @@ function DayButton({ day, isToday, isSelected, isBusy, onPress }) {
       aria-label={[formatLongDate(day), isToday && 'today', isBusy && 'has activities']
         .filter(Boolean)
         .join(', ')}
-      aria-pressed={isSelected}
+      aria-selected={isSelected}
       style={styles.target}
       onPress={onPress}
     >
