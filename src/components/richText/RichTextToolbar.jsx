@@ -66,7 +66,7 @@ export function ToolbarButton({ label, icon, isActive, color = 'textSecondary', 
   return (
     <PressableScale
       aria-label={label}
-      aria-pressed={isActive}
+      aria-selected={isActive}
       onPress={onPress}
       style={[styles.button, isActive && styles.activeButton]}
     >

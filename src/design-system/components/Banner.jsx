@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../ThemeProvider';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ const DEFAULT_ICONS = {
 export function Banner({ message, tone = 'info', icon, actionLabel, onAction, style }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  useErrorAnnouncement(tone === 'danger' ? message : null);
 
   return (
     <View

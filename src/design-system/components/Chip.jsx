@@ -10,7 +10,7 @@ export function Chip({ label, selected = false, icon, trailingIcon, role = 'butt
   const styles = useStyles();
   const color = selected ? 'primary' : 'textSecondary';
   const stateProps =
-    role === 'button' ? { 'aria-pressed': selected } : { 'aria-checked': selected };
+    role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
 
   return (
     <PressableScale role={role} aria-label={label} style={styles.target} {...stateProps} {...props}>

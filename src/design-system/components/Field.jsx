@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../ThemeProvider';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function Field({ label, error, hint, style, children }) {
 
 export function FieldError({ message }) {
   const styles = useFieldStyles();
+  useErrorAnnouncement(message);
 
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>

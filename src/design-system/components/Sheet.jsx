@@ -72,6 +72,12 @@ function PresentedSheet({
     }
   }
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: () => modalRef.current?.dismiss(),
+  };
   const header = title ? <SheetHeader title={title} subtitle={subtitle} /> : null;
   const body = <View style={padded && styles.paddedBody}>{children}</View>;
   const actions = footer ? <View style={styles.footer}>{footer}</View> : null;
@@ -96,12 +102,7 @@ function PresentedSheet({
     >
       <SheetContexts navigation={navigation}>
         {tall ? (
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[styles.fill, { paddingBottom }]}
-          >
+          <View {...dialogProps} style={[styles.fill, { paddingBottom }]}>
             {header}
             {scrollable ? (
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -114,7 +115,7 @@ function PresentedSheet({
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View role="dialog" aria-modal aria-label={title} style={{ paddingBottom }}>
+            <View {...dialogProps} style={{ paddingBottom }}>
               {header}
               {body}
               {actions}
