@@ -43,6 +43,7 @@ export { ListSectionTitle, PagedList } from './list/PagedList';
 export { useSelection } from './list/useSelection';
 export { OfflineState } from './OfflineState';
 export { canChangeOwner, canDeleteRecord } from './permissions';
+export { QueryErrorState } from './QueryErrorState';
 export { RecordFallback } from './RecordFallback';
 export {
   describeContact,

@@ -4,7 +4,6 @@ import { RefreshControl, View } from 'react-native';
 
 import {
   createThemedStyles,
-  ErrorState,
   GroupedRow,
   SkeletonList,
   Text,
@@ -13,6 +12,7 @@ import {
 } from '../../design-system';
 import { useHasPulled, useIsOnline, useRefresh } from '../../sync';
 import { OfflineState } from '../OfflineState';
+import { QueryErrorState } from '../QueryErrorState';
 
 const NO_ITEMS = [];
 const getItemId = (item) => item.id;
@@ -111,9 +111,7 @@ export function PagedList({
       ListEmptyComponent={<EmptyContent query={query} entity={entity} emptyState={emptyState} />}
       ListFooterComponent={
         <>
-          {items.length > 0 && query.error ? (
-            <ErrorState compact message={query.error.message} onRetry={query.refetch} />
-          ) : null}
+          {items.length > 0 && query.error ? <QueryErrorState compact query={query} /> : null}
           {footer}
         </>
       }
@@ -137,11 +135,7 @@ function EmptyContent({ query, entity, emptyState }) {
   const isOnline = useIsOnline();
 
   if (query.error) {
-    return query.error.isNetworkError ? (
-      <OfflineState onRetry={query.refetch} />
-    ) : (
-      <ErrorState message={query.error.message} onRetry={query.refetch} />
-    );
+    return <QueryErrorState query={query} />;
   }
   const isLoading = query.isLoading || (query.isFetching && query.currentData === undefined);
   const isAwaitingFirstPull = Boolean(entity) && !hasPulled;

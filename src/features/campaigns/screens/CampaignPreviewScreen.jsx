@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { HtmlView, OfflineState, showErrorToast } from '../../../components';
+import { HtmlView, QueryErrorState, showErrorToast } from '../../../components';
 import {
   Banner,
   Button,
   createThemedStyles,
-  ErrorState,
   Header,
   Screen,
   ScreenFooter,
@@ -64,10 +63,12 @@ export function CampaignPreviewScreen({ route }) {
 
 function MailContent({ query }) {
   if (query.error) {
-    return query.error.isNetworkError ? (
-      <OfflineState message="A preview needs a connection." onRetry={query.refetch} />
-    ) : (
-      <ErrorState title="No preview" message={query.error.message} onRetry={query.refetch} />
+    return (
+      <QueryErrorState
+        query={query}
+        title="No preview"
+        offlineMessage="A preview needs a connection."
+      />
     );
   }
   if (!query.data) {

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner, OfflineState, showErrorToast } from '../../../components';
+import { OfflineBanner, QueryErrorState, showErrorToast } from '../../../components';
 import {
   Button,
   Card,
-  ErrorState,
   Header,
   IconTile,
   ProgressBar,
@@ -48,14 +47,7 @@ export function ImportDetailScreen({ route }) {
   }
 
   function renderFallback() {
-    if (query.error?.isNetworkError) {
-      return <OfflineState onRetry={query.refetch} />;
-    }
-    return query.error ? (
-      <ErrorState message={query.error.message} onRetry={query.refetch} />
-    ) : (
-      <SkeletonList />
-    );
+    return query.error ? <QueryErrorState query={query} /> : <SkeletonList />;
   }
 
   return (

@@ -2,11 +2,10 @@ import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../../api';
-import { OfflineBanner } from '../../../components';
+import { OfflineBanner, QueryErrorState } from '../../../components';
 import {
   Banner,
   Button,
-  ErrorState,
   Header,
   Screen,
   ScreenFooter,
@@ -63,11 +62,7 @@ export function ImportPreviewScreen({ navigation, route }) {
 
   function renderPreview() {
     if (!preview) {
-      return query.error ? (
-        <ErrorState message={query.error.message} onRetry={query.refetch} />
-      ) : (
-        <SkeletonList />
-      );
+      return query.error ? <QueryErrorState query={query} /> : <SkeletonList />;
     }
     return (
       <>

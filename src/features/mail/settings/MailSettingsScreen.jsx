@@ -1,7 +1,6 @@
-import { convertHtmlToText, OfflineState } from '../../../components';
+import { convertHtmlToText, QueryErrorState } from '../../../components';
 import {
   Card,
-  ErrorState,
   Header,
   ListRow,
   RowGroup,
@@ -55,15 +54,11 @@ function MailboxSections({ isAdmin }) {
   if (error) {
     return (
       <Card>
-        {error.isNetworkError ? (
-          <OfflineState
-            compact
-            message="Your mailbox settings load once you’re back online."
-            onRetry={refetch}
-          />
-        ) : (
-          <ErrorState compact message={error.message} onRetry={refetch} />
-        )}
+        <QueryErrorState
+          compact
+          query={{ error, refetch }}
+          offlineMessage="Your mailbox settings load once you’re back online."
+        />
       </Card>
     );
   }

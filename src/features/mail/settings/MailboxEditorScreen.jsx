@@ -8,15 +8,14 @@ import {
   FormScreen,
   FormSwitchField,
   FormTextField,
-  OfflineState,
   pickFormValues,
+  QueryErrorState,
   useEditorForm,
 } from '../../../components';
 import {
   Banner,
   Button,
   EmptyState,
-  ErrorState,
   Header,
   Screen,
   ScreenScrollView,
@@ -67,11 +66,7 @@ export function MailboxEditorScreen({ route }) {
     if (!error) {
       return <SkeletonList rowCount={4} />;
     }
-    return error.isNetworkError ? (
-      <OfflineState onRetry={refetch} />
-    ) : (
-      <ErrorState message={error.message} onRetry={refetch} />
-    );
+    return <QueryErrorState query={{ error, refetch }} />;
   }
 
   return (

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { HtmlView, OfflineState } from '../../../components';
+import { HtmlView, QueryErrorState } from '../../../components';
 import {
   Banner,
   Card,
   createThemedStyles,
-  ErrorState,
   Header,
   IconButton,
   Screen,
@@ -51,15 +50,8 @@ export function MailMessageScreen({ route }) {
   );
 }
 
-function MissingContent({ query: { error, refetch } }) {
-  if (!error) {
-    return <SkeletonList rowCount={4} />;
-  }
-  return error.isNetworkError ? (
-    <OfflineState onRetry={refetch} />
-  ) : (
-    <ErrorState message={error.message} onRetry={refetch} />
-  );
+function MissingContent({ query }) {
+  return query.error ? <QueryErrorState query={query} /> : <SkeletonList rowCount={4} />;
 }
 
 function FullContent({ content }) {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { HtmlView, OfflineState, RecordField } from '../../../components';
+import { HtmlView, QueryErrorState, RecordField } from '../../../components';
 import {
   Banner,
   Button,
   Card,
   createThemedStyles,
-  ErrorState,
   Header,
   Screen,
   ScreenFooter,
@@ -65,11 +64,7 @@ function MergeResult({ kind, query }) {
   const styles = useStyles();
 
   if (query.error) {
-    return query.error.isNetworkError ? (
-      <OfflineState message="A preview needs a connection." onRetry={query.refetch} />
-    ) : (
-      <ErrorState message={query.error.message} onRetry={query.refetch} />
-    );
+    return <QueryErrorState query={query} offlineMessage="A preview needs a connection." />;
   }
   if (!query.data) {
     return <SkeletonList rowCount={3} />;

@@ -1,8 +1,7 @@
-import { OfflineState } from '../../../../components';
+import { QueryErrorState } from '../../../../components';
 import {
   Banner,
   createThemedStyles,
-  ErrorState,
   Inline,
   ScreenScrollView,
   Skeleton,
@@ -29,11 +28,7 @@ export function ReportScrollView({ query, offlineMessage = OFFLINE_MESSAGE, chil
       return children(query.currentData);
     }
     if (query.error) {
-      return query.error.isNetworkError ? (
-        <OfflineState message={offlineMessage} onRetry={query.refetch} />
-      ) : (
-        <ErrorState message={query.error.message} onRetry={query.refetch} />
-      );
+      return <QueryErrorState query={query} offlineMessage={offlineMessage} />;
     }
     return <ReportSkeleton />;
   }
