@@ -64,4 +64,8 @@ test('workspace lists', async ({ page, capture }) => {
   await capture('activity-types');
   await getButton(page, /^Demo/).click();
   await capture('activity-type-editor');
+  await goBack(page);
+  await goBack(page);
+  await getButton(page, /^Lost reasons/).click();
+  await capture('lost-reasons');
 });

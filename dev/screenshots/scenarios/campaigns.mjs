@@ -57,6 +57,40 @@ test.describe('as a marketer', () => {
     await expect(page.getByText('Recorded by hand').last()).toBeVisible();
     await capture('contact');
   });
+
+  for (const [mailingStatus, pauseReason, title] of [
+    ['sending', '', 'Sending e-mails'],
+    ['paused', 'outage', 'Mailing paused'],
+  ]) {
+    test(`a mailing that is ${mailingStatus}`, async ({ page, capture }) => {
+      // The mail sink takes a whole mailing in a moment, so the pull shows one halfway instead.
+      await page.route('**/campaigns?*', async (route) => {
+        const response = await route.fetch();
+        const json = await response.json();
+        const counts = { total: 1250, skipped: 50, pending: 420, sent: 780, mailed: 780 };
+        json.items = json.items.map((campaign) =>
+          campaign.name === 'Demo day'
+            ? { ...campaign, mailingStatus, pauseReason, counts }
+            : campaign,
+        );
+        await route.fulfill({ response, json });
+      });
+      await openCampaigns(page);
+      await press(page, /Demo day/);
+      await expect(page.getByText(title)).toBeVisible();
+      await capture(mailingStatus);
+    });
+  }
+
+  test('the unsubscribe page', async ({ page, api, mailSink, capture }) => {
+    const { items } = await api.get('/contacts?search=Mira%20Okafor');
+    const { text } = await mailSink.waitForMessage({ to: items[0].email, subject: /demo day/ });
+    const [, url] = text.match(/Unsubscribe: (\S+)/);
+    await page.goto(url);
+    await capture('unsubscribe');
+    await page.goto(url.slice(0, -4));
+    await capture('unsubscribe-invalid');
+  });
 });
 
 test.describe('in a new workspace', () => {

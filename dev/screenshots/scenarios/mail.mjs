@@ -43,6 +43,9 @@ test('reading mail', async ({ page, api, capture }) => {
   await openContact(page, api, 'Mira Okafor');
   await page.getByRole('tab', { name: 'Mail' }).click();
   await capture('contact-mail');
+  await getButton(page, /^Show mailings/).click();
+  await capture('contact-mailings');
+  await goBack(page);
   await openContact(page, api, 'Elena Costa');
   await page.getByRole('tab', { name: 'Info' }).last().click();
   await expect(page.getByText('Has Elena left?')).toBeVisible();

@@ -42,6 +42,10 @@ test('graph', async ({ page, api, capture }) => {
 });
 
 test('introductions and concern', async ({ page, api, capture }) => {
+  await getTab(page, 'More').click();
+  await getButton(page, /^Introductions/).click();
+  await capture('introductions-start');
+
   await openRecord(page, api, 'contacts', 'Lotte de Wit');
   await getButton(page, 'More actions').click();
   await getButton(page, 'Who can introduce me?').click();

@@ -17,6 +17,7 @@ UID:1
 SUMMARY:Pilot review with the harbour team
 DTSTART;TZID=W. Europe Standard Time:20280321T100000
 DURATION:PT1H30M
+RRULE:FREQ=MONTHLY
 LOCATION:Waalhaven 12\\, Rotterdam
 DESCRIPTION:Results of the first month\\, and the plan for the rest of the fleet.
 ATTENDEE;CN=Ingrid Solheim:mailto:ingrid.solheim@fjordkraft.example

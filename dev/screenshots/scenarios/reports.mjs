@@ -30,3 +30,13 @@ test('reports', async ({ page, capture }) => {
     await capture(tabName.toLowerCase().replaceAll(' ', '-'));
   }
 });
+
+test('chart of a query', async ({ page, capture }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'More' }).click();
+  for (const name of [/^Queries/, /^Newsletter readers/, 'Use for…', /chart/i]) {
+    await page.getByRole('button', { name }).click();
+  }
+  await expect(page.getByRole('button', { name: /: \d+/ }).first()).toBeVisible();
+  await capture('query-chart');
+});

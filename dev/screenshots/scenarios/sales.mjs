@@ -132,6 +132,8 @@ test('proposal', async ({ page, api, capture }) => {
   await capture('proposal');
   await getButton(page, 'New version').click();
   await capture('proposal-editor');
+  await getButton(page, /^Currency/).scrollIntoViewIfNeeded();
+  await capture('proposal-currency');
   await getButton(page, /^Hull sensor kit/).click();
   await capture('proposal-line');
   await openSale(page, api, 'Data audit');

@@ -86,6 +86,9 @@ test('on records', async ({ page, api, capture }) => {
   await closeSheet(page);
   await scrollToSection(page, 'Known by');
   await capture('contact-profiles');
+  await getButton(page, 'Add a colleague who knows them').click();
+  await capture('known-by-editor');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Add a profile').click();
   await page.getByLabel('Link or handle').fill('@mira_okafor');
   await page.getByRole('radio', { name: 'Telegram' }).click();
