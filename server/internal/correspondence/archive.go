@@ -3,6 +3,7 @@ package correspondence
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -68,7 +69,7 @@ func (s *Service) Archive(ctx context.Context, arrival Arrival) (*Correspondence
 		}
 		return createItem(tx.Privileged(), item, arrival, files)
 	})
-	if err != nil || existing != nil {
+	if existing != nil || err != nil && !errors.Is(err, record.ErrCommitUnknown) {
 		s.discardFiles(ctx, files)
 	}
 	return item, err

@@ -3,6 +3,8 @@ package database
 import (
 	"database/sql/driver"
 	"errors"
+	"io"
+	"net"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -29,13 +31,20 @@ func IsInvalidValue(err error) bool {
 	return strings.HasPrefix(getSQLState(err), classDataException)
 }
 
-// IsUnavailable reports whether err is transient: a lock timeout, or a server that is down or full.
+// IsUnavailable reports whether err is transient: a lock timeout, a broken connection, or a server
+// that is down or full.
 func IsUnavailable(err error) bool {
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	state := getSQLState(err)
-	return isConnectError || errors.Is(err, driver.ErrBadConn) ||
-		state == codeLockNotAvailable || state == codeDeadlockDetected ||
+	return isConnectionFailure(err) || state == codeLockNotAvailable || state == codeDeadlockDetected ||
 		strings.HasPrefix(state, classInsufficientResources) || strings.HasPrefix(state, classOperatorIntervention)
+}
+
+// isConnectionFailure includes I/O errors, as which pgx reports a connection that broke without a message.
+func isConnectionFailure(err error) bool {
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError ||
+		errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }
 
 func getSQLState(err error) string {

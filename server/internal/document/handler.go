@@ -3,6 +3,7 @@ package document
 import (
 	"cmp"
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 
@@ -78,7 +79,7 @@ func (h *Handler) UploadDocumentVersion(ctx context.Context, request api.UploadD
 		tx.AfterCommit(func() { isAttached = true })
 		return AddVersion(tx, request.ID, file)
 	})
-	if !isAttached {
+	if !isAttached && !errors.Is(err, record.ErrCommitUnknown) {
 		h.service.DiscardFile(ctx, file)
 	}
 	return api.UploadDocumentVersion201JSONResponse(response), err

@@ -87,7 +87,7 @@ func (s *Service) checkLink(reader record.Reader, document *Document) error {
 }
 
 // SaveFile streams content into storage for the tenant in ctx. Pass the result to Create or
-// AddVersion, and to DiscardFile if that transaction fails.
+// AddVersion, and to DiscardFile if that transaction fails other than with record.ErrCommitUnknown.
 func (s *Service) SaveFile(ctx context.Context, fileName, mimeType string, content io.Reader) (File, error) {
 	stored, err := s.files.Save(ctx, principal.FromContext(ctx).TenantID, content, MaxSizeBytes)
 	if errors.Is(err, storage.ErrTooLarge) {
@@ -150,6 +150,9 @@ func (s *Service) Store(ctx context.Context, details Document, content io.Reader
 		}
 		return Create(tx, document, file)
 	})
+	if errors.Is(err, record.ErrCommitUnknown) {
+		return nil, err
+	}
 	if err != nil || document.StoragePath != file.Path {
 		s.DiscardFile(ctx, file)
 	}

@@ -3,6 +3,7 @@ package proposal
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 
@@ -88,6 +89,9 @@ func (s *Service) runStoreJob(ctx context.Context, run *job.Run, payload jobPayl
 		stored, err = attachFile(tx, rendered, file)
 		return err
 	})
+	if errors.Is(err, record.ErrCommitUnknown) {
+		return err
+	}
 	if err != nil || stored.StoragePath != file.Path {
 		s.documents.DiscardFile(ctx, file)
 	}
@@ -134,7 +138,7 @@ func discardDocument(tx *record.Tx, version *Proposal) error {
 		return nil
 	}
 	version.DocumentID = nil
-	return record.Delete[document.Document](tx.Privileged(), *documentID)
+	return record.DeleteWithParent[document.Document](tx, "id = ?", *documentID)
 }
 
 func (p *Proposal) formatTitle() string {

@@ -2,6 +2,7 @@ package record
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"reflect"
 
@@ -10,6 +11,10 @@ import (
 
 	"entente/server/internal/principal"
 )
+
+// ErrCommitUnknown marks a write whose COMMIT got no confirmation. PostgreSQL may have committed it,
+// so the caller must keep the files that the write refers to.
+var ErrCommitUnknown = errors.New("commit outcome is unknown")
 
 // PublishFunc tells a tenant's connected clients which entities changed.
 type PublishFunc func(ctx context.Context, tenantID uuid.UUID, entityNames []string)
@@ -73,6 +78,7 @@ func RunAction(ctx context.Context, store *Store, action func(tx *Tx) error) (Ch
 
 func (s *Store) runTransaction(ctx context.Context, prepare func(db *gorm.DB) error, write func(tx *Tx) error) error {
 	tx := &Tx{Scope: *s.Read(ctx), state: newTransactionState()}
+	isCommitting := false
 	err := tx.db.Transaction(func(db *gorm.DB) error {
 		tx.db = db
 		if prepare != nil {
@@ -89,12 +95,19 @@ func (s *Store) runTransaction(ctx context.Context, prepare func(db *gorm.DB) er
 		if err := tx.runOwnerChangeRules(); err != nil {
 			return err
 		}
-		return tx.flushHistory()
+		if err := tx.flushHistory(); err != nil {
+			return err
+		}
+		isCommitting = true
+		return nil
 	})
-	if err != nil {
+	if !isCommitting {
 		return err
 	}
 	s.Announce(ctx, tx.Principal.TenantID, tx.state.announcedNames...)
+	if err != nil {
+		return fmt.Errorf("%w: %w", ErrCommitUnknown, err)
+	}
 	for _, callback := range tx.state.afterCommit {
 		callback()
 	}

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"errors"
 	"io"
 	"path"
 	"strings"
@@ -119,7 +120,7 @@ func (s *Service) saveTemplate(ctx context.Context, replacedID uuid.UUID, fileNa
 		template.Version++
 		return record.ToJSON(template), write(tx, template)
 	})
-	if unusedPath != "" {
+	if unusedPath != "" && !errors.Is(err, record.ErrCommitUnknown) {
 		s.files.Discard(ctx, unusedPath)
 	}
 	return response, err
