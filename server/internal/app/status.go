@@ -11,6 +11,7 @@ import (
 
 	"entente/server/internal/api"
 	"entente/server/internal/apperror"
+	"entente/server/internal/orphanfile"
 	"entente/server/internal/record"
 )
 
@@ -25,6 +26,9 @@ type statusHandler struct {
 
 func (a *App) wireStatus() statusHandler {
 	a.Jobs.Schedule("delete-expired-idempotency-keys", "41 3 * * *", a.Store.DeleteExpiredIdempotencyKeys)
+	a.Jobs.Schedule(orphanfile.TaskDelete, "53 4 * * *", func(ctx context.Context) error {
+		return orphanfile.Delete(ctx, a.DB, a.Files)
+	})
 	return statusHandler{db: a.DB, redis: a.Redis, store: a.Store}
 }
 

@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
@@ -16,6 +17,9 @@ import (
 	_ "gocloud.dev/blob/s3blob" // Registers the s3 scheme.
 	"gocloud.dev/gcerrors"
 )
+
+// listPageSize is large because the file driver walks the whole directory for each page.
+const listPageSize = 100_000
 
 // ErrTooLarge is returned by Save when the content exceeds maxBytes.
 var ErrTooLarge = errors.New("content exceeds the size limit")
@@ -97,6 +101,26 @@ func (s *Store) Write(ctx context.Context, tenantID uuid.UUID, writeContent func
 // BelongsToTenant reports whether path was generated for a file of the tenant.
 func BelongsToTenant(path string, tenantID uuid.UUID) bool {
 	return strings.HasPrefix(path, tenantID.String()+"/")
+}
+
+// ListPathsBefore returns the tenant's files that were last written before cutoff. They include the
+// temporary files of writes that a crash interrupted.
+func (s *Store) ListPathsBefore(ctx context.Context, tenantID uuid.UUID, cutoff time.Time) ([]string, error) {
+	var paths []string
+	options := &blob.ListOptions{Prefix: tenantID.String() + "/"}
+	for pageToken := blob.FirstPageToken; len(pageToken) > 0; {
+		objects, nextPageToken, err := s.bucket.ListPage(ctx, pageToken, listPageSize, options)
+		if err != nil {
+			return nil, fmt.Errorf("list files of tenant %s: %w", tenantID, err)
+		}
+		for _, object := range objects {
+			if object.ModTime.Before(cutoff) {
+				paths = append(paths, object.Key)
+			}
+		}
+		pageToken = nextPageToken
+	}
+	return paths, nil
 }
 
 // Discard deletes a file to which no row refers. A failure only wastes space, so it is logged.
