@@ -32,5 +32,14 @@ CREATE TABLE jobs (
 CREATE INDEX ON jobs (run_at) WHERE finished_at IS NULL;
 CREATE INDEX ON jobs (finished_at) WHERE finished_at IS NOT NULL;
 
+-- The instance that moves next_run_at runs that occurrence of the task.
+CREATE TABLE recurring_tasks (
+    name        text NOT NULL,
+    schedule    text NOT NULL,
+    next_run_at timestamptz NOT NULL,
+    PRIMARY KEY (name, schedule)
+);
+
 -- +goose Down
+DROP TABLE recurring_tasks;
 DROP TABLE jobs;

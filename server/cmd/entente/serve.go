@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/collectors"
 	"golang.org/x/sync/errgroup"
 
 	"entente/server/internal/app"
@@ -18,6 +20,7 @@ import (
 	"entente/server/internal/database"
 	"entente/server/internal/geocode"
 	"entente/server/internal/httpserver"
+	"entente/server/internal/job"
 )
 
 const (
@@ -47,19 +50,30 @@ func runServe(ctx context.Context, arguments []string) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, application.Close()) }()
+	pool, err := application.DB.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	prometheus.MustRegister(collectors.NewDBStatsCollector(pool, "entente"))
+	// Jobs that were stranded while no instance ran resume now instead of at the first scheduled sweep.
+	if err := application.Jobs.RunTask(ctx, job.TaskSweep); err != nil {
+		return err
+	}
 
 	listeners, listenerContext := errgroup.WithContext(ctx)
-	listeners.Go(func() error { return serveUntilDone(listenerContext, settings.ListenAddress, application.Handler) })
+	listeners.Go(func() error {
+		return serveUntilDone(listenerContext, "api", settings.ListenAddress, application.Handler)
+	})
 	if settings.MetricsListenAddress != "" {
 		listeners.Go(func() error {
-			return serveUntilDone(listenerContext, settings.MetricsListenAddress, httpserver.NewMetricsHandler())
+			return serveUntilDone(listenerContext, "metrics", settings.MetricsListenAddress, httpserver.NewMetricsHandler())
 		})
 	}
 	return listeners.Wait()
 }
 
 // serveUntilDone lets the requests in progress finish once ctx is done.
-func serveUntilDone(ctx context.Context, address string, handler http.Handler) error {
+func serveUntilDone(ctx context.Context, name, address string, handler http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("listen on %s: %w", address, err)
@@ -73,7 +87,7 @@ func serveUntilDone(ctx context.Context, address string, handler http.Handler) e
 	}
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- server.Serve(listener) }()
-	slog.Info("listening", "address", listener.Addr().String())
+	slog.Info("listening", "listener", name, "address", listener.Addr().String())
 
 	select {
 	case err := <-serveResult:

@@ -45,7 +45,9 @@ func (r *Runner) runJob(ctx context.Context, jobID uuid.UUID) error {
 		return r.finishJob(ctx, claimed, StatusFailed, failureMessage)
 	}
 
+	startTime := time.Now()
 	runErr := r.runWithLease(ctx, kind, claimed)
+	attemptDuration.WithLabelValues(claimed.Kind, getOutcome(runErr)).Observe(time.Since(startTime).Seconds())
 	ctx = context.WithoutCancel(ctx)
 	if runErr == nil {
 		return r.finishJob(ctx, claimed, StatusDone, claimed.Message)

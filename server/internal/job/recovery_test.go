@@ -104,6 +104,37 @@ func TestTaskIsSkippedWhileAnotherInstanceRunsIt(t *testing.T) {
 	assert.Equal(t, 1, secondRunCount)
 }
 
+func TestOccurrenceOfATaskRunsOnOneInstance(t *testing.T) {
+	var runCount int
+	for range 2 {
+		runner := createRunner(t, job.Kind[string]{})
+		runner.Schedule("yearly-task", "@yearly", func(context.Context) error {
+			runCount++
+			return nil
+		})
+
+		require.NoError(t, runner.RunTaskIfDue(t.Context(), "yearly-task"))
+	}
+
+	assert.Equal(t, 1, runCount)
+}
+
+func TestTaskRunsAgainAtItsNextOccurrence(t *testing.T) {
+	var runCount int
+	runner := createRunner(t, job.Kind[string]{})
+	runner.Schedule("repeated-task", "@yearly", func(context.Context) error {
+		runCount++
+		return nil
+	})
+	require.NoError(t, runner.RunTaskIfDue(t.Context(), "repeated-task"))
+	require.NoError(t, testutil.GetServer(t).DB.
+		Exec("UPDATE recurring_tasks SET next_run_at = next_run_at - interval '1 year' WHERE name = 'repeated-task'").Error)
+
+	require.NoError(t, runner.RunTaskIfDue(t.Context(), "repeated-task"))
+
+	assert.Equal(t, 2, runCount)
+}
+
 func TestMoreTasksThanConnectionsAllFinish(t *testing.T) {
 	server := testutil.GetServer(t)
 	runner := createRunner(t, job.Kind[string]{})

@@ -31,8 +31,8 @@ type recurringTask struct {
 }
 
 // Schedule adds a recurring task; schedule is a cron expression in UTC, or "@every 5m". The context
-// of run has no principal. Only one instance runs a task at a time, but several may run it in turn,
-// so it must be safe to repeat. It is called during start-up.
+// of run has no principal. One instance runs each occurrence, and runs never overlap. An occurrence
+// that fails or is interrupted is not repeated, so the next one must catch up. It is called during start-up.
 func (r *Runner) Schedule(name, schedule string, run func(ctx context.Context) error) {
 	r.tasks[name] = recurringTask{schedule: schedule, run: run}
 }
@@ -40,7 +40,7 @@ func (r *Runner) Schedule(name, schedule string, run func(ctx context.Context) e
 func (r *Runner) startTasks() error {
 	for name, task := range r.tasks {
 		_, err := r.scheduler.AddJob(task.schedule, cron.FuncJob(func() {
-			if err := r.RunTask(r.runContext, name); err != nil && r.runContext.Err() == nil {
+			if err := r.RunTaskIfDue(r.runContext, name); err != nil && r.runContext.Err() == nil {
 				slog.Error("run recurring task", "task", name, "error", err)
 			}
 		}))
@@ -50,6 +50,29 @@ func (r *Runner) startTasks() error {
 	}
 	r.scheduler.Start()
 	return nil
+}
+
+// RunTaskIfDue runs a recurring task, unless an instance has already claimed its current occurrence.
+func (r *Runner) RunTaskIfDue(ctx context.Context, name string) error {
+	schedule, err := cron.ParseStandard(r.tasks[name].schedule)
+	if err != nil {
+		return fmt.Errorf("parse schedule of task %s: %w", name, err)
+	}
+	now := time.Now().UTC()
+	claim := r.db.WithContext(ctx).Exec(`
+		INSERT INTO recurring_tasks (name, schedule, next_run_at) VALUES (?, ?, ?)
+		ON CONFLICT (name, schedule) DO UPDATE SET next_run_at = excluded.next_run_at
+		WHERE recurring_tasks.next_run_at <= ?`, name, r.tasks[name].schedule, schedule.Next(now), now)
+	if claim.Error != nil {
+		return fmt.Errorf("claim task %s: %w", name, claim.Error)
+	}
+	if claim.RowsAffected == 0 {
+		taskOccurrences.WithLabelValues(name, outcomeSkipped).Inc()
+		return nil
+	}
+	err = r.RunTask(ctx, name)
+	taskOccurrences.WithLabelValues(name, getOutcome(err)).Inc()
+	return err
 }
 
 // RunTask runs a recurring task now, unless an instance is already running it.

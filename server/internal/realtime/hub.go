@@ -15,7 +15,8 @@ import (
 )
 
 const (
-	publishTimeout = time.Second
+	publishTimeout    = time.Second
+	publishRetryDelay = time.Second
 	// maxQueuedEvents bounds the memory that events take while Redis is down.
 	maxQueuedEvents = 4096
 )
@@ -66,8 +67,8 @@ func (h *Hub) Close() error {
 	return err
 }
 
-// Publish queues entityNames for the tenant's sockets on every instance. A lost event is only logged:
-// the write has committed, and clients pull whenever they connect.
+// Publish queues entityNames for the tenant's sockets on every instance. An event that finds the queue
+// full is only logged: the write has committed, and clients pull whenever they connect.
 func (h *Hub) Publish(ctx context.Context, tenantID uuid.UUID, entityNames []string) {
 	select {
 	case h.outgoing <- event{TenantID: tenantID, Entities: entityNames}:
@@ -83,9 +84,24 @@ func (h *Hub) sendEvents() {
 		case <-h.closed:
 			return
 		case queued := <-h.outgoing:
-			if err := h.sendEvent(queued); err != nil {
-				slog.Warn("publish event", "tenantId", queued.TenantID, "error", err)
-			}
+			h.sendUntilAccepted(queued)
+		}
+	}
+}
+
+// sendUntilAccepted retries, because the sockets of an instance that did not lose Redis stay open,
+// and nothing else would make their clients pull.
+func (h *Hub) sendUntilAccepted(queued event) {
+	for {
+		err := h.sendEvent(queued)
+		if err == nil {
+			return
+		}
+		slog.Warn("publish event", "tenantId", queued.TenantID, "error", err)
+		select {
+		case <-h.closed:
+			return
+		case <-time.After(publishRetryDelay):
 		}
 	}
 }
