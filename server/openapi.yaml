@@ -6612,6 +6612,7 @@ components:
             - outage
             - refusals
             - error
+            - restore
           readOnly: true
         launchedAt:
           type: string

@@ -40,7 +40,8 @@ x-entities:
         type: string
         enum: [none, scheduled, sending, paused, finished]
         readOnly: true
-      pauseReason: { type: string, enum: ['', user, outage, refusals, error], readOnly: true }
+      pauseReason:
+        { type: string, enum: ['', user, outage, refusals, error, restore], readOnly: true }
       launchedAt: { <<: *optionalInstant, readOnly: true, description: When members were frozen. }
       sendAt: { <<: *optionalInstant, readOnly: true, description: When sending starts. }
       senderId: { <<: *optionalId, readOnly: true, description: The user who launched it. }

@@ -71,14 +71,18 @@ func (a *App) onClose(closer func() error) {
 	a.closers = append(a.closers, closer)
 }
 
-func (a *App) start(ctx context.Context) error {
+// wire connects and registers every feature, and starts no job.
+func (a *App) wire(ctx context.Context) (*handlers, error) {
 	if err := a.connect(ctx); err != nil {
-		return err
+		return nil, err
 	}
 	a.Store = record.NewStore(a.DB, a.Hub.Publish)
 	a.Jobs = job.NewRunner(job.Dependencies{Config: a.Config, DB: a.DB, Store: a.Store, Redis: a.Redis, Files: a.Files})
+	return a.wireFeatures()
+}
 
-	allHandlers, err := a.wireFeatures()
+func (a *App) start(ctx context.Context) error {
+	allHandlers, err := a.wire(ctx)
 	if err != nil {
 		return err
 	}

@@ -29,6 +29,7 @@ var pauseMessages = map[PauseReason]string{
 	PausedByOutage:   "The mail server can't be reached. Sending continues by itself when it is back.",
 	PausedByRefusals: "The mail server refused several e-mails in a row. Ask your administrator, then resume.",
 	PausedByError:    "Something went wrong on the server. Resume to try again.",
+	PausedByRestore:  "The server was restored from a backup. Some waiting members may already have this e-mail, and would get it again.",
 }
 
 type batchPayload struct {

@@ -35,6 +35,7 @@ const (
 	PausedByOutage   PauseReason = "outage"
 	PausedByRefusals PauseReason = "refusals"
 	PausedByError    PauseReason = "error"
+	PausedByRestore  PauseReason = "restore"
 )
 
 // Campaign is a group of contacts that are approached together, with at most one e-mailing.

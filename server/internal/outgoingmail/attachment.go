@@ -63,27 +63,38 @@ func (s *Service) UploadMailAttachment(ctx context.Context, request api.UploadMa
 	}, nil
 }
 
-// loadFile returns the caller's upload or the document that attachment names, or a 422.
-func loadFile(scope *record.Scope, attachment api.OutgoingMailAttachment) (storedFile, error) {
+// findFile returns the caller's upload or the document that attachment names, or nil. A deleted
+// document counts once mail has been sent with it.
+func findFile(scope *record.Scope, mail *OutgoingMail, attachment api.OutgoingMailAttachment) (*storedFile, error) {
 	query := scope.Table("mail_uploads").Where("user_id = ?", scope.Principal.UserID)
 	if !attachment.IsUpload {
-		query = record.Query[document.Document](scope).Select("id, file_name AS name, mime_type, size_bytes, storage_path")
+		query = record.QueryWithDeleted[document.Document](scope).Select("id, file_name AS name, mime_type, size_bytes, storage_path").
+			Where("storage_path <> '' AND (deleted_at IS NULL OR ?)", mail.Status == StatusSent)
 	}
 	var files []storedFile
 	if err := query.Where("id = ?", attachment.ID).Scan(&files).Error; err != nil {
-		return storedFile{}, fmt.Errorf("load attachment %s: %w", attachment.ID, err)
+		return nil, fmt.Errorf("load attachment %s: %w", attachment.ID, err)
 	}
 	if len(files) == 0 {
-		return storedFile{}, apperror.InvalidField("attachments", "An attachment is no longer available. Remove it or attach it again.")
+		return nil, nil
 	}
-	return files[0], nil
+	return &files[0], nil
+}
+
+// loadFile is findFile that returns a 422 for a missing file.
+func loadFile(scope *record.Scope, mail *OutgoingMail, attachment api.OutgoingMailAttachment) (*storedFile, error) {
+	file, err := findFile(scope, mail, attachment)
+	if err == nil && file == nil {
+		return nil, apperror.InvalidField("attachments", "An attachment is no longer available. Remove it or attach it again.")
+	}
+	return file, err
 }
 
 func checkAttachments(tx *record.Tx, mail *OutgoingMail) error {
 	var totalBytes int64
 	for index := range mail.Attachments {
 		attachment := &mail.Attachments[index]
-		file, err := loadFile(tx.GetScope(), *attachment)
+		file, err := loadFile(tx.GetScope(), mail, *attachment)
 		if err != nil {
 			return err
 		}

@@ -83,7 +83,7 @@ func (composed *composedMail) addRecipients(scope *record.Scope, mail *OutgoingM
 
 func (s *Service) addAttachments(ctx context.Context, composed *composedMail, mail *OutgoingMail) error {
 	for _, attachment := range mail.Attachments {
-		file, err := loadFile(s.Store.Read(ctx), attachment)
+		file, err := loadFile(s.Store.Read(ctx), mail, attachment)
 		if err != nil {
 			return err
 		}

@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 
+	"entente/server/internal/api"
+	"entente/server/internal/apperror"
 	"entente/server/internal/correspondence"
 	"entente/server/internal/database"
 	"entente/server/internal/job"
@@ -23,8 +25,8 @@ const NotificationFailed = "mail_failed"
 
 const (
 	sendJobKind = "send-mail"
-	// maxAttempts covers the steps before and after SMTP; the SMTP step itself runs once.
-	maxAttempts           = 5
+	// maxAttempts spans about 40 minutes of an SMTP outage. A message is handed over at most once.
+	maxAttempts           = 8
 	deliveryUnknownReason = "Delivery unknown: the connection broke while sending. Check with the recipient before you send it again."
 )
 
@@ -55,12 +57,17 @@ func (s *Service) runSend(ctx context.Context, run *job.Run, mailID uuid.UUID) e
 	if mail.Status == StatusSending {
 		return s.Store.Write(ctx, func(tx *record.Tx) error { return markFailed(tx, mailID, deliveryUnknownReason) })
 	}
+	if mail.Status == StatusSent {
+		if err := removePurgedReferences(s.Store.Read(ctx), mail); err != nil {
+			return err
+		}
+	}
 	composed, err := s.compose(ctx, mail)
 	if err != nil {
 		return err
 	}
 	if mail.Status == StatusQueued {
-		if isSent, err := s.transmit(ctx, mailID, composed.transmitted); err != nil || !isSent {
+		if isSent, err := s.transmit(ctx, run, mailID, composed.transmitted); err != nil || !isSent {
 			return err
 		}
 	}
@@ -78,8 +85,34 @@ func (s *Service) runSend(ctx context.Context, run *job.Run, mailID uuid.UUID) e
 	return cmp.Or(s.clearContent(ctx, mail), appendErr)
 }
 
-// transmit hands message to SMTP if it wins the change from queued to sending.
-func (s *Service) transmit(ctx context.Context, mailID uuid.UUID, message mailer.Message) (isSent bool, err error) {
+// removePurgedReferences lets a sent mail be archived without the attachments and the quoted mail
+// that no longer exist.
+func removePurgedReferences(scope *record.Scope, mail *OutgoingMail) error {
+	var attachments database.List[api.OutgoingMailAttachment]
+	for _, attachment := range mail.Attachments {
+		file, err := findFile(scope, mail, attachment)
+		if err != nil {
+			return err
+		}
+		if file != nil {
+			attachments = append(attachments, attachment)
+		}
+	}
+	mail.Attachments = attachments
+	if mail.ParentID == nil {
+		return nil
+	}
+	_, err := record.GetWithDeleted[correspondence.Correspondence](scope, *mail.ParentID)
+	if apperror.IsNotFound(err) {
+		mail.ParentID = nil
+		return nil
+	}
+	return err
+}
+
+// transmit hands message to SMTP if it wins the change from queued to sending. While no SMTP session
+// can be established, it queues the mail again and returns the error, so that the job is retried.
+func (s *Service) transmit(ctx context.Context, run *job.Run, mailID uuid.UUID, message mailer.Message) (isSent bool, err error) {
 	var isClaimed bool
 	err = s.Store.Write(ctx, func(tx *record.Tx) error {
 		if isClaimed, err = record.Exists[OutgoingMail](tx, "id = ? AND status = ?", mailID, StatusQueued); !isClaimed {
@@ -93,6 +126,10 @@ func (s *Service) transmit(ctx context.Context, mailID uuid.UUID, message mailer
 	// From here on a shutdown must not lose the outcome.
 	ctx = context.WithoutCancel(ctx)
 	sendErr := s.Mailer.Send(ctx, message)
+	if failure, hasFailed := errors.AsType[*mailer.SendError](sendErr); hasFailed && failure.IsServerFailure && !run.IsLastAttempt() {
+		requeueErr := s.Store.Write(ctx, func(tx *record.Tx) error { return setStatus(tx, mailID, StatusQueued, "") })
+		return false, errors.Join(sendErr, requeueErr)
+	}
 	return sendErr == nil, s.Store.Write(ctx, func(tx *record.Tx) error {
 		if sendErr == nil {
 			return setStatus(tx, mailID, StatusSent, "")

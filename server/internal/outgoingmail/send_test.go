@@ -183,6 +183,44 @@ func TestMailAcceptedBeforeACrashIsArchivedWithoutSending(t *testing.T) {
 	assert.Equal(t, []string{mailID}, testutil.PluckStrings(f.ListRecords("correspondence"), "id"))
 }
 
+// createUnarchivedMail returns a mail with a document attached, which the job has not archived.
+func (f *fixture) createUnarchivedMail() (mailID, documentID string) {
+	f.tenant.Server.Mail.RefuseRecipient(f.finnEmail, 550)
+	link := map[string]string{"linkedType": "contact", "linkedId": f.finn.GetID()}
+	documentID = f.Upload("/documents", link, "plan.pdf", []byte("%PDF")).GetObject().GetID()
+	return f.sendMail(object{"attachments": []object{{"id": documentID, "isUpload": false}}}).GetID(), documentID
+}
+
+func TestSentMailIsArchivedAfterItsDocumentWasDeleted(t *testing.T) {
+	f := createFixture(t)
+	mailID, documentID := f.createUnarchivedMail()
+	f.DeleteRecord("documents", documentID)
+
+	f.repeatJob(mailID, "sent")
+
+	assert.Equal(t, []string{"plan.pdf"}, testutil.PluckStrings(f.GetRecord("correspondence", mailID).GetObjects("attachments"), "name"))
+}
+
+func TestSentMailIsArchivedWithoutAPurgedDocument(t *testing.T) {
+	f := createFixture(t)
+	mailID, documentID := f.createUnarchivedMail()
+	require.NoError(t, f.tenant.Server.DB.Exec("DELETE FROM documents WHERE id = ?", documentID).Error)
+
+	f.repeatJob(mailID, "sent")
+
+	assert.Empty(t, f.GetRecord("correspondence", mailID).GetObjects("attachments"))
+}
+
+func TestQueuedMailIsNotSentWithADeletedDocument(t *testing.T) {
+	f := createFixture(t)
+	mailID, documentID := f.createUnarchivedMail()
+	f.DeleteRecord("documents", documentID)
+
+	f.repeatJob(mailID, "queued")
+
+	assert.Contains(t, f.GetRecord("outgoing-mails", mailID)["failureReason"], "no longer available")
+}
+
 func TestReplyKeepsThreadHeadersAndQuotes(t *testing.T) {
 	f := createFixture(t)
 	parent := f.archiveMailFromFinn()

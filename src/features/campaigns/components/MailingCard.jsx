@@ -10,6 +10,8 @@ const PAUSE_MESSAGES = {
   outage: 'The mail server can’t be reached. Sending continues by itself when it is back.',
   refusals: 'The mail server refused several e-mails in a row. Ask your administrator.',
   error: 'Something went wrong on the server. Resume to try again.',
+  restore:
+    'The server was restored from a backup. Some waiting members may already have this e-mail, and would get it again.',
 };
 
 function describeMailing({ mailingStatus, pauseReason, sendAt }) {
