@@ -3,6 +3,7 @@ package testutil
 import (
 	"cmp"
 	"context"
+	"crypto/rand"
 	"crypto/sha256"
 	"errors"
 	"fmt"
@@ -10,8 +11,10 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"testing"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
 
 	"entente/server/internal/database"
 	"entente/server/migrations"
@@ -23,13 +26,9 @@ const templateLockID = 7_461_001
 // createDatabase replaces the database <base>_test_<packageName> with a copy of a migrated template,
 // and returns its URL. Each package has its own, so that its workers run only its own jobs.
 func createDatabase(ctx context.Context, packageName string) (databaseURL string, err error) {
-	baseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/entente"))
+	connection, baseURL, err := connectToMaintenanceDatabase(ctx)
 	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	connection, err := pgx.Connect(ctx, replaceDatabaseName(baseURL, "postgres"))
-	if err != nil {
-		return "", fmt.Errorf("the tests need PostgreSQL; start it or set DATABASE_URL: %w", err)
+		return "", err
 	}
 	defer func() { err = errors.Join(err, connection.Close(ctx)) }()
 
@@ -44,6 +43,35 @@ func createDatabase(ctx context.Context, packageName string) (databaseURL string
 	}
 	_, err = connection.Exec(ctx, "CREATE DATABASE "+quote(databaseName)+" TEMPLATE "+quote(templateName))
 	return replaceDatabaseName(baseURL, databaseName), err
+}
+
+// CreateDatabase returns the URL of a migrated database that is dropped when the test ends.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	databaseURL, err := createDatabase(t.Context(), strings.ToLower(rand.Text()[:12]))
+	require.NoError(t, err)
+	t.Cleanup(func() {
+		ctx := context.WithoutCancel(t.Context())
+		connection, _, err := connectToMaintenanceDatabase(ctx)
+		require.NoError(t, err)
+		settings, err := pgx.ParseConfig(databaseURL)
+		require.NoError(t, err)
+		_, err = connection.Exec(ctx, "DROP DATABASE "+quote(settings.Database)+" WITH (FORCE)")
+		require.NoError(t, errors.Join(err, connection.Close(ctx)))
+	})
+	return databaseURL
+}
+
+func connectToMaintenanceDatabase(ctx context.Context) (connection *pgx.Conn, baseURL *url.URL, err error) {
+	baseURL, err = url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/entente"))
+	if err != nil {
+		return nil, nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connection, err = pgx.Connect(ctx, replaceDatabaseName(baseURL, "postgres"))
+	if err != nil {
+		return nil, nil, fmt.Errorf("the tests need PostgreSQL; start it or set DATABASE_URL: %w", err)
+	}
+	return connection, baseURL, nil
 }
 
 // ensureTemplate returns the template of the current migrations, and drops those of other versions.

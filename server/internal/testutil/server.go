@@ -39,6 +39,23 @@ type Server struct {
 
 var startServerOnce = sync.OnceValues(startServer)
 
+var loadRouterOnce = sync.OnceValues(func() (routers.Router, error) {
+	document, err := httpserver.LoadDocument()
+	if err != nil {
+		return nil, err
+	}
+	router, err := legacy.NewRouter(document)
+	if err != nil {
+		return nil, fmt.Errorf("validate openapi.yaml: %w", err)
+	}
+	return router, nil
+})
+
+// GetRedisURL returns the address of the Redis server that the tests share.
+func GetRedisURL() string {
+	return cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379")
+}
+
 // GetServer returns the package's server, and starts it on first use.
 func GetServer(t testing.TB) *Server {
 	t.Helper()
@@ -74,7 +91,7 @@ func startServer() (*Server, error) {
 	settings, err := config.Load(map[string]string{
 		"DATABASE_URL":             databaseURL,
 		"DATABASE_MAX_CONNECTIONS": "8",
-		"REDIS_URL":                cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379"),
+		"REDIS_URL":                GetRedisURL(),
 		"REDIS_NAMESPACE":          "entente-test-" + rand.Text(),
 		"SECRET_KEY":               rand.Text() + rand.Text(),
 		"PUBLIC_URL":               serverURL,
@@ -93,13 +110,9 @@ func startServer() (*Server, error) {
 	if err != nil {
 		return nil, fmt.Errorf("the tests need PostgreSQL at DATABASE_URL and Redis at REDIS_URL: %w", err)
 	}
-	document, err := httpserver.LoadDocument()
+	router, err := loadRouterOnce()
 	if err != nil {
 		return nil, err
-	}
-	router, err := legacy.NewRouter(document)
-	if err != nil {
-		return nil, fmt.Errorf("validate openapi.yaml: %w", err)
 	}
 	httpServer.Config.Handler = application.Handler
 	httpServer.Start()
