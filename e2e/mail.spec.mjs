@@ -40,7 +40,7 @@ test('a mail from a template and its reply over IMAP form one thread on the cont
   const finn = await createFinn(api, workspace);
   await api.put('/mailboxes/archive', imap.getAccount(archiveMailbox));
   await api.createRecord('templates', {
-    name: 'Introduction',
+    name: 'Greeting',
     subject: 'Hello {{firstName}}',
     body: '<p>Dear {{fullName}},</p>',
   });
@@ -48,7 +48,7 @@ test('a mail from a template and its reply over IMAP form one thread on the cont
   await openApp(page, `contacts/${finn.id}`);
   await getButton(page, 'E-mail').click();
   await getButton(page, 'Use a template').click();
-  await getButton(page, /^Introduction/).click();
+  await getButton(page, /^Greeting/).click();
   await expect(getField(page, 'Subject')).toHaveValue('Hello Finn');
   await getButton(page, 'Send').click();
   const sentMessage = await mailSink.waitForMessage({ to: finn.email });

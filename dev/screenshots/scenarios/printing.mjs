@@ -46,7 +46,7 @@ test.describe('an empty workspace', () => {
     await capture('labels-empty');
 
     await page.getByRole('tab', { name: 'Letters' }).click();
-    await expect(page.getByText('No letter templates yet')).toBeVisible();
+    await expect(page.getByText('Thank-you letter')).toBeVisible();
     await capture('letters-empty');
   });
 });

@@ -6,53 +6,6 @@ export const SIGNATURE = toHtml(
   'Kompas Sensing · +31 6 5550 0110',
 );
 
-export const TEMPLATES = [
-  {
-    kind: 'email',
-    name: 'Introduction',
-    subject: 'Sensor monitoring for {{organization|your company}}',
-    body: toHtml(
-      'Dear {{firstName|Sir or Madam}},',
-      '',
-      'We help companies like {{organization|yours}} spot failing equipment weeks before it stops.',
-      '',
-      'Could I show you how in a call of <b>twenty minutes</b> next week?',
-    ),
-  },
-  {
-    kind: 'email',
-    name: 'After a meeting',
-    subject: 'Thank you for your time',
-    body:
-      toHtml(
-        'Dear {{firstName|colleague}},',
-        '',
-        'Thank you for today. We agreed on these next steps:',
-      ) + '<ul><li>I send a proposal this week</li><li>You check the installation dates</li></ul>',
-  },
-  {
-    kind: 'email',
-    name: 'Proposal reminder',
-    subject: 'Our proposal for {{saleTitle|your project}}',
-    body: toHtml(
-      'Dear {{firstName|colleague}},',
-      '',
-      'Have you had a chance to read our proposal? I am glad to go through it with you.',
-    ),
-  },
-  {
-    kind: 'letter',
-    name: 'Change of address',
-    subject: 'We are moving',
-    body: 'Dear {{fullName|Sir or Madam}},\n\nFrom next month you will find {{workspace}} at:\n\n{{workspaceAddress}}\n\nKind regards,\n\n{{senderName}}',
-  },
-  {
-    kind: 'label',
-    name: 'Address label',
-    body: '{{organization}}\n{{fullName}}\n{{addressBlock}}',
-  },
-];
-
 /** Each message is [direction, days ago, time, text]. `user` is a key of USERS. */
 export const THREADS = [
   {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildMessage, createImapClient } from '../../client/createImapClient.mjs';
-import { FORMATTED_MAIL, SIGNATURE, TEMPLATES, THREADS } from '../data/mail.mjs';
+import { FORMATTED_MAIL, SIGNATURE, THREADS } from '../data/mail.mjs';
 import { getInstant } from '../dates.mjs';
 
 const ARCHIVE_MAILBOX = 'archive@kompas.example';
@@ -129,13 +129,9 @@ function registerLetter({ clients: { sanne }, findContact }) {
 }
 
 export async function seed(context) {
-  const { admin, marketing, sanne } = context.clients;
+  const { admin, sanne } = context.clients;
   const imap = createImapClient(context.settings);
 
-  context.templates = [];
-  for (const template of TEMPLATES) {
-    context.templates.push(await marketing.createRecord('templates', template));
-  }
   await sanne.createRecord('mail-signatures', { body: SIGNATURE });
   for (const thread of THREADS) {
     await archiveThread(context, thread);

@@ -9,8 +9,12 @@ import (
 
 	"entente/server/internal/config"
 	"entente/server/internal/database"
+	"entente/server/internal/label"
+	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/sale"
+	"entente/server/internal/starter"
+	"entente/server/internal/template"
 	"entente/server/internal/tenant"
 	"entente/server/internal/user"
 )
@@ -48,12 +52,15 @@ func runCreateTenant(ctx context.Context, arguments []string) error {
 		user.Register(store)
 		tenant.Register(store)
 		sale.Register(store)
+		label.Register(store)
+		template.Register(store)
 		admin, err := tenant.Create(ctx, store, input)
 		if err != nil {
 			return err
 		}
 		fmt.Printf("Created tenant %s with administrator %s\n", admin.TenantID, admin.Email)
-		return nil
+		author := principal.Principal{TenantID: admin.TenantID, UserID: admin.ID, Role: admin.Role}
+		return starter.CreateRecords(principal.NewContext(ctx, author), store)
 	})
 }
 
