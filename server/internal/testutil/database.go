@@ -56,8 +56,7 @@ func CreateDatabase(t testing.TB) string {
 		require.NoError(t, err)
 		settings, err := pgx.ParseConfig(databaseURL)
 		require.NoError(t, err)
-		_, err = connection.Exec(ctx, "DROP DATABASE "+quote(settings.Database)+" WITH (FORCE)")
-		require.NoError(t, errors.Join(err, connection.Close(ctx)))
+		require.NoError(t, errors.Join(dropDatabase(ctx, connection, settings.Database), connection.Close(ctx)))
 	})
 	return databaseURL
 }
