@@ -12,9 +12,10 @@ function readText(...segments) {
   return readFileSync(path.resolve(rootDirectory, ...segments), 'utf8');
 }
 
-/** Joins hard-wrapped lines, so that a paragraph fits any screen width. */
+/** Joins hard-wrapped lines and drops ruled ones, so that a paragraph fits any screen width. */
 function unwrapParagraphs(text) {
   return text
+    .replace(/^[-=]{10,}\r?$/gm, '')
     .trim()
     .split(/\r?\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

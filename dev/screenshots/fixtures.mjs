@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { test as e2eTest } from '../../e2e/support/fixtures.mjs';
+import { expect, test as e2eTest } from '../../e2e/support/fixtures.mjs';
 import { createUserClient, signIn } from '../client/accounts.mjs';
 import { EMPTY_WORKSPACE, USERS } from '../seed/logins.mjs';
 import { COLOR_SCHEMES, getCaptureOptions } from './options.mjs';
@@ -9,6 +9,7 @@ export { expect, goOffline, goOnline } from '../../e2e/support/fixtures.mjs';
 const LOGINS = { ...USERS, sales: USERS.sanne, empty: EMPTY_WORKSPACE.admin };
 // Animations run in JavaScript, where Playwright cannot observe them. The longest takes 320 ms.
 const ANIMATION_TIMEOUT_MS = 500;
+const FIRST_PULL_TIMEOUT_MS = 120_000;
 // Icons keep their size, as on a phone.
 const LARGE_TEXT_STYLE = `
   body { text-size-adjust: 130%; }
@@ -23,6 +24,15 @@ function simulatePhone(styleText) {
     styleSheet.replaceSync(styleText);
     document.adoptedStyleSheets.push(styleSheet);
   }
+}
+
+/** Starts the app and waits until the first pull has brought in the whole workspace. */
+export async function startApp(page) {
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await expect(page.getByText('Getting your workspace')).toBeHidden({
+    timeout: FIRST_PULL_TIMEOUT_MS,
+  });
 }
 
 /** The end-to-end fixtures, on the seeded workspace. Roles add 'daan' and 'empty'. */

@@ -1,9 +1,9 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 test.use({ role: 'empty' });
 
 test('getting started and about', async ({ page, capture }) => {
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByText('Get started')).toBeVisible();
   await capture('getting-started');
   await page.getByRole('tab', { name: 'More' }).click();

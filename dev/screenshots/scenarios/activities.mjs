@@ -1,12 +1,11 @@
 import { getOpenedUrl, openLink } from '../../../e2e/support/device.js';
 import { getInstant } from '../../seed/dates.mjs';
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 async function openHome(page) {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByText(/^Last contact/).first()).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
 }
 
 test('detail, brief and editor', async ({ page, capture }) => {

@@ -1,10 +1,10 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const goBack = (page) => getButton(page, 'Back').click();
 
 async function openAdmin(page) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Admin/).click();
   await expect(page.getByText('Company details and logo')).toBeVisible();

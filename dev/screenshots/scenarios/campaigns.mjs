@@ -1,9 +1,9 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openCampaigns(page) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await press(page, /^Campaigns/);
 }

@@ -1,12 +1,11 @@
 import { openLink, pickDate } from '../../../e2e/support/device.js';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const LONG_LAST_NAME = 'van Heemskerck-Düsterwald tot Oldenbarneveld';
 
 async function openRecord(page, api, entity, searchText) {
   const { items } = await api.get(`/${entity}?search=${encodeURIComponent(searchText)}`);
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'Relations' })).toBeVisible();
+  await startApp(page);
   await openLink(page, `entente://${entity}/${items[0].id}`);
   await expect(page.getByRole('tab', { name: 'Info' })).toBeVisible();
 }
@@ -48,7 +47,7 @@ test('employment editor', async ({ page, api, capture }) => {
 
 test('contact editor', async ({ page, api, capture }) => {
   const { items } = await api.get('/contacts?search=Mira%20Okafor');
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'Relations' }).click();
   await page.getByRole('button', { name: 'Add contact' }).click();
   await capture('contact-editor');

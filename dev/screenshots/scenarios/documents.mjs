@@ -1,5 +1,5 @@
 import { openLink, pickFile } from '../../../e2e/support/device.js';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const FILE = {
   name: 'Service_level_agreement.pdf',
@@ -10,7 +10,7 @@ const FILE = {
 const getButton = (page, name) => page.getByRole('button', { name });
 
 async function openDocuments(page) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Documents/).click();
 }
@@ -32,8 +32,7 @@ test('list and detail', async ({ page, capture }) => {
 
 test('tab and upload', async ({ page, api, capture }) => {
   const { items } = await api.get('/organizations?search=Halden%20Marine');
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await startApp(page);
   await openLink(page, `entente://organizations/${items[0].id}`);
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(page.getByText('Fleet pricing')).toBeVisible();

@@ -1,12 +1,12 @@
 import { openLink } from '../../../e2e/support/device.js';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 test.use({ role: 'admin' });
 
 test('favours and external links', async ({ page, api, capture }) => {
   const press = (name) => page.getByRole('button', { name }).click();
   const [contact] = (await api.get('/contacts?search=Mira Okafor')).items;
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await press(/^Favours/);
   await expect(page.getByText(/^Balance/)).toBeVisible();

@@ -1,11 +1,10 @@
 import { getInstant } from '../../seed/dates.mjs';
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 test('Home and its lists', async ({ page, capture }) => {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByText(/^Last contact/).first()).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
   await capture('home');
 
   await page.getByRole('tab', { name: 'Everyone' }).click();
@@ -31,9 +30,8 @@ test('a due reminder without permission to notify', async ({ page, api, capture 
     ({ ownerId, reminderMin }) => ownerId === api.user.id && reminderMin !== null,
   );
   await page.clock.setSystemTime(Date.parse(activity.startAt) - 5 * 60_000);
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByRole('heading', { name: 'Reminders' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
   await capture('due-reminder');
 });
 
@@ -49,7 +47,7 @@ test.describe('in an empty workspace', () => {
   test.use({ role: 'empty' });
 
   test('Home', async ({ page, capture }) => {
-    await page.goto('/');
+    await startApp(page);
     await expect(page.getByText('Get started')).toBeVisible();
     await capture('empty');
   });

@@ -2,7 +2,7 @@ import { createLinkedRecords } from '../../../e2e/support/createLinkedRecords.mj
 import { createTestWorkspace } from '../../../e2e/support/createTestWorkspace.mjs';
 import { openLink } from '../../../e2e/support/device.js';
 import { getInstant } from '../../seed/dates.mjs';
-import { expect, test as seededTest } from '../fixtures.mjs';
+import { expect, startApp, test as seededTest } from '../fixtures.mjs';
 
 const NAMES = {
   firstName: 'Maximiliane-Theodora',
@@ -23,9 +23,8 @@ const press = (page, name) => page.getByRole('button', { name }).last().click();
 async function openApp(page, api) {
   const records = await createLinkedRecords(api, NAMES);
   await page.clock.setSystemTime(getInstant(0, '09:20'));
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByText(NAMES.title).first()).toBeAttached();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
   return records;
 }
 

@@ -1,13 +1,12 @@
 import { openLink, shareFileToApp } from '../../../e2e/support/device.js';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).last();
 const goBack = (page) => getButton(page, 'Back').click();
 
 async function openMail(page) {
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await startApp(page);
   await openLink(page, 'entente://mail');
   await expect(page.getByText(/^Pilot results$|^No mail yet$/)).toBeVisible({ timeout: 60_000 });
 }

@@ -1,5 +1,5 @@
 import { openLink } from '../../../e2e/support/device.js';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 const getTab = (page, name) => page.getByRole('tab', { name });
@@ -17,9 +17,7 @@ test.use({
 });
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await expect(getTab(page, 'More')).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden({ timeout: 90_000 });
+  await startApp(page);
 });
 
 test('graph', async ({ page, api, capture }) => {

@@ -1,7 +1,7 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 test('inbox', async ({ page, capture }) => {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('button', { name: /^Notifications, \d+ unread/ }).click();
   await expect(page.getByRole('button', { name: 'Mark all read' })).toBeVisible();
   await capture('inbox');
@@ -11,7 +11,7 @@ test.describe('empty workspace', () => {
   test.use({ role: 'empty' });
 
   test('empty', async ({ page, capture }) => {
-    await page.goto('/');
+    await startApp(page);
     await page.getByRole('button', { name: 'Notifications' }).click();
     await expect(page.getByText('No notifications yet')).toBeVisible();
     await capture('empty');

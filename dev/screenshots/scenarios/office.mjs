@@ -1,5 +1,5 @@
 import { openLink, pickFile, shareFileToApp } from '../../../e2e/support/device.js';
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 const CONTACTS = `Voornaam;Achternaam;E-mailadres;Bedrijf;Functie;Plaats;Land;Stand
 Zoë;van der Meer;zoe@voorbeeld.example;Voorbeeld & Zn.;Directeur;Amsterdam;Nederland;B12
@@ -33,9 +33,7 @@ const createFile = (name, text, encoding) => ({
 });
 
 async function openApp(page, link) {
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
+  await startApp(page);
   await openLink(page, link);
 }
 

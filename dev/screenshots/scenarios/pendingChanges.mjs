@@ -1,5 +1,5 @@
 import { openLink } from '../../../e2e/support/device.js';
-import { expect, goOffline, goOnline, test } from '../fixtures.mjs';
+import { expect, goOffline, goOnline, startApp, test } from '../fixtures.mjs';
 
 const PAST_START = '2020-01-14T10:00:00Z';
 
@@ -17,8 +17,7 @@ test('pending changes', async ({ page, api, workspace, capture }) => {
     api.createRecord('activities', { type: 'meeting', subject, startAt: PAST_START, done: true });
   const changedMeeting = await createMeeting('Budget review');
   const deletedMeeting = await createMeeting('Site visit');
-  await page.goto('/');
-  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  await startApp(page);
   await openLink(page, `entente://activities/${deletedMeeting.id}`);
   await expect(page.getByRole('heading', { name: 'Site visit' })).toBeVisible();
   await openLink(page, 'entente://pending-changes');

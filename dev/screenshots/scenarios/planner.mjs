@@ -1,11 +1,10 @@
 import { getInstant } from '../../seed/dates.mjs';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 async function openPlanner(page) {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByRole('button', { name: /\d Overdue/ })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
   await page.getByRole('tab', { name: 'Planner' }).click();
 }
 

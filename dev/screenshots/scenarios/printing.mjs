@@ -1,11 +1,9 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
 async function openPrinting(page) {
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Labels and letters/).click();
 }

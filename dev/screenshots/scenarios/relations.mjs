@@ -1,7 +1,7 @@
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 async function openRelations(page, listName) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'Relations' }).click();
   await page.getByRole('tab', { name: listName }).click();
 }
@@ -74,7 +74,7 @@ test.describe('in an empty workspace', () => {
 });
 
 test('global search', async ({ page, capture }) => {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await capture('search-start');
   await page.getByRole('searchbox').fill('halden');

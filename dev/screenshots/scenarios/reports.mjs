@@ -1,4 +1,4 @@
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const TITLES_BY_TAB = {
   Sales: 'Sales per month',
@@ -11,9 +11,7 @@ const TITLES_BY_TAB = {
 };
 
 test('reports', async ({ page, capture }) => {
-  await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden();
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Reports/ }).click();
   await expect(page.getByRole('heading', { name: 'Activities per user' })).toBeVisible();
@@ -32,7 +30,7 @@ test('reports', async ({ page, capture }) => {
 });
 
 test('chart of a query', async ({ page, capture }) => {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   for (const name of [/^Queries/, /^Newsletter readers/, 'Use for…', /chart/i]) {
     await page.getByRole('button', { name }).click();

@@ -1,10 +1,10 @@
 import { openLink } from '../../../e2e/support/device.js';
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 
 async function openSales(page, view) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'Sales' }).click();
   await page.getByRole('tab', { name: view }).click();
 }
@@ -143,7 +143,7 @@ test('proposal', async ({ page, api, capture }) => {
 });
 
 test('elsewhere in the app', async ({ page, api, capture }) => {
-  await page.goto('/');
+  await startApp(page);
   await page.getByText('Proposals to follow up').scrollIntoViewIfNeeded();
   await capture('home');
   const { items } = await api.get('/organizations?search=Halden Marine');

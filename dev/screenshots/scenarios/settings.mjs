@@ -1,4 +1,4 @@
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
@@ -17,7 +17,7 @@ test('more and settings', async ({ page, capture, signInDevice }) => {
     const namedItems = ['iPhone', 'Pixel 9'].map((name, index) => ({ ...items[index], name }));
     await route.fulfill({ response, json: { items: namedItems } });
   });
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(page.getByText('Kompas Sensing')).toBeVisible();
   await capture('more');

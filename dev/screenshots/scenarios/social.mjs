@@ -1,11 +1,11 @@
 import { openLink, pickFile, shareTextToApp } from '../../../e2e/support/device.js';
 import { buildConnectionsCsv, SAMPLE_CONNECTIONS } from '../../seed/data/linkedIn.mjs';
-import { expect, test } from '../fixtures.mjs';
+import { expect, startApp, test } from '../fixtures.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 
 async function openSocial(page) {
-  await page.goto('/');
+  await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, /^Social/).click();
 }

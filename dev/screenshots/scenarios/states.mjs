@@ -1,5 +1,5 @@
 import { openLink } from '../../../e2e/support/device.js';
-import { expect, goOffline, test } from '../fixtures.mjs';
+import { expect, goOffline, startApp, test } from '../fixtures.mjs';
 
 const SYNC_REQUEST = /\/auth\/refresh|\/sync\/|updatedSince=/;
 
@@ -22,9 +22,8 @@ const ROWS_BY_SCREEN = {
 
 /** Lets the first pull finish, then hands every request except those of sync to `handleRoute`. */
 async function openApp(page, settings, handleRoute) {
-  await page.goto('/');
+  await startApp(page);
   await expect(page.getByText(/^Last contact/).first()).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden({ timeout: 90_000 });
   if (handleRoute) {
     await page.route(
       (url) => url.origin === settings.serverUrl && !SYNC_REQUEST.test(url.href),

@@ -65,7 +65,7 @@ export function FormDateField({ name, onValueChange, ...props }) {
   return <DateField value={value} error={error} onChange={setValue} {...props} />;
 }
 
-/** A start and an end date side by side, with their error across the full width. */
+/** A start and an end date side by side, without icons so that each fits one line in large text. */
 export function FormDateRangeField({
   startName = 'startDate',
   endName = 'endDate',
@@ -85,6 +85,7 @@ export function FormDateRangeField({
           label={startLabel}
           value={start.value}
           invalid={Boolean(start.error)}
+          icon={null}
           onChange={start.setValue}
           style={styles.half}
         />
@@ -94,9 +95,9 @@ export function FormDateRangeField({
           invalid={Boolean(end.error)}
           placeholder={endPlaceholder}
           clearable={isEndClearable}
-          {...(isEndClearable && end.value && { icon: null })}
+          icon={null}
           onChange={end.setValue}
-          style={styles.half}
+          style={isEndClearable ? styles.wide : styles.half}
         />
       </Inline>
     </Field>

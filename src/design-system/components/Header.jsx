@@ -45,7 +45,7 @@ export function Header({
       </View>
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="navigation" align="center" numberOfLines={1}>
+          <Text role="heading" variant="navigation" align="center" numberOfLines={subtitle ? 1 : 2}>
             {title}
           </Text>
         ) : null}

@@ -29,8 +29,8 @@ export function ListRow({
   muted = false,
   selected = false,
   titleColor = muted ? 'textTertiary' : 'textPrimary',
-  titleLines = 1,
-  subtitleLines = 1,
+  titleLines = 2,
+  subtitleLines = showChevron ? 2 : 1,
   onPress,
   style,
   ...pressableProps

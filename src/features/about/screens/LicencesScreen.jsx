@@ -16,7 +16,7 @@ export function LicencesScreen() {
 
   return (
     <Screen>
-      <Header title="Open-source licences" />
+      <Header title="Licences" />
       <ScreenScrollView>
         <RowGroup>
           {licences.map((entry) => (

@@ -40,7 +40,6 @@ function InvitationCodeForm({ navigation, code, server }) {
         name="code"
         label="Invitation code"
         type="code"
-        icon="ticket-outline"
         placeholder="XXXX-XXXX-XXXX-XXXX"
         enterKeyHint="go"
         isLast
