@@ -2401,6 +2401,40 @@ paths:
                 $ref: "#/components/schemas/Feed"
         default:
           $ref: "#/components/responses/Error"
+  /history:
+    get:
+      operationId: listHistory
+      summary: Lists the changes of a record, latest first.
+      description: The history of a contact or an organization includes that of its employments.
+      parameters:
+        - name: entity
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/HistoryEntity"
+        - name: recordId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Cursor"
+        - name: limit
+          in: query
+          description: The page size; 50 when omitted.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 200
+      responses:
+        "200":
+          description: A page of changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HistoryPage"
+        default:
+          $ref: "#/components/responses/Error"
   /imports:
     get:
       operationId: listImports
@@ -5268,6 +5302,46 @@ paths:
                     description: The fields that had neither a value nor a fallback.
                     items:
                       type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /trash:
+    get:
+      operationId: listTrash
+      summary: Lists the records that users deleted and that the caller may see, latest first.
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - name: limit
+          in: query
+          description: The page size; 50 when omitted.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 200
+        - name: search
+          in: query
+          allowEmptyValue: true
+          description: Every word must occur, ignoring case and accents.
+          schema:
+            type: string
+            maxLength: 200
+        - name: entity
+          in: query
+          description: Lists only this entity, such as `contacts`.
+          schema:
+            type: string
+            maxLength: 50
+        - name: recordId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: A page of the trash.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TrashPage"
         default:
           $ref: "#/components/responses/Error"
   /users:
@@ -8409,6 +8483,79 @@ components:
         nextCursor:
           type: string
           nullable: true
+    HistoryEntity:
+      type: string
+      x-go-type: string
+      enum:
+        - contacts
+        - organizations
+        - sales
+        - proposals
+        - activities
+        - campaigns
+        - documents
+        - correspondence
+    HistoryPage:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HistoryEntry"
+        nextCursor:
+          type: string
+          nullable: true
+    HistoryEntry:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      required:
+        - id
+        - entity
+        - action
+        - changedBy
+        - changedAt
+        - fields
+        - record
+      properties:
+        id:
+          type: string
+        entity:
+          type: string
+        action:
+          type: string
+          enum:
+            - create
+            - update
+            - delete
+            - restore
+            - merge
+        changedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a change that the server made by itself.
+        changedAt:
+          type: string
+          format: date-time
+        fields:
+          type: object
+          description: The `old` and `new` value of each changed field. A merge has the other name as the old
+            `mergedRecord`.
+          additionalProperties:
+            type: object
+            additionalProperties: true
+        record:
+          type: object
+          additionalProperties: true
+          description: The record with the values that its editable fields had after this change.
     ImportEntity:
       type: string
       enum:
@@ -12369,6 +12516,62 @@ components:
         - email
         - letter
         - label
+    TrashPage:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      required:
+        - items
+        - nextCursor
+        - entities
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TrashItem"
+        nextCursor:
+          type: string
+          nullable: true
+        entities:
+          type: array
+          description: On the first page, the entities that have a record in the trash, whatever the filter.
+          items:
+            type: string
+    TrashRecord:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      required:
+        - entity
+        - record
+        - canRestore
+      properties:
+        entity:
+          type: string
+        record:
+          type: object
+          additionalProperties: true
+          description: The record as it was deleted. Its `updatedBy` is the user who deleted it.
+        canRestore:
+          type: boolean
+          description: Whether the caller has the permission.
+    TrashItem:
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      allOf:
+        - $ref: "#/components/schemas/TrashRecord"
+        - type: object
+          required:
+            - prerequisites
+          properties:
+            prerequisites:
+              type: array
+              description: The records in the trash that must be restored first, in that order.
+              items:
+                $ref: "#/components/schemas/TrashRecord"
     User:
       type: object
       x-go-type: record.JSON

@@ -11,6 +11,7 @@ type handlers struct {
 	*campaignHandler
 	reportingHandlers
 	socialHandlers
+	trashHandlers
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
@@ -27,6 +28,7 @@ func (a *App) wireFeatures() (*handlers, error) {
 	all.reportingHandlers = a.wireReporting()
 	all.socialHandlers = a.wireSocial()
 	a.wireNetwork()
+	all.trashHandlers = a.wireTrash()
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}

@@ -74,6 +74,7 @@ func TestEditingADraftDeletesItsDocument(t *testing.T) {
 
 	assert.Nil(t, actual["documentId"])
 	assert.Empty(t, client.ListRecords("documents"))
+	assert.Empty(t, client.Get("/trash").GetObject()["items"])
 }
 
 func TestMailingADraftsDocumentMarksItSent(t *testing.T) {
