@@ -12,6 +12,7 @@ import { exportsFeature } from '../features/exports';
 import { externalLinksFeature } from '../features/externalLinks';
 import { favoursFeature } from '../features/favours';
 import { gettingStartedFeature } from '../features/gettingStarted';
+import { historyFeature } from '../features/history';
 import { homeFeature } from '../features/home';
 import { importsFeature } from '../features/imports';
 import { integrationsFeature } from '../features/integrations';
@@ -34,6 +35,7 @@ import { searchFeature } from '../features/search';
 import { settingsFeature } from '../features/settings';
 import { socialFeature } from '../features/social';
 import { templatesFeature } from '../features/templates';
+import { trashFeature } from '../features/trash';
 import { wordFeature } from '../features/word';
 
 /**
@@ -87,4 +89,6 @@ export const features = [
   calendarFeature,
   integrationsFeature,
   campaignsFeature,
+  trashFeature,
+  historyFeature,
 ];

@@ -1,6 +1,10 @@
 export { useAppearance } from './AppearanceProvider';
 export { DetailLayout } from './detail/DetailLayout';
 export { DetailList, DetailScrollView } from './detail/DetailScrollView';
+export { FieldList } from './fields/FieldList';
+export { FieldValue, RecordTitle } from './fields/FieldValue';
+export { isEmptyValue } from './fields/formatFieldValue';
+export { useAuthorName } from './fields/useAuthorName';
 export { FileButtons } from './files/FileButtons';
 export { JobProgress } from './files/JobProgress';
 export { UploadFallback } from './files/UploadFallback';

@@ -4,7 +4,7 @@ import {
   OrganizationDocumentsTab,
   SaleDocumentsTab,
 } from './components/DocumentsTab';
-import { LINKED_TYPES } from './linkedTypes';
+import { LinkedName } from './components/LinkedName';
 import { DocumentDetailScreen } from './screens/DocumentDetailScreen';
 import { DocumentEditorScreen } from './screens/DocumentEditorScreen';
 import { DocumentsScreen } from './screens/DocumentsScreen';
@@ -25,7 +25,7 @@ const documentsEntity = {
   fields: {
     title: { label: 'Title' },
     category: { label: 'Category' },
-    linkedType: { label: 'Belongs to', format: (type) => LINKED_TYPES[type]?.label ?? 'Mail' },
+    linkedId: { label: 'Belongs to', Component: LinkedName },
   },
 };
 

@@ -1,6 +1,7 @@
 import { BriefFavoursSection } from './components/BriefFavoursSection';
 import { ContactFavoursTab } from './components/ContactFavoursTab';
 import { FavoursRow } from './components/FavoursRow';
+import { FavourValue } from './components/FavourValue';
 import { OrganizationFavoursSection } from './components/OrganizationFavoursSection';
 import { DIRECTIONS } from './directions';
 import { FavourEditorScreen } from './screens/FavourEditorScreen';
@@ -18,7 +19,7 @@ const favoursEntity = {
     direction: { label: 'Direction', format: (direction) => DIRECTIONS[direction].label },
     description: { label: 'Favour' },
     date: { label: 'Date', type: 'date' },
-    value: { label: 'Value' },
+    value: { label: 'Value', Component: FavourValue },
   },
 };
 

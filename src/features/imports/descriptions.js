@@ -1,5 +1,5 @@
 import { getCountryName } from '../../utils/countries';
-import { formatDate, formatNumber } from '../../utils/format';
+import { capitalize, formatDate, formatNumber } from '../../utils/format';
 import { formatMoney } from '../../utils/moneyFormat';
 
 // A row's title shows the first four, the amount shows the currency, and ids mean nothing to users.
@@ -10,7 +10,7 @@ const FORMATTERS_BY_KIND = {
   date: formatDate,
   boolean: (value) => (value === 'true' ? 'Yes' : 'No'),
   percent: (value) => `${value}%`,
-  stage: (value) => value[0].toUpperCase() + value.slice(1),
+  stage: capitalize,
   amount: (value, values) => (values.currency ? formatMoney(value, values.currency) : value),
 };
 

@@ -1,4 +1,4 @@
-import { formatDate } from '../../utils/format';
+import { capitalize, formatDate } from '../../utils/format';
 import { describeConnection } from './kinds';
 
 /**
@@ -103,5 +103,5 @@ export function omitSubject(sentence, name) {
     return sentence;
   }
   const predicate = sentence.slice(name.length + 1);
-  return predicate[0].toUpperCase() + predicate.slice(1);
+  return capitalize(predicate);
 }

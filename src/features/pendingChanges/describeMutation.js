@@ -20,3 +20,17 @@ export function getEditorRoute(mutation, definition) {
     ? { name: definition.editorRoute, params: { id: mutation.recordId } }
     : null;
 }
+
+/**
+ * Returns the `{entity, id}` of the record whose deletion may have caused a rejection, or null: the
+ * edited record itself, or the one that a refused field refers to.
+ */
+export function findMissingRecord({ type, entity, recordId, fields, error }, definition) {
+  if (type === 'update' && error.code === 'not_found') {
+    return { entity, id: recordId };
+  }
+  const name = Object.keys(error.fieldErrors).find(
+    (candidate) => definition.fields[candidate]?.entity && typeof fields?.[candidate] === 'string',
+  );
+  return name ? { entity: definition.fields[name].entity, id: fields[name] } : null;
+}

@@ -3,6 +3,7 @@ import { formatCount, formatMonthYear } from '../../utils/format';
 import { calculateTotals } from '../../utils/money';
 import { formatDecimal, formatMoney } from '../../utils/moneyFormat';
 import { PARTICIPANT_ROLE_LABELS } from './rules/participantRoles';
+import { STATUS_BADGES } from './rules/proposals';
 import { isOpenStage, STAGE_DETAILS } from './rules/stages';
 
 const formatPercentField = (value) => `${formatDecimal(value)}%`;
@@ -38,6 +39,7 @@ const salesEntity = {
     probability: { label: 'Probability', format: formatPercentField },
     expectedClose: { label: 'Expected close', type: 'date' },
     followUpDate: { label: 'Follow-up', type: 'date' },
+    proposalSentAt: { label: 'Proposal sent', type: 'instant' },
     validUntil: { label: 'Valid until', type: 'date' },
     closedAt: { label: 'Closed', type: 'instant' },
     lostReason: { label: 'Lost because' },
@@ -86,6 +88,7 @@ const proposalsEntity = {
   },
   fields: {
     saleId: { label: 'Sale', entity: 'sales' },
+    status: { label: 'Status', format: (status) => STATUS_BADGES[status].label },
     lines: { label: 'Lines', format: summarizeLines },
     currency: { label: 'Currency' },
     introduction: { label: 'Introduction' },

@@ -6,3 +6,7 @@ export * from './numbers';
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

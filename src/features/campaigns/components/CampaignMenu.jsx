@@ -4,6 +4,7 @@ import { canDeleteRecord, showErrorToast, useDeleteRecord } from '../../../compo
 import { ActionSheet, showToast } from '../../../design-system';
 import { useCurrentUser, useRecordWriter } from '../../../sync';
 import { useExport } from '../../exports';
+import { useHistoryAction } from '../../history';
 import { useCanRunCampaigns } from '../hooks';
 import { isMailingRunning } from '../statuses';
 
@@ -14,6 +15,7 @@ export function CampaignMenu({ campaign, visible, onClose }) {
   const writer = useRecordWriter();
   const deleteWithUndo = useDeleteRecord('campaigns');
   const openExport = useExport();
+  const historyAction = useHistoryAction('campaigns', campaign.id);
   const { id, name, description, status, queryId, templateId } = campaign;
   const mailingNote = isMailingRunning(campaign) ? 'This also stops the mailing' : undefined;
 
@@ -75,7 +77,7 @@ export function CampaignMenu({ campaign, visible, onClose }) {
     <ActionSheet
       visible={visible}
       title={name}
-      actions={[exportAction, ...(canRun ? changes : [])]}
+      actions={[exportAction, historyAction, ...(canRun ? changes : [])]}
       onClose={onClose}
     />
   );

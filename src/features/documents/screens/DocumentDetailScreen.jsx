@@ -14,6 +14,7 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync';
 import { formatFileSize, joinParts } from '../../../utils/format';
+import { useHistoryAction } from '../../history';
 import { VersionsSection } from '../components/VersionsSection';
 import { getFileIcon } from '../fileTypes';
 import { LINKED_TYPES, useLinkedName } from '../linkedTypes';
@@ -31,6 +32,7 @@ export function DocumentDetailScreen({ navigation, route }) {
 function DocumentDetail({ navigation, record }) {
   const styles = useStyles();
   const { canDeleteDocument, deleteDocument } = useDocumentActions();
+  const historyAction = useHistoryAction('documents', record.id);
   const linkedName = useLinkedName(record);
   const linkedType = LINKED_TYPES[record.linkedType];
 
@@ -48,6 +50,11 @@ function DocumentDetail({ navigation, record }) {
               icon="pencil-outline"
               label="Rename or move"
               onPress={() => navigation.navigate('DocumentEditor', { id: record.id })}
+            />
+            <IconButton
+              icon={historyAction.icon}
+              label={historyAction.label}
+              onPress={historyAction.onPress}
             />
             {canDeleteDocument(record) ? (
               <IconButton icon="trash-can-outline" label="Delete" onPress={deleteAndLeave} />

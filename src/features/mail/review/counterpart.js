@@ -1,4 +1,5 @@
 import { splitContactName } from '../../../components';
+import { capitalize } from '../../../utils/format';
 
 /** Returns the address of the person on the other side of an item, or "". */
 export function getCounterpartEmail(item) {
@@ -12,7 +13,7 @@ function guessNameFromEmail(email) {
     .split('@')[0]
     .split(/[._-]+/)
     .filter(Boolean);
-  return words.map((word) => word[0].toUpperCase() + word.slice(1)).join(' ');
+  return words.map(capitalize).join(' ');
 }
 
 /** Returns the fields of a new contact for the other side of an item, or null if it names no one. */

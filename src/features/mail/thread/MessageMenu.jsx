@@ -4,6 +4,7 @@ import { canDeleteRecord, useDeleteRecord } from '../../../components';
 import { ActionSheet } from '../../../design-system';
 import { useCurrentUser, useRecord } from '../../../sync';
 import { useDocumentActions } from '../../documents';
+import { useHistoryAction } from '../../history';
 import { listResponseModes } from '../compose/responses';
 import { getSenderName, getSubject } from '../formatMail';
 import { useShareMail } from './useShareMail';
@@ -16,6 +17,7 @@ export function MessageMenu({ visible, item, onClose, onDeleted }) {
   const shareMail = useShareMail();
   const { shareDocument } = useDocumentActions();
   const deleteWithUndo = useDeleteRecord('correspondence');
+  const historyAction = useHistoryAction('correspondence', item.id);
   const original = useRecord('documents', visible ? item.documentId : null).data;
   const isLetter = item.channel === 'letter';
 
@@ -55,6 +57,7 @@ export function MessageMenu({ visible, item, onClose, onDeleted }) {
           icon: 'file-export-outline',
           onPress: () => shareDocument(original),
         },
+        historyAction,
         (item.userId === user.id || canDeleteRecord(user, item)) && {
           label: 'Delete',
           icon: 'trash-can-outline',

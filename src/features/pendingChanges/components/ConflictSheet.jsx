@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../../api';
+import { FieldList } from '../../../components';
 import {
   Button,
   Card,
@@ -13,7 +14,6 @@ import {
 } from '../../../design-system';
 import { describeConflict, useAccount, useCurrentUser, useOutbox, useRecord } from '../../../sync';
 import { formatDateTime, joinParts } from '../../../utils/format';
-import { FieldList } from './FieldList';
 
 /** Shows both versions of a record that changed on the server, and keeps the chosen one. */
 export function ConflictSheet({ conflict, onClose }) {

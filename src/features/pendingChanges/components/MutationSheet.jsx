@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getErrorMessage } from '../../../api';
+import { FieldList, isEmptyValue } from '../../../components';
 import {
   Banner,
   Button,
@@ -13,9 +14,13 @@ import {
 } from '../../../design-system';
 import { canDiscardMutation, useAccount, useIsReadOnly } from '../../../sync';
 import { formatDateTime, joinParts } from '../../../utils/format';
-import { describeMutationType, describeRejection, getEditorRoute } from '../describeMutation';
-import { isEmptyValue } from '../formatFieldValue';
-import { FieldList } from './FieldList';
+import {
+  describeMutationType,
+  describeRejection,
+  findMissingRecord,
+  getEditorRoute,
+} from '../describeMutation';
+import { RestoreOffer } from './RestoreOffer';
 
 /** Shows what the user entered for a waiting or rejected change, and what they can do about it. */
 export function MutationSheet({ mutation, onClose }) {
@@ -26,6 +31,7 @@ export function MutationSheet({ mutation, onClose }) {
   const definition = entities.get(mutation.entity);
   const isRejected = mutation.status === 'rejected';
   const editorRoute = isRejected ? getEditorRoute(mutation, definition) : null;
+  const missingRecord = isRejected ? findMissingRecord(mutation, definition) : null;
   const fieldNames = Object.keys(mutation.fields ?? {}).filter(
     (name) => mutation.type === 'update' || !isEmptyValue(mutation.fields[name]),
   );
@@ -60,8 +66,16 @@ export function MutationSheet({ mutation, onClose }) {
 
   const actions = (
     <>
+      {missingRecord ? (
+        <RestoreOffer {...missingRecord} onRestored={() => resolve(outboxResolver.retryMutation)} />
+      ) : null}
       {editorRoute ? (
-        <Button title="Fix" icon="pencil-outline" onPress={() => openRoute(editorRoute)} />
+        <Button
+          title="Fix"
+          icon="pencil-outline"
+          variant={missingRecord ? 'secondary' : 'primary'}
+          onPress={() => openRoute(editorRoute)}
+        />
       ) : null}
       {mutation.error?.code === 'duplicate_email' ? (
         <Button

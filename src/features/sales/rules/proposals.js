@@ -7,7 +7,7 @@ import { buildStageChange } from './stages';
 export const VALIDITY_DAYS = 30;
 const FOLLOW_UP_DAYS = 7;
 
-const STATUS_BADGES = {
+export const STATUS_BADGES = {
   draft: { label: 'Draft', tone: 'neutral' },
   sent: { label: 'Sent', tone: 'info' },
   superseded: { label: 'Replaced', tone: 'neutral' },

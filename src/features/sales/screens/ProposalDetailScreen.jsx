@@ -26,6 +26,7 @@ import {
 } from '../../../design-system';
 import { useRecord, useRecordWriter } from '../../../sync';
 import { formatDate, joinParts } from '../../../utils/format';
+import { useHistoryAction } from '../../history';
 import { ProposalFooter } from '../components/proposal/ProposalFooter';
 import { formatExactMoney, LineRow, LineTotals } from '../components/proposal/ProposalLines';
 import { useProposalPdf } from '../components/proposal/useProposalPdf';
@@ -177,6 +178,7 @@ function HeaderActions({ proposal, versions, sale, pdf, isEditor }) {
   const menu = useDisclosure();
   const { updateRecord } = useRecordWriter();
   const deleteWithUndo = useDeleteRecord('proposals');
+  const historyAction = useHistoryAction('proposals', proposal.id);
   const isOwnDraft = isEditor && proposal.status === 'draft';
 
   async function deleteDraft() {
@@ -216,6 +218,7 @@ function HeaderActions({ proposal, versions, sale, pdf, isEditor }) {
             icon: 'chart-timeline-variant',
             onPress: () => navigation.popTo('SaleDetail', { id: sale.id }),
           },
+          historyAction,
           isOwnDraft && {
             label: 'Delete draft',
             icon: 'trash-can-outline',

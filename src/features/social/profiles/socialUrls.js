@@ -1,3 +1,4 @@
+import { capitalize } from '../../../utils/format';
 import { NETWORKS } from './networks';
 import { parseLink } from './parseLink';
 
@@ -42,5 +43,5 @@ export function guessName(link) {
     .split(/[-_.]/)
     .filter((word) => /^\p{L}+$/u.test(word));
   const isName = words.length > 1 || isOrganizationLink(link);
-  return isName ? words.map((word) => word[0].toUpperCase() + word.slice(1)).join(' ') : '';
+  return isName ? words.map(capitalize).join(' ') : '';
 }

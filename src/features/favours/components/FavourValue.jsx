@@ -1,0 +1,5 @@
+import { useFormatValue } from '../useFormatValue';
+
+export function FavourValue({ value }) {
+  return useFormatValue()(value);
+}
