@@ -6128,6 +6128,7 @@ components:
             - meeting
             - task
             - email
+            - message
             - letter
         customTypeId:
           type: string
@@ -6215,6 +6216,7 @@ components:
             - meeting
             - task
             - email
+            - message
             - letter
         customTypeId:
           type: string
@@ -6287,6 +6289,7 @@ components:
             - meeting
             - task
             - email
+            - message
             - letter
         customTypeId:
           type: string

@@ -10,7 +10,7 @@ CREATE UNIQUE INDEX activity_types_name_key ON activity_types (tenant_id, sort_k
 
 CREATE TABLE activities (
     LIKE record_columns INCLUDING ALL,
-    type text NOT NULL CHECK (type IN ('call', 'meeting', 'task', 'email', 'letter')),
+    type text NOT NULL CHECK (type IN ('call', 'meeting', 'task', 'email', 'message', 'letter')),
     custom_type_id uuid,
     subject text NOT NULL,
     notes text NOT NULL DEFAULT '',

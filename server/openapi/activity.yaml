@@ -12,7 +12,7 @@ x-entities:
         description: The latest startAt, exclusive.
         schema: { type: string, format: date-time }
     properties:
-      type: { type: string, enum: [call, meeting, task, email, letter] }
+      type: { type: string, enum: [call, meeting, task, email, message, letter] }
       customTypeId: { type: string, format: uuid, nullable: true }
       subject: { type: string, maxLength: 300 }
       notes: { type: string, maxLength: 20000 }

@@ -1,4 +1,4 @@
-// Package activity holds planned and done calls, meetings, tasks, e-mails and letters.
+// Package activity holds planned and done calls, meetings, tasks, e-mails, messages and letters.
 package activity
 
 import (
@@ -19,6 +19,7 @@ const (
 	TypeMeeting Type = "meeting"
 	TypeTask    Type = "task"
 	TypeEmail   Type = "email"
+	TypeMessage Type = "message"
 	TypeLetter  Type = "letter"
 )
 

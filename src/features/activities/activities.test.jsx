@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildActivity, getInstant, setCurrentTime } from '../../testing/activities';
+import { buildMail } from '../../testing/mail';
 import { buildRecord, TEST_COLLEAGUE } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -212,6 +213,38 @@ describe('on a contact', () => {
     await press('Timeline', 'tab');
 
     expect(await screen.findByText('Contract review')).toBeOnTheScreen();
+  });
+
+  const buildContactMail = (fields) => buildMail({ contactIds: [contact.id], ...fields });
+
+  test('the timeline has mail between the activities, by time', async () => {
+    const buildDoneActivity = (subject, dayOffset) =>
+      buildActivity({ subject, contactId: contact.id, done: true, startAt: getInstant(dayOffset) });
+    await openContact({
+      records: {
+        ...relations,
+        activities: [buildDoneActivity('Step 1', -3), buildDoneActivity('Step 3', -1)],
+        correspondence: [buildContactMail({ subject: 'Step 2', sentAt: getInstant(-2) })],
+      },
+    });
+
+    await press('Timeline', 'tab');
+
+    const actual = (await screen.findAllByText(/^Step/)).map((title) => title.props.children);
+    expect(actual).toEqual(['Step 3', 'Step 2', 'Step 1']);
+  });
+
+  test('the timeline leaves out automatic replies', async () => {
+    const correspondence = [
+      buildContactMail({ subject: 'Delivery dates' }),
+      buildContactMail({ subject: 'Out of office', kind: 'automatic' }),
+    ];
+    await openContact({ records: { ...relations, correspondence } });
+
+    await press('Timeline', 'tab');
+
+    expect(await screen.findByText('Delivery dates')).toBeOnTheScreen();
+    expect(screen.queryByText('Out of office')).toBeNull();
   });
 
   test('Call dials the number without its trunk prefix', async () => {

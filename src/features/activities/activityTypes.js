@@ -3,6 +3,7 @@ export const ACTIVITY_TYPES = {
   meeting: { label: 'Meeting', icon: 'account-group-outline', tone: 'primary', durationMin: 60 },
   task: { label: 'Task', icon: 'checkbox-marked-outline', tone: 'success', durationMin: 30 },
   email: { label: 'E-mail', icon: 'email-outline', tone: 'warning', durationMin: 15 },
+  message: { label: 'Message', icon: 'message-text-outline', tone: 'neutral', durationMin: 15 },
   letter: { label: 'Letter', icon: 'file-document-outline', tone: 'neutral', durationMin: 15 },
 };
 

@@ -4,28 +4,13 @@ import { defineLocalPagedQuery, defineLocalQuery } from '../../sync';
 import {
   ACTIVITY_ENTITIES,
   combineConditions,
+  createLinkCondition,
   OPEN_CONDITION,
   selectActivities,
-  selectActivityPage,
 } from './selectActivities';
+import { selectTimelinePage } from './selectTimelinePage';
 
 const BRIEF_ROW_COUNT = 3;
-
-/** Matches the activities of a sale, else of a contact (as attendee too), else of an organization. */
-function createLinkCondition({ saleId, contactId, organizationId }) {
-  if (saleId) {
-    return { where: 'activity.sale_id = ?', parameters: [saleId] };
-  }
-  if (contactId) {
-    return {
-      where: `activity.id IN (
-        SELECT id FROM activities WHERE contact_id = ?
-        UNION SELECT activity_id FROM activity_attendees WHERE contact_id = ?)`,
-      parameters: [contactId, contactId],
-    };
-  }
-  return { where: 'activity.organization_id = ?', parameters: [organizationId] };
-}
 
 function excludeActivity(id) {
   return { where: 'activity.id <> ?', parameters: [id] };
@@ -43,19 +28,9 @@ export const useActivity = defineLocalQuery({
   },
 });
 
-/** Lists a record's open activities, soonest first, then its done ones, latest first. */
 export const useTimeline = defineLocalPagedQuery({
-  entities: ACTIVITY_ENTITIES,
-  run: (database, links, cursor) =>
-    selectActivityPage(
-      database,
-      {
-        ...createLinkCondition(links),
-        orderBy: `activity.done, CASE WHEN activity.done = 0 THEN activity.start_at END,
-          activity.start_at DESC`,
-      },
-      cursor,
-    ),
+  entities: [...ACTIVITY_ENTITIES, 'correspondence'],
+  run: selectTimelinePage,
 });
 
 /** Tells whether something else is planned for the sale, contact or organization of `activity`. */

@@ -75,3 +75,19 @@ export function createOwnerCondition(ownerIds) {
     }
   );
 }
+
+/** Matches the activities of a sale, else of a contact (as attendee too), else of an organization. */
+export function createLinkCondition({ saleId, contactId, organizationId }) {
+  if (saleId) {
+    return { where: 'activity.sale_id = ?', parameters: [saleId] };
+  }
+  if (contactId) {
+    return {
+      where: `activity.id IN (
+        SELECT id FROM activities WHERE contact_id = ?
+        UNION SELECT activity_id FROM activity_attendees WHERE contact_id = ?)`,
+      parameters: [contactId, contactId],
+    };
+  }
+  return { where: 'activity.organization_id = ?', parameters: [organizationId] };
+}

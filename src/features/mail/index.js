@@ -24,7 +24,8 @@ import { MailSignatureScreen } from './settings/MailSignatureScreen';
 import { MailMessageScreen } from './thread/MailMessageScreen';
 import { MailThreadScreen } from './thread/MailThreadScreen';
 
-export { useMailboxSettings } from './queries';
+export { buildPersonalMailSelection, selectMailByIds, useMailboxSettings } from './queries';
+export { TimelineMailRow } from './records/TimelineMailRow';
 
 const TAB = { key: 'mail', title: 'Mail', order: 30 };
 const quickActions = [{ key: 'email', order: 20, Component: EmailQuickAction }];

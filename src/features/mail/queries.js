@@ -120,6 +120,34 @@ export const useThreads = defineLocalPagedQuery({
   },
 });
 
+function buildLinkCondition({ saleId, contactId, organizationId }) {
+  if (saleId) {
+    return [`sale_id = ? AND status = 'archived'`, saleId];
+  }
+  if (contactId) {
+    // The plus sign keeps SQLite from scanning the index of statuses.
+    return [
+      `id IN (SELECT correspondence_id FROM correspondence_contacts WHERE contact_id = ?)
+       AND +status = 'archived'`,
+      contactId,
+    ];
+  }
+  return [`organization_id = ? AND status = 'archived'`, organizationId];
+}
+
+/**
+ * Returns `{sql, parameters}` that select `id` and `sent_at` of the one-to-one correspondence of a
+ * sale, else of a contact, else of an organization.
+ */
+export function buildPersonalMailSelection(links) {
+  const [sql, ...parameters] = joinConditions([buildLinkCondition(links), [`kind = 'personal'`]]);
+  return { sql: `SELECT id, sent_at FROM correspondence WHERE ${sql}`, parameters };
+}
+
+export async function selectMailByIds(database, ids) {
+  return attachNames(database, await selectRecordsByIds(database, 'correspondence', ids));
+}
+
 /** Returns the items of the thread of the item `id`, oldest first. */
 export const useThread = defineLocalQuery({
   entities: NAMED_ENTITIES,

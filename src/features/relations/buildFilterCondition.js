@@ -7,7 +7,8 @@ const LABEL_TABLES = {
 
 const MAX_RARE_LABEL_ROWS = 2000;
 
-const CONCERN_MEMBERS = `WITH RECURSIVE member (id) AS (
+/** Selects the id of the organization in its one parameter, and of every company under it. */
+export const CONCERN_MEMBERS_SQL = `WITH RECURSIVE member (id) AS (
     SELECT ? UNION SELECT child.id FROM organizations AS child JOIN member ON child.parent_id = member.id)
   SELECT id FROM member`;
 
@@ -31,11 +32,11 @@ async function buildLabelCondition(database, entity, labelIds) {
 
 function buildConcernCondition(entity, concernId) {
   if (entity === 'organizations') {
-    return { sql: `record.id IN (${CONCERN_MEMBERS})`, parameters: [concernId] };
+    return { sql: `record.id IN (${CONCERN_MEMBERS_SQL})`, parameters: [concernId] };
   }
   return {
     sql: `record.id IN (SELECT contact_id FROM employments
-      WHERE organization_id IN (${CONCERN_MEMBERS}) AND (end_date IS NULL OR end_date > ?))`,
+      WHERE organization_id IN (${CONCERN_MEMBERS_SQL}) AND (end_date IS NULL OR end_date > ?))`,
     parameters: [concernId, getToday()],
   };
 }

@@ -1,5 +1,6 @@
 import { RelationsScreen } from './screens/RelationsScreen';
 
+export { CONCERN_MEMBERS_SQL } from './buildFilterCondition';
 export { useConcernOptions } from './queries';
 
 export const relationsFeature = {

@@ -3,6 +3,7 @@ const TYPE_NAMES = {
   meeting: 'Meeting',
   task: 'Task',
   email: 'E-mail',
+  message: 'Message',
   letter: 'Letter',
 };
 

@@ -4,16 +4,17 @@ import { DetailList } from '../../../components';
 import { EmptyState } from '../../../design-system';
 import { useIsReadOnly } from '../../../sync';
 import { formatMonthYear } from '../../../utils/format';
+import { TimelineMailRow } from '../../mail';
 import { useTimeline } from '../queries';
 import { pickLinks } from '../useActivityActions';
 import { ActivityRow } from './ActivityRow';
 
-function getSectionTitle(activity) {
-  return activity.done ? formatMonthYear(activity.startAt) : 'Planned';
+function getSectionTitle({ isDone, instant }) {
+  return isDone ? formatMonthYear(instant) : 'Planned';
 }
 
 /**
- * The tab of a record's planned and done activities. It lists those of the first of `saleId`,
+ * The tab of a record's activities and one-to-one mail. It lists those of the first of `saleId`,
  * `contactId` and `organizationId` that is given; a new activity is linked to all of them.
  */
 export function Timeline(props) {
@@ -28,19 +29,24 @@ export function Timeline(props) {
       query={query}
       entity="activities"
       getSectionTitle={getSectionTitle}
-      renderRow={(activity) => (
-        <ActivityRow
-          activity={{ ...activity, organizationName: null }}
-          showsRelation={!isContactTimeline}
-          showsNotes
-        />
-      )}
+      getItemType={({ entity }) => entity}
+      renderRow={({ entity, record }) =>
+        entity === 'correspondence' ? (
+          <TimelineMailRow item={record} showsRelation={!isContactTimeline} />
+        ) : (
+          <ActivityRow
+            activity={{ ...record, organizationName: null }}
+            showsRelation={!isContactTimeline}
+            showsNotes
+          />
+        )
+      }
       emptyState={
         <EmptyState
           compact
           icon="timeline-clock-outline"
           title="No activities yet"
-          message="Calls, meetings and tasks appear here, planned and done."
+          message="Calls, meetings, tasks and mail appear here."
           actionLabel={isReadOnly ? undefined : 'Plan an activity'}
           actionIcon="plus"
           onAction={() => navigation.navigate('ActivityEditor', { initialValues: links })}

@@ -5,6 +5,7 @@ import { buildRecord, TEST_COLLEAGUE, TEST_WORKSPACE } from '../../../testing/re
 import { getToday } from '../../../utils/format';
 import { listFlags } from '../rules/attention';
 import { buildSale, buildSalesRecord, getDate, organization } from '../../../testing/sales';
+import { selectBreakdownPage } from './localBreakdown';
 import { selectDueSales, selectMonitorPage } from './monitor';
 import { selectSalePage, selectSaleTotals } from './saleLists';
 
@@ -221,4 +222,64 @@ test.each([
   expect(
     planSteps.map((step) => step.detail).filter((detail) => largeTableScan.test(detail)),
   ).toEqual([]);
+});
+
+describe('the sales behind a figure', () => {
+  const period = { from: getDate(-5), to: getDate(5), today };
+  const closedAt = new Date().toISOString();
+  const subsidiary = buildRecord('organizations', { name: 'Wiek', parentId: organization.id });
+  const records = {
+    organizations: [organization, subsidiary],
+    'exchange-rates': [buildSalesRecord('exchange-rates', { currency: 'USD', rate: '0.9' })],
+    sales: [
+      { title: 'Euros', amount: '10000', probability: 50, expectedClose: getDate(-1) },
+      {
+        title: 'Dollars',
+        amount: '100.05',
+        currency: 'USD',
+        probability: 25,
+        expectedClose: today,
+      },
+      { title: 'Yen', amount: '90001', currency: 'JPY', probability: 50, expectedClose: today },
+      { title: 'Later', amount: '7', organizationId: subsidiary.id, ownerId: TEST_COLLEAGUE.id },
+      { title: 'Won', amount: '300', stage: 'won', probability: 100, closedAt },
+      { title: 'Won before', stage: 'won', probability: 100, closedAt: '2020-01-01T12:00:00.000Z' },
+      {
+        title: 'Lost',
+        amount: '200',
+        stage: 'lost',
+        probability: 0,
+        closedAt,
+        lostReason: 'Price',
+      },
+    ].map(buildSale),
+  };
+  const selectPage = async (query) =>
+    selectBreakdownPage(await createDatabase(records), { ...period, ...query }, null);
+
+  test('are converted, weighted and rounded per sale, and a currency without a rate stays apart', async () => {
+    const { totals } = await selectPage({ figure: 'forecast' });
+
+    expect(totals).toEqual([
+      { currency: 'EUR', count: 2, amount: '5022.51' },
+      { currency: 'JPY', count: 1, amount: '45001' },
+    ]);
+  });
+
+  test.each([
+    [{ figure: 'projected' }, ['Euros', 'Won', 'Dollars', 'Yen']],
+    [{ figure: 'pipeline', currency: 'JPY' }, ['Yen']],
+    [{ figure: 'pipeline', ownerId: TEST_COLLEAGUE.id }, ['Later']],
+    [{ figure: 'pipeline', concernId: organization.id }, ['Euros', 'Dollars', 'Later', 'Yen']],
+    [{ figure: 'pipeline', concernId: subsidiary.id }, ['Later']],
+    [{ figure: 'overdue' }, ['Euros']],
+    [{ figure: 'won' }, ['Won']],
+    [{ figure: 'lost', lostReason: 'Price' }, ['Lost']],
+    [{ figure: 'unexplained' }, []],
+    [{ figure: 'closed' }, ['Won', 'Lost']],
+  ])('for %j are %j', async (query, expected) => {
+    const { items } = await selectPage(query);
+
+    expect(getTitles(items.map(({ sale }) => sale))).toEqual(expected);
+  });
 });

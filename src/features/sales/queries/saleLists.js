@@ -2,16 +2,17 @@ import Big from 'big.js';
 
 import { createWordQuery } from '../../../database';
 import { defineLocalPagedQuery, defineLocalQuery } from '../../../sync';
-import { parseDate } from '../../../utils/format';
 import { convertMoney, sumMoney } from '../../../utils/money';
 import { DEPARTURE_WARNING_DAYS, INACTIVITY_DAYS } from '../rules/attention';
-import { shiftDate } from '../rules/dates';
+import { shiftDate, toDayStart } from '../rules/dates';
 import {
   buildEndDateSql,
   joinConditions,
   LAST_ACTIVITY_SQL,
   NEXT_ACTIVITY_SQL,
+  RATE_SQL,
   SALE_ROW_ENTITIES,
+  selectBaseCurrency,
   selectSaleRows,
 } from './saleRows';
 
@@ -31,9 +32,6 @@ import {
 const PAGE_SIZE = 40;
 const LIST_ENTITIES = [...SALE_ROW_ENTITIES, 'sale-participants', 'exchange-rates'];
 
-const RATE_SQL = `coalesce(sales.exchange_rate,
-  (SELECT rate FROM exchange_rates WHERE currency = sales.currency))`;
-
 const ORDERS = {
   expectedClose: 'expected_close, id',
   newest: 'opened_at DESC, id DESC',
@@ -42,8 +40,6 @@ const ORDERS = {
   title: 'sort_key, id',
   openFirst: 'is_open DESC, closed_at DESC, expected_close, id',
 };
-
-const toDayStart = (date) => parseDate(date).toISOString();
 
 const FLAG_CONDITIONS = {
   noNextStep: () => [`follow_up_date IS NULL AND ${NEXT_ACTIVITY_SQL} IS NULL`],
@@ -125,10 +121,8 @@ function sumGroups(groups, baseCurrency) {
  * currency, and each other one is a currency without a rate. Null until the workspace has synced.
  */
 export async function selectSaleTotals(database, filter) {
-  const [workspace] = await database.executeSql(
-    `SELECT data ->> 'currency' AS currency FROM workspaces`,
-  );
-  if (!workspace) {
+  const baseCurrency = await selectBaseCurrency(database);
+  if (!baseCurrency) {
     return null;
   }
   const { sql, parameters } = buildCondition(filter);
@@ -138,9 +132,9 @@ export async function selectSaleTotals(database, filter) {
        CAST(sum(amount_thousandths) AS TEXT) AS thousandths
      FROM sales WHERE ${sql}
      GROUP BY currency, exchange_rate, CASE WHEN currency <> ? THEN amount_thousandths END`,
-    [...parameters, workspace.currency],
+    [...parameters, baseCurrency],
   );
-  return sumGroups(groups, workspace.currency);
+  return sumGroups(groups, baseCurrency);
 }
 
 export const useSalePages = defineLocalPagedQuery({ entities: LIST_ENTITIES, run: selectSalePage });

@@ -20,6 +20,18 @@ export const LAST_ACTIVITY_SQL = `(SELECT max(instant) FROM (
   UNION ALL
   SELECT sent_at FROM correspondence WHERE sale_id = sales.id AND kind = 'personal'))`;
 
+/** The sale's frozen rate, else the workspace's current one, else null. */
+export const RATE_SQL = `coalesce(sales.exchange_rate,
+  (SELECT rate FROM exchange_rates WHERE currency = sales.currency))`;
+
+/** Resolves to null until the workspace has synced. */
+export async function selectBaseCurrency(database) {
+  const [workspace] = await database.executeSql(
+    `SELECT data ->> 'currency' AS currency FROM workspaces`,
+  );
+  return workspace?.currency ?? null;
+}
+
 /** Selects the day on which a contact's last employment at the sale's organization ends, or null. */
 export function buildEndDateSql(contactIdColumn) {
   return `(SELECT CASE WHEN count(*) = count(end_date) THEN max(end_date) END

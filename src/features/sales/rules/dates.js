@@ -7,6 +7,11 @@ export function shiftDate(date, dayCount) {
   return toDateString(addDays(parseDate(date), dayCount));
 }
 
+/** Returns the instant at which `date` begins on this phone. */
+export function toDayStart(date) {
+  return parseDate(date).toISOString();
+}
+
 /** Returns the calendar days from `start` to `end`, each a date or an instant. */
 export function countDays(start, end) {
   return differenceInCalendarDays(parseDate(end), parseDate(start));

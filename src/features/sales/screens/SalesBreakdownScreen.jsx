@@ -1,10 +1,12 @@
 import { OfflineBanner, PagedList } from '../../../components';
 import { Card, EmptyState, Header, Screen, Stack, Text } from '../../../design-system';
-import { useRecord } from '../../../sync';
+import { useIsOnline, useRecord } from '../../../sync';
 import { joinParts } from '../../../utils/format';
 import { formatMoney } from '../../../utils/moneyFormat';
 import { SaleRow } from '../components/SaleRow';
 import { formatAmounts, formatSaleCount } from '../formatSale';
+import { useToday } from '../hooks/useToday';
+import { isLocalFigure, useLocalBreakdown } from '../queries/localBreakdown';
 import { useSalesBreakdown } from '../queries/reports';
 import { formatRange } from '../rules/periods';
 
@@ -22,7 +24,10 @@ const EXPLANATIONS = {
 /** The sales behind a figure. The route parameter `query` is that of GET /reports/sales-breakdown. */
 export function SalesBreakdownScreen({ route }) {
   const { title, query: parameters } = route.params;
-  const query = useSalesBreakdown(parameters);
+  const isLocal = !useIsOnline() && isLocalFigure(parameters.figure);
+  const serverQuery = useSalesBreakdown(parameters, { skip: isLocal });
+  const localQuery = useLocalBreakdown({ ...parameters, today: useToday() }, { skip: !isLocal });
+  const query = isLocal ? localQuery : serverQuery;
   const owner = useRecord('users', parameters.ownerId).data;
   const hasPeriod = parameters.from && !FIGURES_WITHOUT_PERIOD.includes(parameters.figure);
 
@@ -39,7 +44,7 @@ export function SalesBreakdownScreen({ route }) {
           <Stack>
             <OfflineBanner />
             {query.items.length > 0 ? (
-              <TotalCard totals={query.firstPage.totals} figure={parameters.figure} />
+              <TotalCard totals={query.data.pages[0].totals} figure={parameters.figure} />
             ) : null}
           </Stack>
         }

@@ -84,6 +84,16 @@ describe('the cockpit', () => {
     );
   });
 
+  test('opens the sales behind a stage offline', async () => {
+    const app = await renderView('cockpit', sales);
+    await screen.findByText('Pipeline by stage');
+    await app.setOnline(false);
+
+    await pressElement('button', /^Lead · 1/);
+
+    expect(await screen.findByText('Molen · Lead')).toBeOnTheScreen();
+  });
+
   test('shares a chart as an image', async () => {
     const { platform } = await renderView('cockpit', sales);
     const file = { uri: 'file:///chart.png', name: 'Pipeline by stage.png' };

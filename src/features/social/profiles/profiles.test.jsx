@@ -73,6 +73,15 @@ describe('on a contact', () => {
     expect(platform.openUrl).toHaveBeenCalledWith('https://wa.me/31655500142');
   });
 
+  test('logs a chat as a message, not as an e-mail', async () => {
+    const { network } = await renderApp({ records, route });
+    await pressControl('Message on WhatsApp');
+    await pressControl('Log message');
+    await waitFor(() =>
+      expect(network.listRecords('activities')).toMatchObject([{ type: 'message' }]),
+    );
+  });
+
   test('searches a network for the name and the employer', async () => {
     const { platform } = await renderApp({ records, route });
     await pressControl('Find on…');

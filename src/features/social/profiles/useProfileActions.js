@@ -28,7 +28,7 @@ export function useProfileActions({ entity, record }) {
       return;
     }
     const subject = `${label} message to ${getName(record)}`;
-    await offerLog({ type: 'email', subject, [idField]: record.id });
+    await offerLog({ type: 'message', subject, [idField]: record.id });
   }
 
   /** A chat network has no profile page, so opening it starts a message. */
