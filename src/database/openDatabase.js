@@ -1,5 +1,12 @@
 import { migrations } from './migrations';
 
+const CONNECTION_PRAGMAS = [
+  // 32 MiB. With the default of 2, a pull writes the same index pages many times per transaction.
+  'PRAGMA cache_size = -32768',
+  // Otherwise every statement that stores a page first copies what it changes to a temporary file.
+  'PRAGMA temp_store = MEMORY',
+];
+
 /** Returns the name of the database file for one user of one server. */
 export function getDatabaseFileName(serverUrl, userId) {
   const serverName = serverUrl.replace(/^https?:\/\//, '').replace(/[^a-z0-9.-]/gi, '_');
@@ -10,6 +17,9 @@ export function getDatabaseFileName(serverUrl, userId) {
 export async function openDatabase(sqlite, fileName) {
   const database = await sqlite.openDatabase(fileName);
   try {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await database.executeSql(pragma);
+    }
     await migrateDatabase(database);
   } catch (error) {
     await database.close();

@@ -48,3 +48,18 @@ test.each(['brul', 'ZOË br', "o'd", 'zoe@kade', '"zoe" ('])(
     expect(rows).toEqual([{ id: 'c1' }]);
   },
 );
+
+test('lists a repeated id once, also after an update', async () => {
+  const database = await openDatabase(createFakeSqlite(), 'a.sqlite');
+  const storeLabels = (labels) =>
+    database.executeBatch(
+      buildRecordWrites('contacts', [{ id: 'c1', visibleRecord: { id: 'c1', labels } }]),
+    );
+
+  await storeLabels(['a', 'a']);
+  await storeLabels(['b', 'b']);
+
+  expect(await database.executeSql('SELECT label_id FROM contact_labels')).toEqual([
+    { label_id: 'b' },
+  ]);
+});

@@ -10,14 +10,18 @@
 
 const UNIX_EPOCH = '1970-01-01T00:00:00Z';
 
-/** @returns {Promise<SyncPosition>} */
-export async function selectSyncPosition(database, entityName) {
-  const [row] = await database.executeSql('SELECT data FROM sync_positions WHERE entity = ?', [
-    entityName,
-  ]);
-  return row
-    ? JSON.parse(row.data)
-    : { updatedSince: UNIX_EPOCH, cursor: null, lastSyncTimestamp: UNIX_EPOCH, hasPulled: false };
+const INITIAL_POSITION = {
+  updatedSince: UNIX_EPOCH,
+  cursor: null,
+  lastSyncTimestamp: UNIX_EPOCH,
+  hasPulled: false,
+};
+
+/** @returns {Promise<SyncPosition[]>} In the order of `entityNames`. */
+export async function selectSyncPositions(database, entityNames) {
+  const rows = await database.executeSql('SELECT entity, data FROM sync_positions');
+  const positions = new Map(rows.map((row) => [row.entity, JSON.parse(row.data)]));
+  return entityNames.map((entityName) => positions.get(entityName) ?? INITIAL_POSITION);
 }
 
 export async function selectPulledEntityNames(database) {

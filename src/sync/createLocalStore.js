@@ -8,7 +8,10 @@ import {
 } from '../database/recordStore';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { groupBy } from '../utils/groupBy';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { applyEffects } from './outbox/applyEffects';
+
+const RECORDS_PER_STATEMENT = 1000;
 
 /**
  * Creates the one writer of records and the outbox. It keeps each entity table equal to the
@@ -55,6 +58,23 @@ export async function createLocalStore({ database, entities, onOutboxChange, onR
     });
   }
 
+  /** Each chunk of records awaits a read of SQLite, which lets the screen draw in between. */
+  async function buildEntityWrites(entityName, { records, changedEffects, nextEffects }) {
+    const [firstChunk = [], ...laterChunks] = splitIntoChunks(records, RECORDS_PER_STATEMENT);
+    const changes = [
+      { records: firstChunk, changedEffects, nextEffects },
+      ...laterChunks.map((chunk) => ({ records: chunk, changedEffects: [], nextEffects })),
+    ];
+    const writes = [];
+    for (const change of changes) {
+      const states = await computeRecordStates(entityName, change);
+      if (states.length > 0) {
+        writes.push(...buildRecordWrites(entityName, states));
+      }
+    }
+    return writes;
+  }
+
   async function writeChange({
     nextOutbox = outbox,
     recordsByEntity = new Map(),
@@ -66,13 +86,13 @@ export async function createLocalStore({ database, entities, onOutboxChange, onR
     const changedEntityNames = [];
 
     for (const entityName of entities.keys()) {
-      const states = await computeRecordStates(entityName, {
+      const writes = await buildEntityWrites(entityName, {
         records: recordsByEntity.get(entityName) ?? [],
         changedEffects: changedEffects.get(entityName) ?? [],
         nextEffects: nextEffects.get(entityName) ?? [],
       });
-      if (states.length > 0) {
-        batch.push(...buildRecordWrites(entityName, states));
+      if (writes.length > 0) {
+        batch.push(...writes);
         changedEntityNames.push(entityName);
       }
     }
@@ -93,14 +113,13 @@ export async function createLocalStore({ database, entities, onOutboxChange, onR
      * change runs until its result is stored. Mutations are immutable.
      *
      * @param {(outbox: object[]) => {nextOutbox?: object[], recordsByEntity?: Map<string, object[]>,
-     *   statements?: Array, isSilent?: boolean}} describeChange May be asynchronous. With
-     *   `isSilent`, screens do not reload.
+     *   statements?: Array}} describeChange May be asynchronous.
      */
     commit(describeChange) {
       return enqueueTask(async () => {
         const change = await describeChange(outbox);
         const changedEntityNames = await writeChange(change);
-        if (changedEntityNames.length > 0 && !change.isSilent) {
+        if (changedEntityNames.length > 0) {
           onRecordsChange(changedEntityNames);
         }
       });

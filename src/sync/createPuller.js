@@ -8,20 +8,20 @@ import {
 import {
   buildSyncPositionWrite,
   selectPulledEntityNames,
-  selectSyncPosition,
+  selectSyncPositions,
 } from '../database/syncPositions';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { invalidateLocalQueries, invalidateServerQueries } from './queryApis';
+import { createPageWriter } from './createPageWriter';
+import { invalidateServerQueries } from './queryApis';
 import { STORED_RESPONSE_PREFIX } from './storedResponses';
 import { syncActions } from './syncSlice';
 
 const PAGE_SIZE = 1000;
-const PAGES_PER_RELOAD = 10;
 const SYNC_EPOCH_KEY = 'syncEpoch';
 
 /** Creates the functions that copy the server's changes into the local store. */
 export function createPuller({ database, localStore, apiClient, entityNames, dispatch }) {
-  // A task is one page or one cache reset, so that a page is never stored after a stale position.
+  // A task pulls one entity or resets the cache, so that no page is stored after a stale position.
   const enqueueTask = createTaskQueue();
 
   async function publishPulledEntityNames() {
@@ -32,34 +32,31 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
     return apiClient.get(`/${entityName}`, { params: { ...params, limit: PAGE_SIZE } });
   }
 
-  async function pullPage(entityName) {
-    const position = await selectSyncPosition(database, entityName);
-    const { updatedSince, cursor } = position;
-    const page = await fetchPage(entityName, { updatedSince, cursor });
-    await localStore.commit(() => ({
-      recordsByEntity: new Map([[entityName, page.items]]),
-      statements: [buildSyncPositionWrite(entityName, advancePosition(position, page))],
-      isSilent: true,
-    }));
-    if (!position.hasPulled && !page.nextCursor) {
-      dispatch(invalidateLocalQueries([entityName]));
+  /** Resolves to whether the server had changes. */
+  async function pullPages(entityName, onStore) {
+    const [storedPosition] = await selectSyncPositions(database, [entityName]);
+    const pageWriter = createPageWriter({ localStore, entityName, onStore });
+    let position = storedPosition;
+    let recordCount = 0;
+    try {
+      do {
+        const { updatedSince, cursor } = position;
+        const page = await fetchPage(entityName, { updatedSince, cursor });
+        position = advancePosition(position, page);
+        recordCount += page.items.length;
+        await pageWriter.addPage(page.items, position);
+      } while (position.cursor);
+    } finally {
+      await pageWriter.flush();
+    }
+    if (!storedPosition.hasPulled) {
       await publishPulledEntityNames();
     }
-    return page;
+    return recordCount > 0;
   }
 
-  async function pullEntity(entityName, onPage) {
-    for (let pageIndex = 0; ; pageIndex += 1) {
-      const page = await enqueueTask(() => pullPage(entityName));
-      onPage?.(page.items.length);
-      const hasChanges = pageIndex > 0 || page.items.length > 0;
-      if (hasChanges && (!page.nextCursor || pageIndex % PAGES_PER_RELOAD === 0)) {
-        dispatch(invalidateLocalQueries([entityName]));
-      }
-      if (!page.nextCursor) {
-        return hasChanges;
-      }
-    }
+  function pullEntity(entityName, onStore) {
+    return enqueueTask(() => pullPages(entityName, onStore));
   }
 
   async function applySyncEpoch(syncEpoch) {
@@ -89,8 +86,9 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
   async function listStaleEntities(latestSyncTimestamps) {
     const staleEntities = [];
     const statements = [];
-    for (const name of entityNames) {
-      const position = await selectSyncPosition(database, name);
+    const positions = await selectSyncPositions(database, entityNames);
+    for (const [index, name] of entityNames.entries()) {
+      const position = positions[index];
       if (Date.parse(latestSyncTimestamps[name]) > Date.parse(position.updatedSince)) {
         staleEntities.push({ name, isFirstPull: !position.hasPulled });
       } else if (!position.hasPulled) {
@@ -117,8 +115,8 @@ export function createPuller({ database, localStore, apiClient, entityNames, dis
 
     let recordCount = 0;
     for (const [index, { name, isFirstPull }] of staleEntities.entries()) {
-      const reportProgress = (pageLength) => {
-        recordCount += pageLength;
+      const reportProgress = (storedCount) => {
+        recordCount += storedCount;
         const fraction = index / staleEntities.length;
         dispatch(syncActions.setFirstPullProgress({ recordCount, fraction }));
       };

@@ -117,3 +117,25 @@ test('polls while the socket is down', async () => {
 
   expect(await app.readRecord('contacts', contact.id)).toMatchObject({ city: 'Gent' });
 });
+
+test('keeps the later version of a record that one transaction stores twice', async () => {
+  const device = await openTestAccount({ records });
+  const buildVersion = (record, city, year) => ({
+    ...record,
+    city,
+    syncTimestamp: `${year}-01-01T00:00:00Z`,
+  });
+  const otherContacts = Array.from({ length: 1000 }, () =>
+    buildVersion(buildRecord('contacts', { lastName: 'Vos' }), 'Delft', 2101),
+  );
+
+  await device
+    .getAccount()
+    .storeRecords('contacts', [
+      buildVersion(contact, 'Gent', 2100),
+      ...otherContacts,
+      buildVersion(contact, 'Lyon', 2102),
+    ]);
+
+  expect(await device.readRecord('contacts', contact.id)).toMatchObject({ city: 'Lyon' });
+});

@@ -33,9 +33,10 @@ export function defineInstantColumn(columnName, fieldName) {
 
 /** Returns the statements for a table with one row per element of a record's array of ids. */
 export function createIdListTable({ tableName, recordTable, recordColumn, idColumn, fieldName }) {
+  // DISTINCT would build a temporary table for every record.
   const insertRows = `INSERT INTO ${tableName} (${idColumn}, ${recordColumn})
-    SELECT DISTINCT value, new.id FROM json_each(new.data, '$.${fieldName}')
-    WHERE value IS NOT NULL;`;
+    SELECT value, new.id FROM json_each(new.data, '$.${fieldName}')
+    WHERE value IS NOT NULL ON CONFLICT DO NOTHING;`;
   const deleteRows = `DELETE FROM ${tableName} WHERE ${recordColumn} = old.id;`;
   return [
     `CREATE TABLE ${tableName} (${idColumn} TEXT NOT NULL, ${recordColumn} TEXT NOT NULL,
