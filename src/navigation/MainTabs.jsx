@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '../design-system';
 import { useExtensions } from '../extensions';
+import { renderScreenLayout } from './renderScreenLayout';
 
 const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -13,7 +14,11 @@ function renderTabBar(props) {
 export function MainTabs() {
   const tabs = useExtensions('tabs');
   return (
-    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}
+    >
       {tabs.map(({ key, title, icon, Component }) => (
         <Tab.Screen
           key={key}

@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { localApi, serverApi } from './queryApis';
 import { createSessionManager } from './session/createSessionManager';
@@ -27,7 +27,9 @@ export function createStore({ platform, entityDefinitions }) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(localApi.middleware, serverApi.middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(localApi.middleware, serverApi.middleware),
   });
   const sessionManager = createSessionManager({ platform, entities, dispatch: store.dispatch });
 

@@ -9,6 +9,7 @@ export {
   useRecordsByIds,
   useWorkspace,
 } from './hooks/recordHooks';
+export { ScreenQueryScope } from './hooks/ScreenQueryScope';
 export {
   useAccount,
   useApiClient,

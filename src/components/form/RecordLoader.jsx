@@ -10,8 +10,8 @@ import { BaseVersionContext } from './BaseVersionContext';
  * the same reason, the record takes the `updatedAt` on which a restored draft was based.
  */
 export function RecordLoader({ entity, id, title, noun, children }) {
-  const query = useRecord(entity, id);
   const [openedRecord, setOpenedRecord] = useState(null);
+  const query = useRecord(entity, openedRecord?.id === id ? null : id, { tracksReload: true });
 
   if (!id) {
     return children(null);

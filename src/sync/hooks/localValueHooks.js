@@ -10,6 +10,7 @@ const getLocalValueTag = (key) => `localValue:${key}`;
 
 const useLocalValueQuery = defineLocalQuery({
   entities: (key) => [getLocalValueTag(key)],
+  isShared: true,
   run: readLocalValue,
 });
 

@@ -10,16 +10,19 @@ const listEntityNames = ({ entity }) => [entity];
 
 const useRecordQuery = defineLocalQuery({
   entities: listEntityNames,
+  isShared: true,
   run: (database, { entity, id }) => selectRecord(database, entity, id),
 });
 
 const useRecordsByIdsQuery = defineLocalQuery({
   entities: listEntityNames,
+  isShared: true,
   run: (database, { entity, ids }) => selectRecordsByIds(database, entity, ids),
 });
 
 const useAllRecordsQuery = defineLocalQuery({
   entities: listEntityNames,
+  isShared: true,
   async run(database, { entity }) {
     const records = await selectRecords(database, `SELECT data FROM ${getTableName(entity)}`);
     const getSortKey = (record) => foldText(record.name ?? '');
@@ -28,8 +31,8 @@ const useAllRecordsQuery = defineLocalQuery({
 });
 
 /** Returns the query of one record. `data` is null when it does not exist or `id` is empty. */
-export function useRecord(entity, id) {
-  const result = useRecordQuery({ entity, id }, { skip: !id });
+export function useRecord(entity, id, { tracksReload } = {}) {
+  const result = useRecordQuery({ entity, id }, { skip: !id, tracksReload });
   const isLoading = result.isFetching && result.currentData === undefined;
   return { ...result, data: id ? result.currentData : null, isLoading };
 }

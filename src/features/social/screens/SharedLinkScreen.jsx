@@ -39,7 +39,7 @@ export function SharedLinkScreen({ navigation, route }) {
   const isAttaching = useRef(false);
   const link = parseLink(route.params.url);
   const name = guessName(link);
-  const query = useLinkMatches({ url: link.url, name });
+  const query = useLinkMatches({ url: link.url, name }, { tracksReload: true });
   const matches = query.isFetching ? undefined : query.currentData;
   const onlyHolder = matches?.holders.length === 1 ? matches.holders[0] : null;
 
