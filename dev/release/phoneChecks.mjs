@@ -5,6 +5,7 @@ import { ROOT_DIRECTORY } from '../stack/settings.mjs';
 import { assertNoDevelopmentData } from './assertNoDevelopmentData.mjs';
 import { OUTPUT_DIRECTORY, runCommand } from './runCommand.mjs';
 
+const MAX_BYTECODE_MEGABYTES = 7;
 const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
 const HERMES_COMPILER_PATH = path.join(
   MODULE_DIRECTORY,
@@ -51,7 +52,9 @@ export function checkBundle(platform) {
   assertNoDevelopmentData(bytecodePath);
 
   const megabytes = statSync(bytecodePath).size / 1_000_000;
-  console.log(`${platform}: ${megabytes.toFixed(1)} MB of Hermes bytecode`);
+  const summary = `${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode`;
+  console.log(`${summary} (target: at most ${MAX_BYTECODE_MEGABYTES} MB)`);
+  assert.ok(megabytes <= MAX_BYTECODE_MEGABYTES, `${summary} exceeds the target`);
 }
 
 function hasNativeCode(packageName) {
