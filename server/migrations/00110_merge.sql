@@ -22,7 +22,19 @@ CREATE TABLE distinct_pairs (
 CREATE INDEX distinct_pairs_first_index ON distinct_pairs (tenant_id, first_id);
 CREATE INDEX distinct_pairs_second_index ON distinct_pairs (tenant_id, second_id);
 
+-- The id and address of a member that a merge joined with member_id. The unsubscribe link in the
+-- mail to that address still holds that id.
+CREATE TABLE campaign_member_aliases (
+    tenant_id uuid NOT NULL,
+    id uuid NOT NULL,
+    member_id uuid NOT NULL,
+    email text NOT NULL,
+    PRIMARY KEY (tenant_id, id),
+    FOREIGN KEY (tenant_id, member_id) REFERENCES campaign_members (tenant_id, id) ON DELETE CASCADE
+);
+CREATE INDEX campaign_member_aliases_member_index ON campaign_member_aliases (tenant_id, member_id);
+
 -- +goose Down
-DROP TABLE distinct_pairs;
+DROP TABLE campaign_member_aliases, distinct_pairs;
 ALTER TABLE organizations DROP COLUMN merged_into_id;
 ALTER TABLE contacts DROP COLUMN merged_into_id;

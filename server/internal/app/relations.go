@@ -5,6 +5,7 @@ import (
 	"entente/server/internal/contact"
 	"entente/server/internal/employment"
 	"entente/server/internal/label"
+	"entente/server/internal/merge"
 	"entente/server/internal/organization"
 	"entente/server/internal/search"
 )
@@ -12,6 +13,7 @@ import (
 type (
 	contactHandler      = contact.Handler
 	employmentHandler   = employment.Handler
+	mergeHandler        = merge.Handler
 	organizationHandler = organization.Handler
 	searchHandler       = search.Handler
 )
@@ -19,6 +21,7 @@ type (
 type relationHandlers struct {
 	*contactHandler
 	*employmentHandler
+	*mergeHandler
 	*organizationHandler
 	*searchHandler
 }
@@ -34,6 +37,7 @@ func (a *App) wireRelations() relationHandlers {
 	return relationHandlers{
 		contactHandler:      contact.NewHandler(a.Store),
 		employmentHandler:   employment.NewHandler(a.Store),
+		mergeHandler:        merge.NewHandler(a.Store, a.LastActivity),
 		organizationHandler: organization.NewHandler(a.Store),
 		searchHandler:       search.NewHandler(a.Store),
 	}

@@ -56,6 +56,7 @@ func NewService(dependencies Dependencies) *Service {
 	record.BeforeWrite(service.store, pauseWhenEnded)
 	record.AfterWrite(service.store, refreshChangedAudience)
 	record.AfterWrite(service.store, applyArchivedAnswer)
+	record.BeforeWrite(service.store, inheritAddressOptOut)
 	record.AfterWrite(service.store, liftAddressOptOut)
 	job.Register(service.jobs, job.Kind[batchPayload]{
 		Name: batchJobKind, Run: service.runBatch, MaxAttempts: maxBatchAttemptCount, OnFailure: service.pauseAfterError,

@@ -94,9 +94,16 @@ func (s *Service) findSubscription(ctx context.Context, token string) (*subscrip
 		return nil, nil
 	}
 	tenantID, memberID := uuid.UUID(decoded[:idLength]), uuid.UUID(decoded[idLength:2*idLength])
-	const statement = `SELECT tenant_id, id, campaign_id, contact_id, email FROM campaign_members WHERE tenant_id = ? AND id = ?`
+	const statement = `
+		SELECT tenant_id, id, campaign_id, contact_id, email FROM campaign_members WHERE tenant_id = @tenant AND id = @member
+		UNION ALL
+		SELECT members.tenant_id, members.id, campaign_id, contact_id, aliases.email
+		FROM campaign_member_aliases AS aliases
+		JOIN campaign_members AS members ON members.tenant_id = aliases.tenant_id AND members.id = aliases.member_id
+		WHERE aliases.tenant_id = @tenant AND aliases.id = @member`
+	parameters := map[string]any{"tenant": tenantID, "member": memberID}
 	var found []subscription
-	if err := s.store.Read(ctx).DB().Raw(statement, tenantID, memberID).Scan(&found).Error; err != nil {
+	if err := s.store.Read(ctx).DB().Raw(statement, parameters).Scan(&found).Error; err != nil {
 		return nil, fmt.Errorf("find member %s: %w", memberID, err)
 	}
 	if len(found) == 0 {

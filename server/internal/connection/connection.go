@@ -65,9 +65,9 @@ func Register(store *record.Store) {
 	})
 }
 
-// HasDuplicate reports whether another undeleted connection says the same as connection.
-func HasDuplicate(reader record.Reader, connection *Connection) (bool, error) {
-	return record.Exists[Connection](reader,
+// FindDuplicate returns another undeleted connection that says the same as connection, or nil.
+func FindDuplicate(reader record.Reader, connection *Connection) (*Connection, error) {
+	return record.FindFirst[Connection](reader,
 		"id <> ? AND lower(kind) = lower(?) AND ((from_id = ? AND to_id = ?) OR (? AND from_id = ? AND to_id = ?))",
 		connection.ID, connection.Kind, connection.FromID, connection.ToID,
 		!slices.Contains(directedKinds, connection.Kind), connection.ToID, connection.FromID)
@@ -87,20 +87,21 @@ func validate(tx *record.Tx, change record.Change[Connection]) error {
 	if change.Action != record.ActionRestore && !change.HasChanged("fromType", "fromId", "toType", "toId", "kind") {
 		return nil
 	}
-	if err := requireEnd(tx, "fromId", connection.FromType, connection.FromID); err != nil {
+	if err := RequireEnd(tx, "fromId", connection.FromType, connection.FromID); err != nil {
 		return err
 	}
-	if err := requireEnd(tx, "toId", connection.ToType, connection.ToID); err != nil {
+	if err := RequireEnd(tx, "toId", connection.ToType, connection.ToID); err != nil {
 		return err
 	}
-	isDuplicate, err := HasDuplicate(tx, connection)
-	if err != nil || !isDuplicate {
+	duplicate, err := FindDuplicate(tx, connection)
+	if err != nil || duplicate == nil {
 		return err
 	}
 	return apperror.Refused("duplicate_connection", "These two are already connected in this way.")
 }
 
-func requireEnd(tx *record.Tx, jsonName, endType string, id uuid.UUID) error {
+// RequireEnd returns a 422 for the field jsonName unless id is an undeleted record of endType.
+func RequireEnd(tx *record.Tx, jsonName, endType string, id uuid.UUID) error {
 	if endType == TypeContact {
 		return record.RequireReference[contact.Contact](tx, jsonName, id)
 	}

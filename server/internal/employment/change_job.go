@@ -18,6 +18,10 @@ const callDurationMin = 15
 // changeJob ends one employment, starts another, moves the work address, names the successor and
 // plans a call, as far as request asks for each.
 func changeJob(tx *record.Tx, contactID uuid.UUID, request *api.JobChange) error {
+	contactID, err := record.ResolveMergedID[contact.Contact](tx, contactID)
+	if err != nil {
+		return err
+	}
 	if _, err := record.Get[contact.Contact](tx, contactID); err != nil {
 		return err
 	}

@@ -23,7 +23,7 @@ func validateParent(tx *record.Tx, change record.Change[Organization]) error {
 	if err := record.RequireReference[Organization](tx, "parentId", *organization.ParentID); err != nil {
 		return err
 	}
-	createsCycle, err := isAncestorOrSelf(tx, organization.ID, *organization.ParentID)
+	createsCycle, err := IsAncestorOrSelf(tx, organization.ID, *organization.ParentID)
 	if err != nil || !createsCycle {
 		return err
 	}
@@ -40,8 +40,8 @@ func detachFromDeletedParent(tx *record.Tx, organization *Organization) error {
 	return err
 }
 
-// isAncestorOrSelf reports whether candidateID is on the path from startID to the top of its concern.
-func isAncestorOrSelf(tx *record.Tx, candidateID, startID uuid.UUID) (bool, error) {
+// IsAncestorOrSelf reports whether candidateID is on the path from startID to the top of its concern.
+func IsAncestorOrSelf(reader record.Reader, candidateID, startID uuid.UUID) (bool, error) {
 	const statement = `
 		WITH RECURSIVE path (id) AS (
 			SELECT ?::uuid
@@ -50,7 +50,8 @@ func isAncestorOrSelf(tx *record.Tx, candidateID, startID uuid.UUID) (bool, erro
 		)
 		SELECT EXISTS (SELECT FROM path WHERE id = ?)`
 	var isOnPath bool
-	if err := tx.DB().Raw(statement, startID, tx.Principal.TenantID, candidateID).Row().Scan(&isOnPath); err != nil {
+	scope := reader.GetScope()
+	if err := scope.DB().Raw(statement, startID, scope.Principal.TenantID, candidateID).Row().Scan(&isOnPath); err != nil {
 		return false, fmt.Errorf("load ancestors of organization %s: %w", startID, err)
 	}
 	return isOnPath, nil

@@ -77,10 +77,11 @@ type Entity[T Model] struct {
 // table is an entity together with what other packages have added to it.
 type table[T Model] struct {
 	Entity[T]
-	tableName   string
-	fields      *fieldSet
-	beforeWrite []Rule[T]
-	afterWrite  []Rule[T]
+	tableName      string
+	fields         *fieldSet
+	mergeRedirects []Rule[T]
+	beforeWrite    []Rule[T]
+	afterWrite     []Rule[T]
 }
 
 // Register adds entity to store. Like BeforeWrite and AfterWrite, it is called during start-up.

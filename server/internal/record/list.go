@@ -122,7 +122,7 @@ func (t *table[T]) replaceWithTombstones(scope *Scope, models []*T) ([]any, erro
 	for index, model := range models {
 		base := GetBase(model)
 		if base.DeletedAt != nil || (t.Visibility != nil && !isVisible[base.ID]) {
-			items[index] = newTombstone(base)
+			items[index] = newTombstone(base, t.getMergedIntoID(model))
 		} else {
 			items[index] = model
 		}

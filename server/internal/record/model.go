@@ -52,10 +52,11 @@ type Tombstone struct {
 	ID            uuid.UUID        `json:"id"`
 	SyncTimestamp database.Instant `json:"syncTimestamp"`
 	DeletedAt     database.Instant `json:"deletedAt"`
+	MergedIntoID  *uuid.UUID       `json:"mergedIntoId,omitempty"`
 }
 
-func newTombstone(base *Base) Tombstone {
-	tombstone := Tombstone{ID: base.ID, SyncTimestamp: base.SyncTimestamp, DeletedAt: base.SyncTimestamp}
+func newTombstone(base *Base, mergedIntoID *uuid.UUID) Tombstone {
+	tombstone := Tombstone{ID: base.ID, SyncTimestamp: base.SyncTimestamp, DeletedAt: base.SyncTimestamp, MergedIntoID: mergedIntoID}
 	if base.DeletedAt != nil {
 		tombstone.DeletedAt = *base.DeletedAt
 	}

@@ -84,7 +84,7 @@ func (t *table[T]) Create(tx *Tx, values FieldValues) (JSON, error) {
 }
 
 func (t *table[T]) Patch(tx *Tx, id uuid.UUID, values FieldValues) (JSON, error) {
-	model, err := Get[T](tx, id)
+	model, err := t.getForPatch(tx, id)
 	if err != nil {
 		return JSON{}, err
 	}

@@ -49,6 +49,9 @@ func Restore[T Model](tx *Tx, id uuid.UUID) (*T, error) {
 	if err != nil || GetBase(previous).DeletedAt == nil {
 		return previous, err
 	}
+	if err := RequireUnmerged(tx, previous); err != nil {
+		return nil, err
+	}
 	current := *previous
 	GetBase(&current).DeletedAt = nil
 	GetBase(&current).IsDeletedWithParent = false
@@ -140,6 +143,9 @@ func (p *pendingWrite[T]) hasEditedField() bool {
 }
 
 func (t *table[T]) runBeforeWrite(tx *Tx, change Change[T]) error {
+	if err := runRules(tx, change, t.mergeRedirects); err != nil {
+		return err
+	}
 	if !tx.IsPrivileged() {
 		if err := t.Authorize(tx, change); err != nil {
 			return err

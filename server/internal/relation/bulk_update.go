@@ -18,9 +18,12 @@ type Model[T record.Model] interface {
 }
 
 // BulkUpdate changes the labels or the owner of the records in request. It skips those that have
-// been deleted since the client selected them, and refuses all if it must refuse one.
+// been deleted since the client selected them, follows those that have been merged, and refuses all
+// if it must refuse one.
 func BulkUpdate[T record.Model, P Model[T]](tx *record.Tx, request *api.RelationBulkUpdate) error {
-	models, err := record.FindByIDs[T](tx, request.Ids)
+	ids := database.UUIDArray(request.Ids)
+	keptIDs := record.QueryWithDeleted[T](tx).Select("merged_into_id").Where("id = ANY(?) AND merged_into_id IS NOT NULL", ids)
+	models, err := record.Find[T](tx, "id = ANY(CAST(? AS uuid[]) || ARRAY(?))", ids, keptIDs)
 	if err != nil {
 		return err
 	}
