@@ -2927,6 +2927,163 @@ paths:
           description: Signing in succeeded.
         default:
           $ref: "#/components/responses/Error"
+  /distinct-pairs:
+    get:
+      operationId: listDistinctPairs
+      tags:
+        - records
+      x-entity: distinct-pairs
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DistinctPairPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createDistinctPair
+      tags:
+        - records
+      x-entity: distinct-pairs
+      x-entity-operation: create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DistinctPairCreate"
+      responses:
+        "201":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DistinctPair"
+        default:
+          $ref: "#/components/responses/Error"
+  /distinct-pairs/{id}:
+    get:
+      operationId: getDistinctPair
+      tags:
+        - records
+      x-entity: distinct-pairs
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DistinctPair"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteDistinctPair
+      tags:
+        - records
+      x-entity: distinct-pairs
+      x-entity-operation: delete
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/UpdatedAt"
+      responses:
+        "204":
+          description: The record is deleted, or already was.
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/merge-preview:
+    get:
+      operationId: previewContactMerge
+      summary: Compares the record in the path, which would be kept, with the one to merge into it.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: mergedId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: What the merge would do.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MergePreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/merge:
+    post:
+      operationId: mergeContacts
+      summary: Merges another record into the one in the path, as one transaction.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MergeRequest"
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations/{id}/merge-preview:
+    get:
+      operationId: previewOrganizationMerge
+      summary: Compares the record in the path, which would be kept, with the one to merge into it.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: mergedId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: What the merge would do.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MergePreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /organizations/{id}/merge:
+    post:
+      operationId: mergeOrganizations
+      summary: Merges another record into the one in the path, as one transaction.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MergeRequest"
+      responses:
+        "200":
+          description: The changed records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangeSet"
+        default:
+          $ref: "#/components/responses/Error"
   /notifications:
     get:
       operationId: listNotifications
@@ -5929,6 +6086,10 @@ components:
         deletedAt:
           type: string
           format: date-time
+        mergedIntoId:
+          type: string
+          format: uuid
+          description: The record that a merge kept instead.
     ChangeSet:
       type: object
       description: Every record that an action changed.
@@ -9305,6 +9466,153 @@ components:
         archiveAddress:
           type: string
           description: The caller's secret address; empty until an archive mailbox is connected.
+    DistinctPair:
+      type: object
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - recordType
+        - firstId
+        - secondId
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        recordType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        firstId:
+          type: string
+          format: uuid
+        secondId:
+          type: string
+          format: uuid
+    DistinctPairPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/DistinctPair"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    DistinctPairCreate:
+      type: object
+      additionalProperties: false
+      required:
+        - recordType
+        - firstId
+        - secondId
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordType:
+          $ref: "#/components/schemas/ConnectionEndType"
+        firstId:
+          type: string
+          format: uuid
+        secondId:
+          type: string
+          format: uuid
+    MergeRequest:
+      type: object
+      additionalProperties: false
+      required:
+        - mergedId
+        - keptUpdatedAt
+        - mergedUpdatedAt
+      properties:
+        mergedId:
+          type: string
+          format: uuid
+          description: May be a deleted record.
+        keptUpdatedAt:
+          type: string
+          format: date-time
+        mergedUpdatedAt:
+          type: string
+          format: date-time
+        takenFields:
+          type: array
+          description: The preview's choices for which the merged record's value wins.
+          maxItems: 50
+          items:
+            type: string
+            maxLength: 50
+          x-go-type-skip-optional-pointer: true
+    MergePreview:
+      type: object
+      additionalProperties: false
+      required:
+        - kept
+        - merged
+        - choices
+        - additions
+        - moveCounts
+        - refusal
+      properties:
+        kept:
+          type: object
+          additionalProperties: true
+          x-go-type: record.JSON
+          x-go-type-import:
+            path: entente/server/internal/record
+        merged:
+          type: object
+          additionalProperties: true
+          x-go-type: record.JSON
+          x-go-type-import:
+            path: entente/server/internal/record
+        choices:
+          type: array
+          description: The fields that both records fill differently. `address` stands for the whole address,
+            and `socialUrls.linkedin` for one profile.
+          items:
+            type: string
+        additions:
+          type: array
+          description: The fields in which the kept record gains something without a choice.
+          items:
+            type: string
+        moveCounts:
+          type: object
+          description: The number of rows that refer to the merged record, by table name.
+          additionalProperties:
+            type: integer
+        refusal:
+          type: string
+          description: Why the caller cannot merge these two this way round, or empty.
     Notification:
       type: object
       description: One entry in the caller's inbox.
