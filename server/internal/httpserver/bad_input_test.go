@@ -3,22 +3,21 @@ package httpserver_test
 import (
 	"encoding/json"
 	"fmt"
-	"maps"
 	"net/http"
-	"net/url"
-	"slices"
 	"strings"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 
+	"entente/server/internal/principal"
 	"entente/server/internal/testutil"
 )
 
 // No value here is a host name or a port number, so no route connects anywhere because of one.
 var badJSONValues = map[string]json.RawMessage{
 	"null":           json.RawMessage(`null`),
+	"boolean":        json.RawMessage(`true`),
+	"object":         json.RawMessage(`{"a b": {}}`),
 	"blank text":     json.RawMessage(`" "`),
 	"NUL":            json.RawMessage(`"a\u0000 b"`),
 	"lone surrogate": json.RawMessage(`"a \ud800"`),
@@ -30,70 +29,90 @@ var badJSONValues = map[string]json.RawMessage{
 	"deep nesting":   json.RawMessage(strings.Repeat("[", 2000) + strings.Repeat("]", 2000)),
 }
 
-var badParameterValues = []string{"", "a\x00 b", "\xff\xfe", "-1", "99999999999999999999", "0000-00-00", strings.Repeat("a ", 2000)}
+// badTexts go into parameters, form fields, file names and files.
+var badTexts = []string{
+	"", "a\x00 b", "\xff\xfe", "-1", "99999999999999999999", "0000-00-00", "0000-01-01", "9999-12-31", strings.Repeat("a ", 2500),
+}
 
 func TestNoBadInputCausesAServerError(t *testing.T) {
 	t.Parallel()
-	own := createFixtures(t, "Own")
-
-	for _, each := range listOperations(t) {
-		t.Run(each.String(), func(t *testing.T) {
-			check := isolationCheck{t: t, operation: each, own: own, foreign: own, client: own.Admin.ForTest(t)}
-			check.tryBadParameters()
-			check.tryBadBodies()
+	// Writes of one tenant run one at a time, so each method has a tenant of its own.
+	for _, method := range []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete} {
+		t.Run(method, func(t *testing.T) {
+			t.Parallel()
+			f := createFixtures(t, "Own")
+			for _, each := range listOperations(t) {
+				if each.method == method {
+					t.Run(each.path, func(t *testing.T) { f.withNewRecords(t).tryBadInput(each) })
+				}
+			}
 		})
 	}
 }
 
-func (c isolationCheck) tryBadParameters() {
-	for _, reference := range c.operation.Parameters {
-		if reference.Value.In != "query" {
-			continue
-		}
-		for _, value := range badParameterValues {
-			path, encodedQuery, _ := strings.Cut(c.buildPath(c.own), "?")
-			query, err := url.ParseQuery(encodedQuery)
-			assert.NoError(c.t, err)
-			query.Set(reference.Value.Name, value)
-			response := c.client.SendJSON(c.operation.method, path+"?"+query.Encode(), nil)
-			c.assertNoServerError(response, fmt.Sprintf("%s=%.20q", reference.Value.Name, value))
+type badInputCheck struct {
+	*fixtures
+	valid *request
+}
+
+func (f *fixtures) tryBadInput(target operation) {
+	// A new user has used up no rate limit.
+	f.owner = f.AddUser(principal.RoleAdmin, f.marker).ForTest(f.t)
+	check := badInputCheck{fixtures: f, valid: f.buildRequest(target)}
+	check.tryParameters()
+	switch {
+	case target.isUpload():
+		check.tryForms()
+	case target.getBodySchema() != nil:
+		check.tryBodies()
+	}
+}
+
+func (c badInputCheck) tryParameters() {
+	for _, reference := range c.valid.Parameters {
+		for _, text := range badTexts {
+			name := reference.Value.Name
+			c.assertNoServerError(c.valid.withParameter(name, text).send(c.owner), fmt.Sprintf("%s=%.20q", name, text))
 		}
 	}
 }
 
-func (c isolationCheck) tryBadBodies() {
-	schema := c.operation.getBodySchema()
-	// An update is validated as a create is, and needs a current updatedAt to get any further.
-	if schema == nil || c.operation.getEntityOperation() == "update" {
-		return
-	}
-	for valueName, value := range badJSONValues {
-		for fieldPath, body := range c.own.buildBodiesWithValue("", schema, value) {
-			response := c.client.SendJSON(c.operation.method, c.buildPath(c.own), body)
-			c.assertNoServerError(response, fieldPath+" = "+valueName)
-		}
-	}
-}
-
-func (c isolationCheck) assertNoServerError(response *testutil.Response, input string) {
-	assert.Less(c.t, response.Status, http.StatusInternalServerError, input)
-}
-
-// buildBodiesWithValue returns, by field path, a valid body in which one field at any depth is value.
-func (f *fixtures) buildBodiesWithValue(fieldName string, schema *openapi3.Schema, value any) map[string]any {
-	bodies := map[string]any{fieldName: value}
-	if schema.Type.Is("array") {
-		for path, element := range f.buildBodiesWithValue(fieldName+"[]", schema.Items.Value, value) {
-			bodies[path] = []any{element}
-		}
-	}
-	for _, name := range slices.Sorted(maps.Keys(schema.Properties)) {
-		for path, member := range f.buildBodiesWithValue(name, schema.Properties[name].Value, value) {
-			if body, isObject := f.buildValue(fieldName, schema).(object); isObject {
-				body[name] = member
-				bodies[fieldName+"."+path] = body
+func (c badInputCheck) tryBodies() {
+	for _, each := range c.listFields(c.valid.getBodySchema(), c.valid.body) {
+		for valueName, value := range badJSONValues {
+			response := c.valid.withBody(each.buildBody(value)).send(c.owner)
+			if response.Status == http.StatusConflict && c.valid.getEntityOperation() == "update" {
+				// An earlier value was accepted.
+				c.valid.body.(object)["updatedAt"] = response.GetObject().GetObject("currentRecord")["updatedAt"]
+				response = c.valid.withBody(each.buildBody(value)).send(c.owner)
 			}
+			c.assertNoServerError(response, each.path+" = "+valueName)
 		}
 	}
-	return bodies
+}
+
+func (c badInputCheck) tryForms() {
+	for _, text := range badTexts {
+		for _, each := range c.listFields(c.valid.getBodySchema(), c.valid.body) {
+			c.assertNoServerError(c.valid.withBody(each.buildBody(text)).send(c.owner), fmt.Sprintf("%s = %.20q", each.path, text))
+		}
+		withBadName, withBadFile := *c.valid, *c.valid
+		withBadName.fileName, withBadFile.file = text+c.valid.fileName, []byte(text)
+		c.assertNoServerError(withBadName.send(c.owner), fmt.Sprintf("file name %.20q", text))
+		c.assertNoServerError(withBadFile.send(c.owner), fmt.Sprintf("file %.20q", text))
+	}
+
+	truncatedFile := *c.valid
+	truncatedFile.file = c.valid.file[:len(c.valid.file)/2]
+	c.assertNoServerError(truncatedFile.send(c.owner), "half of the file")
+
+	const filePart = "--b\r\nContent-Disposition: form-data; name=\"file\"; filename=\"a\"\r\n\r\nText"
+	for _, body := range []string{"", "--b--", "--b\r\nno header\r\n\r\n", filePart} {
+		response := c.owner.Send(c.valid.method, c.valid.getPath(), formMediaType+"; boundary=b", []byte(body))
+		c.assertNoServerError(response, fmt.Sprintf("form %q", body))
+	}
+}
+
+func (c badInputCheck) assertNoServerError(response *testutil.Response, input string) {
+	assert.Less(c.t, response.Status, http.StatusInternalServerError, input)
 }

@@ -1,11 +1,11 @@
 package httpserver_test
 
 import (
-	"cmp"
-	"fmt"
+	"maps"
 	"net/http"
-	"net/url"
 	"regexp"
+	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -21,139 +21,165 @@ var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 func TestEveryProtectedRouteRefusesMissingAndInvalidToken(t *testing.T) {
 	t.Parallel()
 	anonymous := testutil.NewAnonymousClient(t)
-	forged := anonymous.WithHeader("Authorization", "Bearer forged")
-	for _, each := range listOperations(t) {
-		if each.isPublic() {
-			assert.Empty(t, each.getEntityOperation(), "%s must not be public", each)
-			continue
-		}
+
+	assertEveryProtectedRouteRefuses(t, anonymous)
+	assertEveryProtectedRouteRefuses(t, anonymous.WithHeader("Authorization", "Bearer forged"))
+}
+
+func TestEveryProtectedRouteRefusesADeactivatedUser(t *testing.T) {
+	t.Parallel()
+	tenant := testutil.CreateTenant(t)
+	tenant.Admin.Post("/users/"+tenant.Manager.GetUserID()+"/deactivate", object{"successorId": tenant.Sales.GetUserID()}).
+		RequireStatus(http.StatusAccepted)
+
+	assertEveryProtectedRouteRefuses(t, tenant.Manager)
+}
+
+func assertEveryProtectedRouteRefuses(t *testing.T, client *testutil.Client) {
+	t.Helper()
+	for _, each := range slices.DeleteFunc(listOperations(t), operation.isPublic) {
 		path := pathParameterPattern.ReplaceAllString(each.path, uuid.NewString())
-		assert.Equal(t, http.StatusUnauthorized, anonymous.SendJSON(each.method, path, nil).Status, each.String())
-		assert.Equal(t, http.StatusUnauthorized, forged.SendJSON(each.method, path, nil).Status, each.String())
+		assert.Equal(t, http.StatusUnauthorized, client.SendJSON(each.method, path, nil).Status, each.String())
 	}
 }
 
 func TestEveryRouteRefusesIDsOfAnotherTenant(t *testing.T) {
 	t.Parallel()
 	foreign, own := createFixtures(t, confidentialMarker), createFixtures(t, "Own")
-	changeCount := foreign.countChanges(t)
-	runOnEveryRoute := func(name string, try func(isolationCheck)) {
-		for _, each := range listOperations(t) {
-			if !each.isPublic() {
-				t.Run(name+" "+each.String(), func(t *testing.T) {
-					try(isolationCheck{t: t, operation: each, own: own, foreign: foreign, client: own.Admin.ForTest(t)})
-				})
+	for _, each := range listOperations(t) {
+		if strings.Contains(each.path, "{id}") {
+			foreign.getRecord(each.getCollection())
+		}
+	}
+	foreignRows := foreign.takeSnapshot()
+
+	own.tryInaccessibleRecords(foreign.records)
+
+	assert.Empty(t, findChangedRows(foreignRows, foreign.takeSnapshot()), "changed rows of the other tenant")
+	for _, row := range own.takeSnapshot() {
+		assert.NotContains(t, row, confidentialMarker)
+		// A job's payload holds the ids of a selection as they were sent.
+		if !strings.HasPrefix(row, "jobs ") {
+			for collection, foreignRecord := range foreign.records {
+				assert.NotContains(t, row, foreignRecord.GetID(), "a reference to the other tenant's %s", collection)
 			}
 		}
 	}
-
-	runOnEveryRoute("path", isolationCheck.tryForeignPathID)
-	runOnEveryRoute("list", isolationCheck.tryList)
-	// Fields come last, because an action may take a foreign id as that of a new row of its own.
-	runOnEveryRoute("fields", isolationCheck.tryForeignFieldIDs)
-
-	assert.Equal(t, changeCount, foreign.countChanges(t), "changes in the other tenant")
 }
 
-// countChanges leaves out correspondence, which the job that sends the fixture's mail may still add.
-func (f *fixtures) countChanges(t *testing.T) (changeCount int64) {
-	t.Helper()
-	assert.NoError(t, f.Server.Store.Read(f.NewSystemContext()).Table("record_changes").
-		Where("entity <> 'correspondence'").Count(&changeCount).Error)
-	return changeCount
+func TestEveryRouteHidesPrivateRecordsOfAColleagueFromAnAdmin(t *testing.T) {
+	t.Parallel()
+	own := createFixtures(t, "Own")
+	colleague := own.withNewRecords(t)
+	colleague.owner, colleague.marker = own.Sales, confidentialMarker
+	colleague.records["contacts"] = own.getRecord("contacts")
+	privateRecords := map[string]object{}
+	for _, collection := range []string{
+		"queries", "templates", "word-templates", "notifications", "preferences", "mail-signatures", "mail-uploads", "live-links", "jobs", "devices",
+	} {
+		privateRecords[collection] = colleague.getRecord(collection)
+	}
+	listPrivateRows := func() []string {
+		return slices.DeleteFunc(own.takeSnapshot(), func(row string) bool { return !strings.Contains(row, confidentialMarker) })
+	}
+	privateRows := listPrivateRows()
+
+	own.tryInaccessibleRecords(privateRecords)
+
+	assert.Empty(t, findChangedRows(privateRows, listPrivateRows()), "changed or copied private rows")
 }
 
-// getID returns the id of the collection's record, or of the contact if the collection has none.
-func (f *fixtures) getID(collection string) string {
-	return cmp.Or(f.records[collection].GetID(), f.records["contacts"].GetID())
+// tryInaccessibleRecords sends the valid request of every route as the owner, with one id at a time
+// replaced by that of a record, by collection, that the owner may not see.
+func (f *fixtures) tryInaccessibleRecords(records map[string]object) {
+	for _, each := range slices.DeleteFunc(listOperations(f.t), operation.isPublic) {
+		f.t.Run(each.String(), func(t *testing.T) {
+			check := isolationCheck{fixtures: f.withNewRecords(t), inaccessible: records}
+			if each.method == http.MethodGet {
+				check.records = f.records
+			}
+			check.valid = check.buildRequest(each)
+			check.tryParameters()
+			check.tryFields()
+		})
+	}
 }
 
-// isolationCheck calls one operation as the admin of own, with the ids of foreign.
 type isolationCheck struct {
-	t            *testing.T
-	operation    operation
-	client       *testutil.Client
-	own, foreign *fixtures
+	*fixtures
+	valid        *request
+	inaccessible map[string]object
 }
 
-func (c isolationCheck) tryForeignPathID() {
-	if !pathParameterPattern.MatchString(c.operation.path) {
-		return
+func (c isolationCheck) tryParameters() {
+	if c.valid.method == http.MethodGet {
+		c.send(c.valid)
 	}
-	if collection := c.operation.getCollection(); c.foreign.records[collection] == nil {
-		c.t.Logf("no fixture for %s, so this tries the id of a contact; see addOtherRecords", collection)
-	}
-	path := c.buildPath(c.foreign)
-	var response *testutil.Response
-	switch schema := c.operation.getBodySchema(); {
-	case schema != nil:
-		response = c.client.SendJSON(c.operation.method, path, c.own.buildValue("", schema))
-	case c.operation.RequestBody != nil:
-		response = c.client.SendForm(c.operation.method, path, c.own.buildForm(), "own.txt", []byte("Own"))
-	default:
-		response = c.client.SendJSON(c.operation.method, path, nil)
-	}
-	c.assertNoDisclosure(response)
-	if c.operation.getEntityOperation() != "" {
-		response.RequireStatus(http.StatusNotFound)
-	} else if response.Status != http.StatusNoContent {
-		// An action may check its body first, and a repeatable DELETE may report success.
-		assert.Contains(c.t, []int{http.StatusNotFound, http.StatusUnprocessableEntity}, response.Status, "%s", response.Body)
-	}
-}
-
-func (c isolationCheck) tryList() {
-	if c.operation.method != http.MethodGet || pathParameterPattern.MatchString(c.operation.path) {
-		return
-	}
-	response := c.client.Get(c.buildPath(c.foreign))
-	c.assertNoDisclosure(response)
-	if c.operation.getEntityOperation() == "list" {
-		assert.NotContains(c.t, string(response.Body), c.foreign.getID(c.operation.getCollection()))
-	}
-}
-
-func (c isolationCheck) tryForeignFieldIDs() {
-	if c.operation.getBodySchema() == nil {
-		return
-	}
-	collection, entityOperation := c.operation.getCollection(), c.operation.getEntityOperation()
-	bodies := c.own.buildBodiesWithForeignID("", c.operation.getBodySchema(), c.foreign, c.foreign.getID(collection))
-	if entityOperation == "create" {
-		// The id of a new record refers to nothing.
-		delete(bodies, "id")
-	}
-	for fieldPath, body := range bodies {
-		if entityOperation == "update" && c.own.records[collection] != nil {
-			body.(object)["updatedAt"] = c.client.GetRecord(collection, c.own.getID(collection))["updatedAt"]
-		}
-		response := c.client.SendJSON(c.operation.method, c.buildPath(c.own), body)
-		c.assertNoDisclosure(response)
-		// Other ids may be those of new rows, which are unique only within a tenant.
-		if _, isReference := c.foreign.findReferencedID(fieldPath); isReference && entityOperation != "" {
-			assert.GreaterOrEqual(c.t, response.Status, http.StatusBadRequest, "%s accepted: %s", fieldPath, response.Body)
-		}
-	}
-}
-
-// buildPath fills the path with an id of source, and the query with its required parameters and with
-// ids of the other tenant.
-func (c isolationCheck) buildPath(source *fixtures) string {
-	query := url.Values{}
-	for _, reference := range c.operation.Parameters {
+	for _, reference := range c.valid.Parameters {
 		switch parameter := reference.Value; {
-		case parameter.In != "query":
-		case parameter.Name == "query":
-			query.Set(parameter.Name, confidentialMarker)
-		case parameter.Required || parameter.Schema.Value.Format == "uuid":
-			query.Set(parameter.Name, fmt.Sprint(c.foreign.buildValue(parameter.Name, parameter.Schema.Value)))
+		case parameter.Name == "query" || parameter.Name == "search":
+			c.send(c.valid.withParameter(parameter.Name, confidentialMarker))
+		case parameter.Name == "id":
+			if target := c.inaccessible[c.valid.getCollection()]; target != nil {
+				// A repeatable DELETE may report success.
+				expected := []int{http.StatusNotFound, http.StatusNoContent}
+				assert.Contains(c.t, expected, c.send(c.valid.withParameter("id", target.GetID())).Status, "status for the path's id")
+			}
+		default:
+			for _, id := range c.listCandidateIDs(parameter.Name, parameter.Schema.Value.Format == "uuid" || parameter.Schema.Value.Items != nil) {
+				c.send(c.valid.withParameter(parameter.Name, id))
+			}
 		}
 	}
-	return pathParameterPattern.ReplaceAllString(c.operation.path, source.getID(c.operation.getCollection())) + "?" + query.Encode()
 }
 
-func (c isolationCheck) assertNoDisclosure(response *testutil.Response) {
+func (c isolationCheck) tryFields() {
+	if c.valid.getBodySchema() == nil {
+		return
+	}
+	for _, each := range c.listFields(c.valid.getBodySchema(), c.valid.body) {
+		if c.isIDOfNewRecord(each) {
+			continue
+		}
+		for _, id := range c.listCandidateIDs(each.name, each.schema.Format == "uuid") {
+			response := c.send(c.valid.withBody(each.buildBody(id)))
+			if c.valid.getEntityOperation() != "" {
+				assert.Equal(c.t, http.StatusUnprocessableEntity, response.Status, "%s: %s", each.path, response.Body)
+			}
+		}
+	}
+}
+
+// isIDOfNewRecord reports whether the client chooses the id, which is unique only within a tenant.
+func (c isolationCheck) isIDOfNewRecord(candidate field) bool {
+	if candidate.path == "id" {
+		return c.valid.String() != "POST /word-templates/upload"
+	}
+	return slices.Contains([]string{"newEmployment.id", "successor.employmentId", "call.id"}, candidate.path)
+}
+
+// listCandidateIDs returns the inaccessible ids that a field or parameter could refer to: that of
+// the collection in its name and that of the route's, or all if the name tells no collection.
+func (c isolationCheck) listCandidateIDs(name string, isID bool) (ids []string) {
+	if !isID {
+		return nil
+	}
+	collections := []string{getReferencedCollection(name), c.valid.getCollection()}
+	if name == "id" {
+		collections = slices.Sorted(maps.Keys(c.inaccessible))
+	}
+	for _, collection := range slices.Compact(collections) {
+		if target := c.inaccessible[collection]; target != nil {
+			ids = append(ids, target.GetID())
+		}
+	}
+	return ids
+}
+
+func (c isolationCheck) send(attempt *request) *testutil.Response {
+	response := attempt.send(c.owner)
 	assert.NotContains(c.t, string(response.Body), confidentialMarker)
 	assert.NotEqual(c.t, http.StatusUnauthorized, response.Status, "an earlier request ended the session")
 	assert.Less(c.t, response.Status, http.StatusInternalServerError, "%s", response.Body)
+	return response
 }

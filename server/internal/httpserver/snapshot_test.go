@@ -1,0 +1,38 @@
+package httpserver_test
+
+import (
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/stretchr/testify/require"
+)
+
+// takeSnapshot waits for the tenant's jobs, and returns all its rows, each as its table's name and
+// its JSON. It leaves out the tables in which recurring tasks keep their schedule.
+func (f *fixtures) takeSnapshot() []string {
+	f.t.Helper()
+	f.WaitForJobs()
+	var tableNames []string
+	require.NoError(f.t, f.Server.DB.Raw(`
+		SELECT table_name FROM information_schema.columns
+		WHERE table_schema = current_schema() AND column_name = 'tenant_id'
+			AND table_name NOT IN ('feed_schedules', 'digest_deliveries')`).Scan(&tableNames).Error)
+	statements := make([]string, len(tableNames))
+	for index, name := range tableNames {
+		statements[index] = fmt.Sprintf("SELECT '%[1]s ' || to_json(%[1]s) FROM %[1]s WHERE tenant_id = @tenant", name)
+	}
+	var rows []string
+	require.NoError(f.t, f.Server.DB.Raw(strings.Join(statements, " UNION ALL "), map[string]any{"tenant": f.ID}).Scan(&rows).Error)
+	slices.Sort(rows)
+	return rows
+}
+
+// findChangedRows returns the rows that only one of two snapshots has.
+func findChangedRows(before, after []string) []string {
+	return slices.DeleteFunc(slices.Concat(before, after), func(row string) bool {
+		_, isInBefore := slices.BinarySearch(before, row)
+		_, isInAfter := slices.BinarySearch(after, row)
+		return isInBefore && isInAfter
+	})
+}
