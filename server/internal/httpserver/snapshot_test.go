@@ -9,7 +9,7 @@ import (
 )
 
 // takeSnapshot waits for the tenant's jobs, and returns all its rows, each as its table's name and
-// its JSON. It leaves out the tables in which recurring tasks keep their schedule.
+// its JSON. It leaves out what recurring tasks write: their schedules and their jobs.
 func (f *fixtures) takeSnapshot() []string {
 	f.t.Helper()
 	f.WaitForJobs()
@@ -24,6 +24,9 @@ func (f *fixtures) takeSnapshot() []string {
 	}
 	var rows []string
 	require.NoError(f.t, f.Server.DB.Raw(strings.Join(statements, " UNION ALL "), map[string]any{"tenant": f.ID}).Scan(&rows).Error)
+	rows = slices.DeleteFunc(rows, func(row string) bool {
+		return strings.HasPrefix(row, "jobs ") && strings.Contains(row, `"user_id":null`)
+	})
 	slices.Sort(rows)
 	return rows
 }

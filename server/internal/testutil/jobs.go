@@ -45,3 +45,13 @@ func (c *Client) DownloadJobFile(jobID string) []byte {
 	link := c.Get("/jobs/" + jobID + "/download-url").RequireStatus(http.StatusOK).GetObject()
 	return c.Get(link.GetString("url")).RequireStatus(http.StatusOK).Body
 }
+
+// WaitForJobs waits until the tenant has no job that is running or due.
+func (w *Tenant) WaitForJobs() {
+	w.t.Helper()
+	const statement = "SELECT NOT EXISTS (SELECT FROM jobs WHERE tenant_id = ? AND finished_at IS NULL AND run_at <= now())"
+	require.Eventually(w.t, func() bool {
+		var isIdle bool
+		return w.Server.DB.Raw(statement, w.ID).Row().Scan(&isIdle) == nil && isIdle
+	}, jobTimeout, jobPollingInterval, "jobs of tenant %s did not finish", w.ID)
+}
