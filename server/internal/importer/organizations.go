@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"entente/server/internal/database"
 	"entente/server/internal/organization"
 	"entente/server/internal/textnorm"
 )
@@ -22,6 +23,8 @@ type organizationSet struct {
 	batch      *batch
 	idsByName  map[string][]uuid.UUID
 	idsByRegNo map[string]uuid.UUID
+	// idsByRowNumber holds the organization that each imported row became.
+	idsByRowNumber map[int]uuid.UUID
 }
 
 // normalizeCode makes the spellings of a registration number or a postcode equal.
@@ -40,11 +43,17 @@ func (b *batch) loadOrganizationsByName(rows []*rowResult) (*organizationSet, er
 
 func (b *batch) newOrganizationSet(exportedRows []*rowResult) (*organizationSet, error) {
 	records, err := newRecordSet[organization.Organization](b, exportedRows)
-	return &organizationSet{recordSet: records, batch: b, idsByName: map[string][]uuid.UUID{}, idsByRegNo: map[string]uuid.UUID{}}, err
+	return &organizationSet{
+		recordSet: records, batch: b,
+		idsByName: map[string][]uuid.UUID{}, idsByRegNo: map[string]uuid.UUID{}, idsByRowNumber: map[int]uuid.UUID{},
+	}, err
 }
 
-func (set *organizationSet) loadMatches(rows []*rowResult, nameKey string) error {
-	names := collectValues(rows, func(values map[string]string) string { return textnorm.Fold(values[nameKey]) })
+func (set *organizationSet) loadMatches(rows []*rowResult, nameKeys ...string) error {
+	var names database.List[string]
+	for _, key := range nameKeys {
+		names = append(names, collectValues(rows, func(values map[string]string) string { return textnorm.Fold(values[key]) })...)
+	}
 	byName, err := findByValues[organization.Organization](set.batch.reader, "sort_key", names)
 	if err != nil {
 		return err
@@ -119,10 +128,13 @@ func (b *batch) importOrganizations(rows []*rowResult) error {
 	if err != nil {
 		return err
 	}
-	if err := set.loadMatches(rows, "name"); err != nil {
+	if err := set.loadMatches(rows, "name", "parent"); err != nil {
 		return err
 	}
 	if err := forEachRow(rows, set.importRow); err != nil {
+		return err
+	}
+	if err := forEachRow(rows, set.applyParent); err != nil {
 		return err
 	}
 	return set.flush()
@@ -162,5 +174,6 @@ func (set *organizationSet) importRow(row *rowResult) error {
 		return err
 	}
 	set.indexOrganization(&current)
+	set.idsByRowNumber[row.Number] = current.ID
 	return nil
 }

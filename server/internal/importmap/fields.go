@@ -101,6 +101,7 @@ var (
 			{"email", "E-mail", KindEmail, 2000},
 			{"phone", "Phone", KindPhone, 50},
 			{"website", "Website", KindText, 2000},
+			{"parent", "Part of", KindText, 200},
 		}, addressFields, relationFields, recordFields),
 
 		EntitySale: slices.Concat([]Field{

@@ -79,6 +79,7 @@ var headersByField = map[string][]string{
 		"Company Name", "Organization Name", "Account Name", "Company", "Organization", "Organisation", "Bedrijfsnaam", "Bedrijf",
 		"Organisatie", "Firmenname", "Firma", "Unternehmen", "Naam",
 	},
+	"parent":  {"Parent Organization", "Parent Company", "Parent Account", "Moederbedrijf", "Muttergesellschaft"},
 	"regNo":   {"Company Number", "Chamber of Commerce", "KvK", "KvK-nummer", "Handelsregisternummer", "Registernummer"},
 	"website": {"Website URL", "Company Domain Name", "Organization - Website", "Web Page", "Webpagina", "Webseite", "Homepage", "Domain", "URL"},
 
