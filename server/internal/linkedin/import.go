@@ -1,6 +1,7 @@
 package linkedin
 
 import (
+	"cmp"
 	"maps"
 	"slices"
 
@@ -68,16 +69,19 @@ func importChoices(tx *record.Tx, request *api.LinkedInImport) (result api.Linke
 	return current.result, err
 }
 
-// writeContacts returns one link per contact, for the first choice that leads to it.
+// writeContacts returns one link per contact. Every choice that leads to a contact adds its addresses.
 func (i *importer) writeContacts(connections []Connection) ([]link, error) {
 	var links []link
-	isLinked := map[*entry]bool{}
+	linkIndexes := map[*entry]int{}
 	for index, connection := range connections {
 		chosenID := i.request.Choices[index].ContactID
 		target := i.findTarget(connection, chosenID)
 		var err error
-		switch {
-		case isLinked[target]:
+		switch linkIndex, isLinked := linkIndexes[target]; {
+		case isLinked:
+			if err := i.addConnection(&links[linkIndex], connection); err != nil {
+				return nil, err
+			}
 			continue
 		case target != nil:
 			err = i.completeContact(target, connection)
@@ -92,9 +96,23 @@ func (i *importer) writeContacts(connections []Connection) ([]link, error) {
 		if err != nil {
 			return nil, err
 		}
-		isLinked[target] = true
+		linkIndexes[target] = len(links) - 1
 	}
 	return links, i.contacts.Flush()
+}
+
+// addConnection applies a further connection to a linked contact. A contact has one open suggestion,
+// so the first job that is new counts.
+func (i *importer) addConnection(existing *link, connection Connection) error {
+	if !existing.needsSuggestion(existing.connection) {
+		existing.connection.Company, existing.connection.Position = connection.Company, connection.Position
+	}
+	existing.connection.ConnectedOn = cmp.Or(existing.connection.ConnectedOn, connection.ConnectedOn)
+	// A batch holds a record only once.
+	if err := i.contacts.Flush(); err != nil {
+		return err
+	}
+	return i.completeContact(existing.entry, connection)
 }
 
 // findTarget matches again when the user asked for a new contact, which an earlier request or a

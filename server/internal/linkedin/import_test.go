@@ -131,6 +131,23 @@ func TestLinkingOverwritesNothing(t *testing.T) {
 	assert.Len(t, client.ListRecords("employments"), 1)
 }
 
+func TestTwoRowsLinkedToOneContactBothApply(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	person := createEmployee(client, object{"firstName": "Ana", "lastName": "Berg"}, "Kade")
+	people := reviewRows(client, "Ana,Berg,https://www.linkedin.com/in/ana-berg,,,,", "Anna,Berg-Vos,,ana@home.example,Molen,Director,")
+
+	importChoices(client, nil,
+		object{"connection": people[0]["connection"], "contactId": person.GetID()},
+		object{"connection": people[1]["connection"], "contactId": person.GetID()})
+
+	actual := client.GetRecord("contacts", person.GetID())
+	assert.Equal(t, "https://www.linkedin.com/in/ana-berg", actual.GetObject("socialUrls")["linkedin"])
+	assert.Equal(t, []any{"ana@home.example"}, actual["otherEmails"])
+	assert.Equal(t, []string{"Molen"}, testutil.PluckStrings(client.ListRecords("job-suggestions"), "company"))
+	assert.Len(t, client.ListRecords("acquaintances"), 1)
+}
+
 func TestSecondIdenticalImportChangesNothing(t *testing.T) {
 	t.Parallel()
 	for _, createsOrganizations := range []bool{true, false} {
