@@ -17,7 +17,14 @@ const (
 	unitedStates = "US"
 	// maxZipDistanceDegrees is about 50 km, which covers the ZIP codes of the largest cities.
 	maxZipDistanceDegrees = 0.5
+	// maxQualifierWordCount covers "Prince Edward Island".
+	maxQualifierWordCount = 3
 )
+
+// canadianProvinces holds normalized codes and names. It omits NL, which more often is the Netherlands.
+var canadianProvinces = strings.Fields(`ab alberta bc britishcolumbia mb manitoba nb newbrunswick newfoundland
+	newfoundlandandlabrador ns novascotia nt northwestterritories nu nunavut on ontario pe princeedwardisland
+	qc quebec sk saskatchewan yt yukon`)
 
 var (
 	zipCodePattern = regexp.MustCompile(`^\d{5}\b`)
@@ -42,15 +49,14 @@ type Point struct {
 }
 
 // Locate returns the centre of the most populous town that matches address. For an address without
-// a country, a town in defaultCountry wins over towns elsewhere, unless City names another country
-// or a US state.
+// a country, a town in defaultCountry wins over towns elsewhere, unless City names another country,
+// a US state or a Canadian province.
 func Locate(address Address, defaultCountry string) (Point, bool) {
 	if address.City == "" && address.Postcode == "" {
 		return Point{}, false
 	}
 	data := loadGazetteer()
-	city, qualifier, _ := strings.Cut(address.City, ",")
-	towns := data.findTownsByCity(city)
+	towns, qualifier := data.parseCity(address.City)
 
 	if point, ok := data.zipCodes[zipCodePattern.FindString(address.Postcode)]; ok {
 		if address.Country == unitedStates {
@@ -69,6 +75,8 @@ func Locate(address Address, defaultCountry string) (Point, bool) {
 		towns = filterByCountry(towns, address.Country)
 	} else if qualifiedTowns := data.filterByQualifier(towns, qualifier); len(qualifiedTowns) > 0 {
 		return qualifiedTowns[0].getPoint(), true
+	} else if provincialTowns := filterByProvince(towns, address.Region); len(provincialTowns) > 0 {
+		towns = provincialTowns
 	} else if domesticTowns := filterByCountry(towns, defaultCountry); len(domesticTowns) > 0 {
 		towns = domesticTowns
 	}
@@ -82,6 +90,23 @@ func Locate(address Address, defaultCountry string) (Point, bool) {
 	return towns[0].getPoint(), true
 }
 
+// parseCity returns the towns that text names, and the region or country that follows the name.
+// Without a comma, the last words count as that qualifier only if such a town lies there.
+func (g *gazetteer) parseCity(text string) (towns []town, qualifier string) {
+	city, qualifier, hasComma := strings.Cut(text, ",")
+	if towns = g.findTownsByCity(city); len(towns) > 0 || hasComma {
+		return towns, qualifier
+	}
+	words := strings.Fields(citySuffixPattern.ReplaceAllString(city, ""))
+	for index := len(words) - 1; index >= max(1, len(words)-maxQualifierWordCount); index-- {
+		towns, qualifier = g.findTownsByCity(strings.Join(words[:index], " ")), strings.Join(words[index:], " ")
+		if len(g.filterByQualifier(towns, qualifier)) > 0 {
+			return towns, qualifier
+		}
+	}
+	return nil, ""
+}
+
 // findTownsByCity ignores a postcode or a district in city when no town has the whole name.
 func (g *gazetteer) findTownsByCity(city string) []town {
 	if towns := g.findTowns(city); len(towns) > 0 {
@@ -90,10 +115,13 @@ func (g *gazetteer) findTownsByCity(city string) []town {
 	return g.findTowns(citySuffixPattern.ReplaceAllString(cityPrefixPattern.ReplaceAllString(city, ""), ""))
 }
 
-// filterByQualifier returns the towns in the US state or the country that qualifier names.
+// filterByQualifier returns the towns in the US state, the Canadian province or the country that qualifier names.
 func (g *gazetteer) filterByQualifier(towns []town, qualifier string) []town {
 	if state, ok := g.findState(qualifier); ok {
 		return filterByState(towns, state)
+	}
+	if provincialTowns := filterByProvince(towns, qualifier); len(provincialTowns) > 0 {
+		return provincialTowns
 	}
 	countryName := placename.Normalize(qualifier)
 	if countryName == "" {
@@ -102,6 +130,15 @@ func (g *gazetteer) filterByQualifier(towns []town, qualifier string) []town {
 	return slices.DeleteFunc(slices.Clone(towns), func(candidate town) bool {
 		return placename.Normalize(mergefield.GetCountryName(string(candidate.country[:]))) != countryName
 	})
+}
+
+// filterByProvince returns the Canadian towns if region is a province. The gazetteer does not tell
+// in which province a town lies.
+func filterByProvince(towns []town, region string) []town {
+	if !slices.Contains(canadianProvinces, placename.Normalize(region)) {
+		return nil
+	}
+	return filterByCountry(towns, "CA")
 }
 
 func hasTownNear(towns []town, point Point) bool {

@@ -16,6 +16,10 @@ func TestLocateFindsTown(t *testing.T) {
 		"accent":                      {Address{City: "München", Country: "DE"}, Point{48.14, 11.58}},
 		"punctuation":                 {Address{City: "s Hertogenbosch"}, Point{51.70, 5.30}},
 		"state in the city":           {Address{City: "Springfield, IL"}, Point{39.80, -89.64}},
+		"state without a comma":       {Address{City: "Springfield IL"}, Point{39.80, -89.64}},
+		"state and ZIP in the city":   {Address{City: "Springfield IL 62701"}, Point{39.80, -89.64}},
+		"Canadian province":           {Address{City: "London, ON"}, Point{42.98, -81.23}},
+		"province as the region":      {Address{City: "London", Region: "Ontario"}, Point{42.98, -81.23}},
 		"state name":                  {Address{City: "Springfield", Region: "Oregon", Country: "US"}, Point{44.05, -123.02}},
 		"ZIP+4":                       {Address{Postcode: "10001-2062", Country: "US"}, Point{40.75, -74.00}},
 		"postal district":             {Address{City: "Dublin 2", Country: "IE"}, Point{53.33, -6.25}},
@@ -53,6 +57,7 @@ func TestLocateUsesZipCodeWithoutCountryOnlyNearTheCity(t *testing.T) {
 func TestLocateFindsNothing(t *testing.T) {
 	cases := map[string]Address{
 		"nonsense":              {City: "Qwzxv"},
+		"unknown last word":     {City: "Springfield Qwzxv"},
 		"only punctuation":      {City: "?"},
 		"airport code":          {City: "XRY"},
 		"town of other country": {City: "Delft", Country: "FR"},
