@@ -6,12 +6,9 @@ import (
 	"fmt"
 	"strings"
 
-	"gorm.io/gorm/clause"
-
 	"entente/server/internal/apperror"
 	"entente/server/internal/mailparse"
 	"entente/server/internal/mergefield"
-	"entente/server/internal/principal"
 	"entente/server/internal/record"
 )
 
@@ -25,10 +22,7 @@ const (
 	KindLabel  Kind = "label"
 )
 
-var sharingRoles = []principal.Role{principal.RoleAdmin, principal.RoleManager, principal.RoleMarketing}
-
-// Template is visible to everyone if Shared, and otherwise only to its creator. Body is HTML for
-// KindEmail and plain text for the other kinds.
+// Template is a Shareable text. Body is HTML for KindEmail and plain text for the other kinds.
 type Template struct {
 	record.Base
 	Kind    Kind   `json:"kind"`
@@ -41,6 +35,11 @@ type Template struct {
 // TableName implements record.Model.
 func (Template) TableName() string {
 	return "templates"
+}
+
+// IsShared implements Shareable.
+func (t Template) IsShared() bool {
+	return t.Shared
 }
 
 // Fill returns the subject and the body for one record. The body of an e-mail is sanitized HTML;
@@ -60,27 +59,14 @@ func Register(store *record.Store) {
 		Name: "templates",
 		Noun: "template",
 		New: func(tx *record.Tx) Template {
-			return Template{Kind: KindEmail, Shared: tx.Principal.HasRole(sharingRoles...)}
+			return Template{Kind: KindEmail, Shared: MayShare(tx.Principal)}
 		},
-		Authorize: authorize,
-		Validate:  validate,
-		Visibility: func(caller principal.Principal) clause.Expr {
-			return clause.Expr{SQL: "templates.shared OR templates.created_by = ?", Vars: []any{caller.UserID}}
-		},
+		Authorize:  Authorize[Template],
+		Validate:   validate,
+		Visibility: BuildVisibility[Template],
 		// The history of a template would reveal what it said while it was not shared.
 		SkipsHistory: true,
 	})
-}
-
-func authorize(tx *record.Tx, change record.Change[Template]) error {
-	wasShared := change.Previous != nil && change.Previous.Shared
-	if (wasShared || change.Current.Shared) && !tx.Principal.HasRole(sharingRoles...) {
-		return apperror.Forbidden("Only marketing, a sales lead or an administrator can change shared templates.")
-	}
-	if wasShared && !change.Current.Shared && !record.IsOwnedBy(change.Previous, tx.Principal.UserID) {
-		return apperror.Forbidden("Only its author can stop sharing this template.")
-	}
-	return record.AuthorizeShared(tx, change)
 }
 
 func validate(_ *record.Tx, change record.Change[Template]) error {

@@ -8,20 +8,19 @@ import (
 	"slices"
 	"strings"
 
-	"gorm.io/gorm/clause"
-
 	"entente/server/internal/apperror"
 	"entente/server/internal/database"
 	"entente/server/internal/docx"
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
+	"entente/server/internal/template"
 )
 
 const maxFieldCount = 200
 
 var sharingRoles = []principal.Role{principal.RoleAdmin, principal.RoleManager, principal.RoleMarketing}
 
-// WordTemplate is visible to everyone if Shared, and otherwise only to its creator.
+// WordTemplate is a template.Shareable that holds a .docx file.
 type WordTemplate struct {
 	record.Base
 	Name   string `json:"name"`
@@ -41,43 +40,38 @@ func (WordTemplate) TableName() string {
 	return "word_templates"
 }
 
+// IsShared implements template.Shareable.
+func (t WordTemplate) IsShared() bool {
+	return t.Shared
+}
+
 func registerTemplates(store *record.Store) {
 	record.Register(store, record.Entity[WordTemplate]{
-		Name:      "word-templates",
-		Noun:      "Word template",
-		Authorize: authorize,
-		Validate:  validate,
-		Visibility: func(caller principal.Principal) clause.Expr {
-			return clause.Expr{SQL: "word_templates.shared OR word_templates.created_by = ?", Vars: []any{caller.UserID}}
-		},
+		Name:         "word-templates",
+		Noun:         "Word template",
+		Authorize:    template.Authorize[WordTemplate],
+		Validate:     validate,
+		Visibility:   template.BuildVisibility[WordTemplate],
 		SkipsHistory: true,
 	})
 }
 
-func authorize(tx *record.Tx, change record.Change[WordTemplate]) error {
-	isShared := change.Current.Shared || change.Previous != nil && change.Previous.Shared
-	if isShared && !tx.Principal.HasRole(sharingRoles...) {
-		return apperror.Forbidden("Only marketing, a sales lead or an administrator can change shared templates.")
-	}
-	return record.AuthorizeShared(tx, change)
-}
-
 func validate(_ *record.Tx, change record.Change[WordTemplate]) error {
-	template := change.Current
-	if template.Name = strings.TrimSpace(template.Name); template.Name == "" {
+	current := change.Current
+	if current.Name = strings.TrimSpace(current.Name); current.Name == "" {
 		return apperror.InvalidField("name", "Enter a name.")
 	}
 	// An edit that was made offline can name fields that a newer file no longer has.
 	mapping := database.Map[string]{}
-	for _, name := range template.FieldNames {
-		target := cmp.Or(template.Mapping[name], suggestField(name))
+	for _, name := range current.FieldNames {
+		target := cmp.Or(current.Mapping[name], suggestField(name))
 		if _, isField := findField(target); isField || target == targetEmpty || target == targetKeep {
 			mapping[name] = target
 		} else if target != "" {
 			return apperror.InvalidField("mapping", fmt.Sprintf("Choose what fills “%s” from the list.", name))
 		}
 	}
-	template.Mapping = mapping
+	current.Mapping = mapping
 	return nil
 }
 
