@@ -33,7 +33,10 @@ x-entities:
         enum: [manual, server, file, archive_mailbox, personal_mailbox]
         readOnly: true
       subject: { type: string, maxLength: 998 }
-      body: { type: string, description: Plain text; left out of a pull and a search. }
+      body:
+        type: string
+        maxLength: 2097152
+        description: Plain text; left out of a pull and a search.
       snippet: { type: string, readOnly: true }
       from: { type: string, maxLength: 254 }
       fromName: { type: string, readOnly: true }

@@ -28,7 +28,8 @@ paths:
                 type: object
                 required: [items]
                 properties:
-                  items: { type: array, items: { $ref: '#/components/schemas/LiveLink' } }
+                  items:
+                    { type: array, maxItems: 100, items: { $ref: '#/components/schemas/LiveLink' } }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createLiveLink
@@ -62,12 +63,12 @@ paths:
       summary: Returns the current content of a link, as its user sees it.
       security: []
       parameters:
-        - { name: token, in: path, required: true, schema: { type: string } }
+        - { name: token, in: path, required: true, schema: { type: string, maxLength: 200 } }
         - name: fileName
           in: path
           required: true
           description: data.csv or data.xlsx for a query, and calendar.ics for a calendar.
-          schema: { type: string }
+          schema: { type: string, maxLength: 200 }
       responses:
         '200':
           description: The file.

@@ -63,6 +63,6 @@ components:
       properties:
         id: { type: string, format: uuid, description: Of an upload or of a document. }
         isUpload: { type: boolean }
-        name: { type: string, x-go-type-skip-optional-pointer: true }
-        mimeType: { type: string, x-go-type-skip-optional-pointer: true }
+        name: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
+        mimeType: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
         sizeBytes: { type: integer, format: int64, x-go-type-skip-optional-pointer: true }

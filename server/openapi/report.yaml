@@ -87,6 +87,7 @@ components:
         field: { type: string, maxLength: 50 }
         group:
           type: string
+          maxLength: 2000
           x-go-type-skip-optional-pointer: true
           description: The group to list. An empty one holds the records without a value.
     ReportSummary:

@@ -90,4 +90,3 @@ func (o operation) getBodySchema() *openapi3.Schema {
 func (o operation) isUpload() bool {
 	return o.RequestBody != nil && o.RequestBody.Value.Content[formMediaType] != nil
 }
-

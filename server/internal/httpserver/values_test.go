@@ -89,7 +89,6 @@ func (f *fixtures) buildText(fieldName string, schema *openapi3.Schema) string {
 	}
 }
 
-
 // field is a member of a body at any depth.
 type field struct {
 	// path is a name such as "selection.ids[]", and name is its last member without brackets.
