@@ -132,6 +132,8 @@ func (f *fixtures) buildVariant(rule accessRule) *request {
 	case name == "":
 	case built.pathValues[name] != "":
 		built.pathValues[name] = text
+	case name == "id":
+		built.setFields(object{name: f.getPathID(rule.getCollection())})
 	case !hasValue:
 		built.setFields(object{name: f.withNewRecords(f.t).buildValue(name, rule.getBodySchema().Properties[name].Value)})
 	case json.Valid([]byte(text)):

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"maps"
+	"net/http"
 	"net/url"
 	"strings"
 
@@ -101,7 +102,17 @@ func (r *request) getPath() string {
 	return path
 }
 
+// send repeats an update whose record has been changed since the request was built.
 func (r *request) send(client *testutil.Client) *testutil.Response {
+	response := r.sendOnce(client)
+	if fields, isObject := r.body.(object); isObject && response.Status == http.StatusConflict {
+		updatedAt := response.GetObject().GetObject("currentRecord")["updatedAt"]
+		return r.withBody(merge(fields, object{"updatedAt": updatedAt})).sendOnce(client)
+	}
+	return response
+}
+
+func (r *request) sendOnce(client *testutil.Client) *testutil.Response {
 	target := r.getPath() + "?" + r.query.Encode()
 	fields, isObject := r.body.(object)
 	if !r.isUpload() || !isObject {

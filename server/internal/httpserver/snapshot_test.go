@@ -9,7 +9,8 @@ import (
 )
 
 // takeSnapshot waits for the tenant's jobs, and returns all its rows, each as its table's name and
-// its JSON. It leaves out what recurring tasks write: their schedules and their jobs.
+// its JSON. It leaves out the clock, which a write advances even if it changes nothing, and the
+// schedules and jobs of recurring tasks.
 func (f *fixtures) takeSnapshot() []string {
 	f.t.Helper()
 	f.WaitForJobs()
@@ -17,7 +18,7 @@ func (f *fixtures) takeSnapshot() []string {
 	require.NoError(f.t, f.Server.DB.Raw(`
 		SELECT table_name FROM information_schema.columns
 		WHERE table_schema = current_schema() AND column_name = 'tenant_id'
-			AND table_name NOT IN ('feed_schedules', 'digest_deliveries')`).Scan(&tableNames).Error)
+			AND table_name NOT IN ('tenant_clocks', 'feed_schedules', 'digest_deliveries')`).Scan(&tableNames).Error)
 	statements := make([]string, len(tableNames))
 	for index, name := range tableNames {
 		statements[index] = fmt.Sprintf("SELECT '%[1]s ' || to_json(%[1]s) FROM %[1]s WHERE tenant_id = @tenant", name)

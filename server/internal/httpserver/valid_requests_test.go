@@ -88,11 +88,8 @@ func (f *fixtures) completeRequest(r *request) {
 	case "GET /sync/socket":
 		// The request is no WebSocket handshake.
 		r.toleratedStatus = http.StatusBadRequest
-	case "POST /feeds/{id}/refresh":
-		// A new feed has just been fetched.
-		r.toleratedStatus = http.StatusTooManyRequests
-	case "POST /campaigns/{id}/retry", "DELETE /outgoing-mails/{id}", "POST /mail-signatures":
-		// No mail has failed, and a user has one signature.
+	case "POST /campaigns/{id}/retry", "DELETE /outgoing-mails/{id}", "POST /mail-signatures", "POST /feeds/{id}/refresh":
+		// No mail has failed, a user has one signature, and the workspace fetches no feeds.
 		r.toleratedStatus = http.StatusUnprocessableEntity
 	}
 }
