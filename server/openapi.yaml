@@ -1965,6 +1965,7 @@ paths:
                 properties:
                   items:
                     type: array
+                    maxItems: 100
                     items:
                       $ref: "#/components/schemas/LiveLink"
         default:
@@ -2013,12 +2014,14 @@ paths:
           required: true
           schema:
             type: string
+            maxLength: 200
         - name: fileName
           in: path
           required: true
           description: data.csv or data.xlsx for a query, and calendar.ics for a calendar.
           schema:
             type: string
+            maxLength: 200
       responses:
         "200":
           description: The file.
@@ -7342,6 +7345,7 @@ components:
           maxLength: 998
         body:
           type: string
+          maxLength: 2097152
           description: Plain text; left out of a pull and a search.
         snippet:
           type: string
@@ -7491,6 +7495,7 @@ components:
           nullable: true
         body:
           type: string
+          maxLength: 2097152
           description: Plain text; left out of a pull and a search.
           nullable: true
         from:
@@ -7566,6 +7571,7 @@ components:
           nullable: true
         body:
           type: string
+          maxLength: 2097152
           description: Plain text; left out of a pull and a search.
           nullable: true
         sentAt:
@@ -9983,9 +9989,11 @@ components:
           type: boolean
         name:
           type: string
+          maxLength: 500
           x-go-type-skip-optional-pointer: true
         mimeType:
           type: string
+          maxLength: 500
           x-go-type-skip-optional-pointer: true
         sizeBytes:
           type: integer
@@ -11525,6 +11533,7 @@ components:
           maxLength: 50
         group:
           type: string
+          maxLength: 2000
           x-go-type-skip-optional-pointer: true
           description: The group to list. An empty one holds the records without a value.
     ReportSummary:
