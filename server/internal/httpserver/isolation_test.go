@@ -51,6 +51,7 @@ func TestEveryRouteRefusesIDsOfAnotherTenant(t *testing.T) {
 			foreign.getRecord(each.getCollection())
 		}
 	}
+	foreign.owner.DeleteRecord("contacts", foreign.withNewRecords(t).getID("contacts"))
 	foreignRows := foreign.takeSnapshot()
 
 	own.tryInaccessibleRecords(foreign.records)
@@ -78,6 +79,9 @@ func TestEveryRouteHidesPrivateRecordsOfAColleagueFromAnAdmin(t *testing.T) {
 		"queries", "templates", "word-templates", "notifications", "preferences", "mail-signatures", "mail-uploads", "live-links", "jobs", "devices",
 	} {
 		privateRecords[collection] = colleague.getRecord(collection)
+	}
+	for _, collection := range []string{"queries", "templates", "word-templates"} {
+		colleague.owner.DeleteRecord(collection, colleague.withNewRecords(t).getID(collection))
 	}
 	listPrivateRows := func() []string {
 		return slices.DeleteFunc(own.takeSnapshot(), func(row string) bool { return !strings.Contains(row, confidentialMarker) })

@@ -105,7 +105,7 @@ func (r *request) getPath() string {
 // send repeats an update whose record has been changed since the request was built.
 func (r *request) send(client *testutil.Client) *testutil.Response {
 	response := r.sendOnce(client)
-	if fields, isObject := r.body.(object); isObject && response.Status == http.StatusConflict {
+	if fields, isObject := r.body.(object); isObject && r.method == http.MethodPatch && response.Status == http.StatusConflict {
 		updatedAt := response.GetObject().GetObject("currentRecord")["updatedAt"]
 		return r.withBody(merge(fields, object{"updatedAt": updatedAt})).sendOnce(client)
 	}

@@ -29,6 +29,15 @@ func (f *fixtures) completeRequest(r *request) {
 		r.setFields(object{"newEmployment": object{"id": uuid.NewString(), "organizationId": f.getID("organizations"), "startDate": "2027-03-01"}})
 	case "POST /organizations/bulk-update", "POST /sales/reassign", "POST /notifications/mark-read":
 		r.setFields(object{"ids": []any{f.getID(r.getCollection())}})
+	case "POST /contacts/{id}/merge", "POST /organizations/{id}/merge":
+		kept, merged := f.getRecord(r.getCollection()), f.withNewRecords(f.t).getRecord(r.getCollection())
+		r.setFields(object{"mergedId": merged.GetID(), "keptUpdatedAt": kept["updatedAt"], "mergedUpdatedAt": merged["updatedAt"]})
+	case "GET /contacts/{id}/merge-preview", "GET /organizations/{id}/merge-preview":
+		r.query.Set("mergedId", f.withNewRecords(f.t).getID(r.getCollection()))
+	case "POST /distinct-pairs":
+		r.setFields(object{"recordType": "org", "secondId": f.withNewRecords(f.t).getID("organizations")})
+	case "GET /history":
+		r.query.Set("entity", "contacts")
 	case "POST /activities":
 		r.setFields(object{"type": "meeting", "contactId": f.getID("contacts")})
 	case "DELETE /activities/{id}/invitation":

@@ -15,6 +15,7 @@ var collectionsByField = map[string]string{
 	"attendeeIds": "contacts", "bulkContactId": "contacts", "linkedId": "contacts", "ids": "contacts",
 	"customTypeId": "activity-types", "suggestionId": "job-suggestions", "attachmentId": "documents",
 	"labels": "labels", "addLabels": "labels", "removeLabels": "labels", "fromId": "organizations", "toId": "contacts",
+	"firstId": "organizations", "secondId": "organizations", "recordId": "contacts",
 }
 
 // getReferencedCollection returns the collection that a field such as contactId refers to.
