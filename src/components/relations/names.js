@@ -1,9 +1,8 @@
 import { getCountryName } from '../../utils/countries';
 import { joinParts } from '../../utils/format';
+import { RECORD_KINDS } from '../../utils/recordKinds';
 
-export function getContactName(contact) {
-  return [contact.firstName, contact.lastName].filter(Boolean).join(' ');
-}
+export const getContactName = RECORD_KINDS.contact.getName;
 
 /** Splits typed text at its first space. A single word is a last name, which a contact must have. */
 export function splitContactName(fullName) {
