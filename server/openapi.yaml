@@ -3405,6 +3405,144 @@ paths:
                 $ref: "#/components/schemas/Job"
         default:
           $ref: "#/components/responses/Error"
+  /erasures:
+    get:
+      operationId: listErasures
+      tags:
+        - records
+      x-entity: erasures
+      x-entity-operation: list
+      parameters:
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErasurePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /erasures/{id}:
+    get:
+      operationId: getErasure
+      tags:
+        - records
+      x-entity: erasures
+      x-entity-operation: get
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Erasure"
+        default:
+          $ref: "#/components/responses/Error"
+  /personal-data:
+    get:
+      operationId: searchPeople
+      summary: Finds up to 20 contacts, deleted ones included. Admins only.
+      parameters:
+        - name: search
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+      responses:
+        "200":
+          description: The people, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Person"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/personal-data:
+    get:
+      operationId: getPersonalData
+      summary: Counts what is held about a contact, who may be deleted. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: What an export holds, and what an erasure does.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PersonalData"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/export:
+    post:
+      operationId: exportPerson
+      summary: Starts a job that writes everything held about a contact to a ZIP file. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /contacts/{id}/erase:
+    post:
+      operationId: erasePerson
+      summary: Starts a job that erases a contact for good. Admins only.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - confirmation
+              properties:
+                confirmation:
+                  type: string
+                  maxLength: 20
+                  description: The word "erase", which the user types, in any letter case.
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspace-exports:
+    post:
+      operationId: exportWorkspace
+      summary: Starts a job that writes the whole workspace to a ZIP file. Admins only.
+      responses:
+        "202":
+          description: The job.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Job"
+        default:
+          $ref: "#/components/responses/Error"
   /products:
     get:
       operationId: listProducts
@@ -10106,6 +10244,134 @@ components:
             - no_address
             - unsupported_script
           x-go-type: string
+    Erasure:
+      type: object
+      description: The erasure of one person, by createdBy at createdAt. Erased records leave no
+        tombstone, so a client that keeps a copy must remove those in recordIds.
+      x-go-type: record.JSON
+      x-go-type-import:
+        path: entente/server/internal/record
+      additionalProperties: false
+      required:
+        - id
+        - createdAt
+        - updatedAt
+        - syncTimestamp
+        - createdBy
+        - updatedBy
+        - recordIds
+        - hasOptOut
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        syncTimestamp:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+        recordIds:
+          type: object
+          readOnly: true
+          description: The ids of the erased records, by entity name.
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              format: uuid
+        hasOptOut:
+          type: boolean
+          readOnly: true
+          description: Whether a hash of the person's addresses keeps their opt-out.
+    ErasurePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            anyOf:
+              - $ref: "#/components/schemas/Erasure"
+              - $ref: "#/components/schemas/Tombstone"
+        nextCursor:
+          type: string
+          nullable: true
+    Person:
+      type: object
+      required:
+        - id
+        - name
+        - email
+        - isDeleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        isDeleted:
+          type: boolean
+    PersonalData:
+      type: object
+      required:
+        - person
+        - hasOptOut
+        - categories
+        - identifiers
+        - sharedIdentifiers
+      properties:
+        person:
+          $ref: "#/components/schemas/Person"
+        hasOptOut:
+          type: boolean
+        categories:
+          type: array
+          description: The categories that hold at least one record.
+          items:
+            $ref: "#/components/schemas/PersonalDataCategory"
+        identifiers:
+          type: array
+          description: Names, addresses and numbers that an erasure removes from other records' text.
+          items:
+            type: string
+        sharedIdentifiers:
+          type: array
+          description: Those that it leaves, because another contact, organization or user has them.
+          items:
+            type: string
+    PersonalDataCategory:
+      type: object
+      required:
+        - name
+        - title
+        - count
+        - isErased
+      properties:
+        name:
+          type: string
+        title:
+          type: string
+        count:
+          type: integer
+        isErased:
+          type: boolean
+          description: False if the records stay and only lose the person.
     Product:
       type: object
       description: An item of the price list. Its price is before tax, in the base currency.

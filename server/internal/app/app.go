@@ -14,6 +14,7 @@ import (
 	"entente/server/internal/auth"
 	"entente/server/internal/config"
 	"entente/server/internal/contact"
+	"entente/server/internal/correspondence"
 	"entente/server/internal/database"
 	"entente/server/internal/digest"
 	"entente/server/internal/document"
@@ -45,6 +46,7 @@ type App struct {
 	Downloads    *download.Service
 	Documents    *document.Service
 	LastActivity *contact.LastActivity
+	MailArchive  *correspondence.Service
 
 	closers []func() error
 }

@@ -12,6 +12,7 @@ type handlers struct {
 	reportingHandlers
 	socialHandlers
 	trashHandlers
+	*privacyHandler
 }
 
 // wireFeatures registers every entity, rule and job. Each feature is wired in a file of its own.
@@ -32,5 +33,6 @@ func (a *App) wireFeatures() (*handlers, error) {
 	if all.mailHandlers, err = a.wireMail(); err != nil {
 		return nil, err
 	}
+	all.privacyHandler = a.wirePrivacy()
 	return all, nil
 }

@@ -24,6 +24,7 @@ type mailHandlers struct {
 func (a *App) wireMail() (mailHandlers, error) {
 	template.Register(a.Store)
 	archive := correspondence.NewService(a.Store, a.Files, a.LastActivity)
+	a.MailArchive = archive
 	mailboxes, err := mailbox.NewService(mailbox.Dependencies{
 		Config: a.Config, DB: a.DB, Redis: a.Redis, Store: a.Store, Jobs: a.Jobs, Archive: archive,
 	})

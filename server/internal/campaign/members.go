@@ -126,7 +126,8 @@ func updateCounts(tx *record.Tx, campaign *Campaign) error {
 	return record.UpdateDerived[Campaign](tx, map[string]any{"counts": counts, "skip_counts": skipCounts}, "id = ?", campaign.ID)
 }
 
-func updateCountsByID(tx *record.Tx, campaignIDs ...uuid.UUID) error {
+// UpdateCountsByID recounts the members of campaigns.
+func UpdateCountsByID(tx *record.Tx, campaignIDs ...uuid.UUID) error {
 	for _, campaignID := range campaignIDs {
 		campaign, err := record.GetWithDeleted[Campaign](tx, campaignID)
 		if err != nil {

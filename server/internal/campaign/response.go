@@ -62,7 +62,7 @@ func applyArchivedAnswer(tx *record.Tx, change record.Change[correspondence.Corr
 		if err != nil {
 			return err
 		}
-		if err := updateCountsByID(tx, member.CampaignID); err != nil {
+		if err := UpdateCountsByID(tx, member.CampaignID); err != nil {
 			return err
 		}
 	}

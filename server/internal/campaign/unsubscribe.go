@@ -136,7 +136,7 @@ func optOut(tx *record.Tx, found *subscription) error {
 	if err != nil || changedCount == 0 {
 		return err
 	}
-	return updateCountsByID(tx, found.CampaignID)
+	return UpdateCountsByID(tx, found.CampaignID)
 }
 
 // liftAddressOptOut clears the opt-out of the deleted contacts that had the address of a contact

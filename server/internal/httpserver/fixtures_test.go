@@ -10,6 +10,7 @@ import (
 	"entente/server/internal/mailparse/mailtest"
 	"entente/server/internal/notification"
 	"entente/server/internal/principal"
+	"entente/server/internal/privacy"
 	"entente/server/internal/record"
 	"entente/server/internal/testutil"
 )
@@ -95,6 +96,9 @@ func (f *fixtures) createRecord(collection string) object {
 		return f.getNewestRecord(collection)
 	case "job-suggestions":
 		f.perform("POST /linkedin/import")
+		return f.getNewestRecord(collection)
+	case "erasures":
+		f.Write(func(tx *record.Tx) error { return record.Create(tx, &privacy.Erasure{}) })
 		return f.getNewestRecord(collection)
 	case "posts":
 		feedID := uuid.MustParse(f.getID("feeds"))

@@ -36,6 +36,9 @@ func (f *fixtures) completeRequest(r *request) {
 		r.query.Set("mergedId", f.withNewRecords(f.t).getID(r.getCollection()))
 	case "POST /distinct-pairs":
 		r.setFields(object{"recordType": "org", "secondId": f.withNewRecords(f.t).getID("organizations")})
+	case "POST /contacts/{id}/erase":
+		// The request lacks the confirmation word, since an erasure removes the other cases' jobs and imports.
+		r.toleratedStatus = http.StatusUnprocessableEntity
 	case "GET /history":
 		r.query.Set("entity", "contacts")
 	case "POST /activities":

@@ -55,7 +55,8 @@ func (r *Run) SaveFile(ctx context.Context, fileName, mimeType string, writeCont
 	if err != nil {
 		return err
 	}
-	err = updateLeasedJob(r.runner.db.WithContext(ctx), r.job, map[string]any{
+	// The update fails, and the job is retried, if WithdrawFiles has marked this attempt.
+	err = updateLeasedJob(r.runner.db.WithContext(ctx).Where("stale_lease_id IS DISTINCT FROM lease_id"), r.job, map[string]any{
 		"file_path": file.Path, "file_name": fileName, "file_mime_type": mimeType, "file_size_bytes": file.SizeBytes,
 	})
 	if err != nil {

@@ -104,6 +104,8 @@ func TestEveryPathColumnIsKnown(t *testing.T) {
 	expected := []string{
 		"documents.storage_path", "documents.previous_storage_paths", "imports.file_path",
 		"jobs.file_path", "mail_uploads.storage_path", "word_templates.storage_path",
+		// These files are to be deleted anyway.
+		"file_deletions.storage_path",
 	}
 	assert.ElementsMatch(t, expected, actual, "add a new column to referencedPathsSQL, or its files are deleted")
 }

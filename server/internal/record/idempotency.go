@@ -63,6 +63,9 @@ func loadStoredResult(tx *Tx, request IdempotentRequest, result any) (bool, erro
 	if err != nil {
 		return false, fmt.Errorf("load idempotency key: %w", err)
 	}
+	if response == nil {
+		return false, apperror.Refused("erased", "This change was saved earlier, and a person in it has been erased since. Discard it.")
+	}
 	if !bytes.Equal(storedHash, request.Hash) {
 		return false, apperror.Refused("idempotency_key_reused",
 			"This change was already sent with other content. Save it again.")

@@ -7,21 +7,25 @@ import (
 	"gorm.io/gorm"
 )
 
-// load runs query and scans each row straight into the fields of a model. GORM's Find allocates
-// and copies every value, which makes it half the cost of a full pull.
 func (t *table[T]) load(query *gorm.DB) (models []*T, err error) {
-	if t.fields.needsGORMScanner {
-		err = query.Find(&models).Error
-		return models, err
-	}
+	err = t.scan(query, func(model *T) error {
+		models = append(models, model)
+		return nil
+	})
+	return models, err
+}
+
+// scan runs query and scans each row straight into the fields of a model. GORM's Find allocates
+// and copies every value, which makes it half the cost of a full pull.
+func (t *table[T]) scan(query *gorm.DB, visit func(model *T) error) (err error) {
 	rows, err := query.Rows()
 	if err != nil {
-		return nil, err
+		return err
 	}
 	defer func() { err = errors.Join(err, rows.Close()) }()
 	columns, err := rows.Columns()
 	if err != nil {
-		return nil, err
+		return err
 	}
 
 	var row T
@@ -35,11 +39,18 @@ func (t *table[T]) load(query *gorm.DB) (models []*T, err error) {
 		}
 	}
 	for rows.Next() {
-		if err := rows.Scan(destinations...); err != nil {
-			return nil, err
+		if t.fields.needsGORMScanner {
+			err = query.ScanRows(rows, &row)
+		} else {
+			err = rows.Scan(destinations...)
 		}
-		models = append(models, new(row))
+		if err != nil {
+			return err
+		}
+		if err := visit(new(row)); err != nil {
+			return err
+		}
 		rowValue.SetZero()
 	}
-	return models, rows.Err()
+	return rows.Err()
 }

@@ -35,7 +35,7 @@ func BuildSearchText(texts []string, phoneNumbers ...string) string {
 func Search(query *gorm.DB, text string) *gorm.DB {
 	text = textnorm.Fold(text)
 	if phonePattern.MatchString(text) {
-		if digits := getSignificantDigits(text); len(digits) >= minPhoneDigitCount {
+		if digits := GetSignificantDigits(text); len(digits) >= minPhoneDigitCount {
 			return query.Where("search_text LIKE ? OR search_text LIKE ?",
 				BuildContainsPattern(digits), BuildContainsPattern(text))
 		}
@@ -57,9 +57,9 @@ func extractPhoneDigits(phoneNumber string) string {
 	return textnorm.ExtractDigits(strings.ReplaceAll(phoneNumber, "(0)", ""))
 }
 
-// getSignificantDigits drops the country code and the trunk prefix. What remains is contained in the
+// GetSignificantDigits drops the country code and the trunk prefix. What remains is contained in the
 // digits of both the national and the international spelling.
-func getSignificantDigits(phoneNumber string) string {
+func GetSignificantDigits(phoneNumber string) string {
 	digits := extractPhoneDigits(phoneNumber)
 	if strings.HasPrefix(phoneNumber, "+") || strings.HasPrefix(phoneNumber, "00") {
 		if parsed, err := phonenumbers.Parse("+"+strings.TrimLeft(digits, "0"), ""); err == nil {
