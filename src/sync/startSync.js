@@ -18,6 +18,7 @@ export function startSync({
   tokenManager,
   localStore,
   puller,
+  eraser,
   entityNames,
   dispatch,
 }) {
@@ -34,7 +35,10 @@ export function startSync({
   const pullTask = createRetryingTask(
     async () => {
       if (hasNetwork) {
-        await puller.pullChanges(await fetchSyncStatus());
+        const status = await fetchSyncStatus();
+        await eraser.skipEarlierErasures(status);
+        await puller.pullChanges(status);
+        await eraser.applyErasures(status);
         dispatch(syncActions.setPullError(null));
       }
     },

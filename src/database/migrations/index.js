@@ -9,6 +9,7 @@ import { externalLinksMigration } from './008-externalLinks';
 import { officeMigration } from './009-office';
 import { campaignsMigration } from './010-campaigns';
 import { networkMigration } from './011-network';
+import { privacyMigration } from './012-privacy';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -26,4 +27,5 @@ export const migrations = [
   officeMigration,
   campaignsMigration,
   networkMigration,
+  privacyMigration,
 ];

@@ -1,4 +1,5 @@
 import { activitiesEntity } from './activitiesEntity';
+import { erasuresEntity } from './erasuresEntity';
 import { contactsEntity, employmentsEntity, organizationsEntity } from './relationEntities';
 import {
   activityTypesEntity,
@@ -46,4 +47,5 @@ export const coreEntities = [
   contactsEntity,
   employmentsEntity,
   activitiesEntity,
+  erasuresEntity,
 ];

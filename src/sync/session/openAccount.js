@@ -4,6 +4,7 @@ import { createTokenManager } from '../../api/createTokenManager';
 import { getDatabaseFileName, openDatabase } from '../../database/openDatabase';
 import { createLocalStore } from '../createLocalStore';
 import { createPuller } from '../createPuller';
+import { createEraser } from '../erasure/createEraser';
 import { createOutboxResolver } from '../outbox/createOutboxResolver';
 import { createRecordWriter } from '../outbox/createRecordWriter';
 import { invalidateLocalQueries } from '../queryApis';
@@ -64,6 +65,7 @@ export async function openAccount({
       tokenManager,
       localStore,
       puller,
+      eraser: createEraser({ database, localStore, files: platform.files, dispatch }),
       entityNames,
       dispatch,
     });

@@ -4,6 +4,7 @@ import { formatDate, joinParts } from '../../../utils/format';
 const SOURCE_LABELS = {
   unsubscribe: 'Used the unsubscribe link',
   import: 'Came with an import',
+  erasure: 'Kept when their earlier data was erased',
   manual: 'Recorded by hand',
 };
 

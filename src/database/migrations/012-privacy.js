@@ -1,0 +1,3 @@
+import { createRecordTable } from './recordTable';
+
+export const privacyMigration = [createRecordTable('erasures')];

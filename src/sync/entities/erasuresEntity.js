@@ -1,0 +1,7 @@
+/** Read-only. See createEraser for what the device does with one. */
+export const erasuresEntity = {
+  name: 'erasures',
+  noun: 'erasure',
+  getTitle: () => 'Erasure',
+  fields: {},
+};
