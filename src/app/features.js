@@ -26,6 +26,7 @@ import { organizationsFeature } from '../features/organizations';
 import { pendingChangesFeature } from '../features/pendingChanges';
 import { plannerFeature } from '../features/planner';
 import { printingFeature } from '../features/printing';
+import { privacyFeature } from '../features/privacy';
 import { queriesFeature } from '../features/queries';
 import { relationsFeature } from '../features/relations';
 import { remindersFeature } from '../features/reminders';
@@ -73,6 +74,7 @@ export const features = [
   jobsFeature,
   documentsFeature,
   adminFeature,
+  privacyFeature,
   aboutFeature,
   gettingStartedFeature,
   socialFeature,

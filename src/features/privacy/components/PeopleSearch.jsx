@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { NoResults, OfflineState } from '../../../components';
+import {
+  ErrorState,
+  RowGroup,
+  SearchField,
+  SkeletonList,
+  Stack,
+  Text,
+} from '../../../design-system';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
+import { usePeopleSearch } from '../queries';
+import { PersonRow } from './PersonRow';
+
+/** Finds a contact on the server, which also knows the deleted ones. */
+export function PeopleSearch() {
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const { data, error, refetch } = usePeopleSearch(searchText, { skip: !searchText });
+
+  function renderResults() {
+    if (!searchText) {
+      return (
+        <Text variant="caption" color="textSecondary">
+          When someone asks what you hold about them, or asks to be forgotten, find them here.
+          Deleted contacts are found too.
+        </Text>
+      );
+    }
+    if (error) {
+      return error.isNetworkError ? (
+        <OfflineState compact onRetry={refetch} />
+      ) : (
+        <ErrorState compact message={error.message} onRetry={refetch} />
+      );
+    }
+    if (!data) {
+      return <SkeletonList rowCount={2} />;
+    }
+    if (data.items.length === 0) {
+      return (
+        <NoResults
+          compact
+          searchText={searchText}
+          actionLabel="Clear"
+          onClear={() => setText('')}
+        />
+      );
+    }
+    return (
+      <RowGroup>
+        {data.items.map((person) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            showChevron
+            onPress={() => navigation.navigate('PersonalData', { id: person.id })}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Stack gap="sm">
+      <SearchField
+        label="Find a person"
+        placeholder="Name, e-mail or phone"
+        value={text}
+        onChangeText={setText}
+      />
+      {renderResults()}
+    </Stack>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ActionRow, ListRow } from '../../../design-system';
+import { useCurrentUser } from '../../../sync';
+
+const ICON = 'shield-account-outline';
+
+export function PrivacyRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={ICON}
+      tone="primary"
+      title="Privacy and data"
+      subtitle="Export or erase a person; export everything"
+      showChevron
+      onPress={() => navigation.navigate('Privacy')}
+    />
+  );
+}
+
+export function PersonalDataAction({ contact, onClose }) {
+  const navigation = useNavigation();
+  if (useCurrentUser().role !== 'admin') {
+    return null;
+  }
+  return (
+    <ActionRow
+      label="Export or erase personal data"
+      icon={ICON}
+      onPress={() => {
+        onClose();
+        navigation.navigate('PersonalData', { id: contact.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { Banner, Header, Screen, ScreenScrollView, Section } from '../../../design-system';
+import { useIsOnline } from '../../../sync';
+import { ErasureLog } from '../components/ErasureLog';
+import { ExportCard } from '../components/ExportCard';
+import { PeopleSearch } from '../components/PeopleSearch';
+
+export function PrivacyScreen() {
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen>
+      <Header title="Privacy and data" />
+      <ScreenScrollView>
+        {isOnline ? null : (
+          <Banner
+            tone="warning"
+            icon="cloud-off-outline"
+            message="Exporting and erasing need a connection."
+          />
+        )}
+        <Section title="One person">
+          <PeopleSearch />
+        </Section>
+        <Section title="The whole workspace">
+          <ExportCard
+            path="/workspace-exports"
+            icon="database-export-outline"
+            title="Take everything with you"
+            description="One ZIP file with every record and file. Passwords and your colleagues’ private records are left out."
+            actionLabel="Export workspace"
+          />
+        </Section>
+        <Section title="Erasures">
+          <ErasureLog />
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
