@@ -21,7 +21,7 @@ test('logs a favour offline and shows it in the balance', async ({ page, api }) 
   await page.getByLabel('Value in EUR').fill('80.50');
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByText('Balance +€80.50')).toBeVisible();
+  await expect(page.getByText('Balance: 1 more given · €80.50 more given')).toBeVisible();
   await goOnline(page);
   await expect.poll(() => api.listRecords('favours')).toMatchObject([{ value: '80.5' }]);
 });

@@ -29,10 +29,10 @@ function simulatePhone(styleText) {
 /** Starts the app and waits until the first pull has brought in the whole workspace. */
 export async function startApp(page) {
   await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
-  await expect(page.getByText('Getting your workspace')).toBeHidden({
-    timeout: FIRST_PULL_TIMEOUT_MS,
-  });
+  const options = { timeout: FIRST_PULL_TIMEOUT_MS };
+  // The card appears only once the pull has begun; a count on Home shows that it has.
+  await expect(page.getByRole('button', { name: /\d Overdue/ })).toBeVisible(options);
+  await expect(page.getByText('Getting your workspace')).toBeHidden(options);
 }
 
 /** The end-to-end fixtures, on the seeded workspace. Roles add 'daan' and 'empty'. */

@@ -23,11 +23,14 @@ test('favours and external links', async ({ page, api, capture }) => {
   await openLink(page, `entente://contacts/${contact.id}`);
   await page.getByRole('tab', { name: 'Favours' }).click();
   await capture('favours-contact');
-  await press(/^Two tickets/);
-  await capture('favour-editor');
-  await press('Back');
   await press('Links');
   await capture('links-sheet');
   await press(/^Support history/);
   await capture('web-page');
+  await page
+    .getByRole('button', { name: /^(Back|Close)$/ })
+    .last()
+    .click();
+  await press(/^Two tickets/);
+  await capture('favour-editor');
 });

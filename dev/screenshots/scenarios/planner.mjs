@@ -4,7 +4,6 @@ import { expect, startApp, test } from '../fixtures.mjs';
 async function openPlanner(page) {
   await page.clock.setSystemTime(getInstant(0, '09:20'));
   await startApp(page);
-  await expect(page.getByRole('button', { name: /\d Overdue/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Planner' }).click();
 }
 

@@ -14,7 +14,7 @@ export function QuickAction({ icon, label, ...pressableProps }) {
         variant="captionStrong"
         color="textSecondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
       >
         {label}
       </Text>

@@ -26,7 +26,11 @@ export function describeBalance({ given, received }) {
   return `${Math.abs(difference)} more ${difference > 0 ? 'given' : 'received'}`;
 }
 
-/** Returns the value given minus the value received, as a decimal string. */
-export function calculateNetValue({ given, received }) {
-  return Big(given.value).minus(received.value).toFixed();
+/** Names its own direction, because the value can lean the other way than the number. */
+export function describeValueBalance({ given, received }, formatValue) {
+  const difference = Big(given.value).minus(received.value);
+  if (difference.eq(0)) {
+    return null;
+  }
+  return `${formatValue(difference.abs().toFixed())} more ${difference.gt(0) ? 'given' : 'received'}`;
 }

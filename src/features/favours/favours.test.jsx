@@ -57,9 +57,9 @@ test('counts a favour for the organization where the contact worked on its date'
 });
 
 test.each([
-  ['given', 'Balance +€80.50'],
-  ['received', 'Balance -€80.50'],
-])('signs the balance of a value that was %s', async (direction, expected) => {
+  ['given', 'Balance: 1 more given · €80.50 more given'],
+  ['received', 'Balance: 1 more received · €80.50 more received'],
+])('names the direction of a value that was %s', async (direction, expected) => {
   const favours = [{ ...buildFavour('Tickets', '2020-06-30'), direction, value: '80.5' }];
   await renderApp({ records: { ...records, favours }, route: ['Favours'] });
 

@@ -70,7 +70,7 @@ export function DocumentUploadScreen({ route }) {
           action={
             <Button
               title="Change"
-              aria-label="Choose another file"
+              aria-label="Change file"
               variant="text"
               size="small"
               disabled={progress !== null}

@@ -46,7 +46,7 @@ export function MonitorCard({ sale, today, selection, onChangeFollowUp }) {
       >
         <Inline>
           <View style={styles.names}>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={2}>
               {sale.title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -23,7 +23,7 @@ export function PipelineCard({ sale, today, style, ...cardProps }) {
     <Card style={[styles.card, style]} {...cardProps}>
       <Inline>
         <View style={styles.names}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {sale.title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
