@@ -33,6 +33,7 @@ export {
   isEmailAddress,
 } from './form/schemas';
 export { pickFormValues, useEditorForm, useSaveRecord } from './form/useEditorForm';
+export { useDeletionProps } from './form/useDeletionProps';
 export { useFormField } from './form/useFormField';
 export {
   FormAddressFields,
@@ -58,12 +59,14 @@ export {
 export { attachPositions, useContactsWithPositions } from './relations/queries';
 export { FormRecordField, RecordField } from './relations/RecordField';
 export { RecordPicker } from './relations/RecordPicker';
+export { RelationFilterSheet } from './relations/RelationFilterSheet';
 export { ContactRow, LabelBadges, OrganizationRow } from './relations/RelationRows';
 export { FormRichTextField } from './richText/FormRichTextField';
 export { convertHtmlToText } from './richText/html';
 export { HtmlView } from './richText/HtmlView';
 export { RichTextInput } from './richText/RichTextInput';
 export { RichTextToolbar, ToolbarButton } from './richText/RichTextToolbar';
+export { RouteAction, RouteRow } from './routeRows';
 export { showErrorToast } from './showErrorToast';
 export { useDeleteRecord } from './useDeleteRecord';
 export { useOpenUrl } from './useOpenUrl';

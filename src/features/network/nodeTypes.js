@@ -1,20 +1,10 @@
-import { getContactName } from '../../components';
+import { RECORD_KINDS } from '../../utils/recordKinds';
 
 /** @typedef {{id: string, type: 'contact' | 'org', name: string}} NetworkNode */
 
-export const NODE_TYPES = {
-  contact: { entity: 'contacts', noun: 'contact', route: 'ContactDetail', shape: 'circle' },
-  org: {
-    entity: 'organizations',
-    noun: 'organization',
-    route: 'OrganizationDetail',
-    shape: 'square',
-  },
-};
-
 /** @returns {NetworkNode} */
 export function createNode(type, record) {
-  return { id: record.id, type, name: type === 'org' ? record.name : getContactName(record) };
+  return { id: record.id, type, name: RECORD_KINDS[type].getName(record) };
 }
 
 /** Returns the node of an extension's props, which hold `contact` or `organization`. */

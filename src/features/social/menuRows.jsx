@@ -1,35 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../design-system';
+import { RouteRow } from '../../components';
 import { useWorkspace } from '../../sync';
 
 export function SocialRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="at"
       tone="success"
       title="Social"
       subtitle="Posts, job changes and LinkedIn"
-      showChevron
-      onPress={() => navigation.navigate('Social')}
+      route="Social"
     />
   );
 }
 
 export function FeedsAdminRow() {
-  const navigation = useNavigation();
   const isEnabled = useWorkspace()?.feedsEnabled;
 
   return (
-    <ListRow
+    <RouteRow
       icon="rss"
       tone="warning"
       title="News and posts"
       subtitle={isEnabled ? 'The server fetches followed feeds' : 'Switched off'}
-      showChevron
-      onPress={() => navigation.navigate('Feeds')}
+      route="Feeds"
     />
   );
 }

@@ -1,15 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function AboutRow() {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      icon="information-outline"
-      title="About Entente"
-      showChevron
-      onPress={() => navigation.navigate('About')}
-    />
-  );
+  return <RouteRow icon="information-outline" title="About Entente" route="About" />;
 }

@@ -1,4 +1,4 @@
-import { useOpenUrl } from '../../../components';
+import { RouteRow, useOpenUrl } from '../../../components';
 import {
   createThemedStyles,
   Header,
@@ -15,7 +15,7 @@ import { usePlatform } from '../../../platform';
 
 const LOGO_SIZE = 72;
 
-export function AboutScreen({ navigation }) {
+export function AboutScreen() {
   const styles = useStyles();
   const { config } = usePlatform();
   const openUrl = useOpenUrl();
@@ -54,14 +54,13 @@ export function AboutScreen({ navigation }) {
               showChevron
               onPress={() => openUrl('https://pictogrammers.com')}
             />
-            <ListRow
+            <RouteRow
               icon="scale-balance"
               tone="primary"
               title="Open-source licences"
               subtitle="The fonts and libraries that Entente is built on"
               subtitleLines={3}
-              showChevron
-              onPress={() => navigation.navigate('Licences')}
+              route="Licences"
             />
           </RowGroup>
         </Section>

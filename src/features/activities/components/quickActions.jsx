@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionRow, QuickAction } from '../../../design-system';
+import { RouteAction } from '../../../components';
+import { QuickAction } from '../../../design-system';
 import { useIsReadOnly } from '../../../sync';
 import { useActivityActions } from '../useActivityActions';
 import { CallAction } from './CallAction';
@@ -41,26 +42,23 @@ export function LogQuickAction(props) {
 
 /** The two rows that activities add to Home's add menu. */
 export function ActivityCreateActions({ onClose }) {
-  const navigation = useNavigation();
-
-  function openEditor(initialValues) {
-    onClose();
-    navigation.navigate('ActivityEditor', { initialValues });
-  }
-
   return (
     <>
-      <ActionRow
+      <RouteAction
         icon="calendar-plus-outline"
         label="Plan an activity"
         description="A call, meeting or task"
-        onPress={() => openEditor({})}
+        route="ActivityEditor"
+        params={{ initialValues: {} }}
+        onClose={onClose}
       />
-      <ActionRow
+      <RouteAction
         icon="note-edit-outline"
         label="Log an activity"
         description="Something that has already happened"
-        onPress={() => openEditor({ done: true })}
+        route="ActivityEditor"
+        params={{ initialValues: { done: true } }}
+        onClose={onClose}
       />
     </>
   );

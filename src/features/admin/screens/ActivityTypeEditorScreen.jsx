@@ -3,7 +3,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
@@ -53,7 +53,7 @@ export function ActivityTypeEditorScreen({ route }) {
 
 function ActivityTypeForm({ type }) {
   const saveType = useSaveRecord('activity-types', type);
-  const deleteWithUndo = useDeleteRecord('activity-types');
+  const deletionProps = useDeletionProps('activity-types', type);
   const otherTypes = useAllRecords('activity-types').filter(({ id }) => id !== type?.id);
   const form = useEditorForm({
     schema: createActivityTypeSchema(otherTypes.map(({ name }) => name)),
@@ -72,7 +72,7 @@ function ActivityTypeForm({ type }) {
       title={type ? 'Edit activity type' : 'New activity type'}
       form={form}
       onSubmit={saveType}
-      onDelete={type ? () => deleteWithUndo(type, 'Activity type deleted') : undefined}
+      {...deletionProps}
     >
       <FormTextField name="name" label="Name" icon={selectedIcon} autoFocus={!type} isLast />
       <FormTileField name="icon" label="Icon" options={iconOptions} />

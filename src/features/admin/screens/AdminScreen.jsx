@@ -1,7 +1,6 @@
-import { OfflineBanner, WorkspaceLogo } from '../../../components';
+import { OfflineBanner, RouteRow, WorkspaceLogo } from '../../../components';
 import {
   Header,
-  ListRow,
   RowGroup,
   Screen,
   ScreenScrollView,
@@ -12,7 +11,7 @@ import { useExtensions } from '../../../extensions';
 import { useWorkspace } from '../../../sync';
 import { joinParts } from '../../../utils/format';
 
-export function AdminScreen({ navigation }) {
+export function AdminScreen() {
   const workspace = useWorkspace();
   const rows = useExtensions('adminRows');
 
@@ -23,13 +22,13 @@ export function AdminScreen({ navigation }) {
         <OfflineBanner />
         {workspace ? (
           <RowGroup>
-            <ListRow
+            <RouteRow
               leading={<WorkspaceLogo workspace={workspace} size={52} />}
               title={workspace.name}
               subtitle={joinParts(workspace.city, workspace.currency)}
               detail="Company details and logo"
-              showChevron
-              onPress={() => navigation.navigate('WorkspaceEditor', { id: workspace.id })}
+              route="WorkspaceEditor"
+              params={{ id: workspace.id }}
             />
           </RowGroup>
         ) : (

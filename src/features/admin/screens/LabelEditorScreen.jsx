@@ -5,7 +5,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
@@ -39,7 +39,7 @@ export function LabelEditorScreen({ route }) {
 
 function LabelForm({ label }) {
   const saveLabel = useSaveRecord('labels', label);
-  const deleteWithUndo = useDeleteRecord('labels');
+  const deletionProps = useDeletionProps('labels', label);
   const otherLabels = useAllRecords('labels').filter(({ id }) => id !== label?.id);
   const form = useEditorForm({
     schema: createLabelSchema(otherLabels.map(({ name }) => name)),
@@ -52,7 +52,7 @@ function LabelForm({ label }) {
       title={label ? 'Edit label' : 'New label'}
       form={form}
       onSubmit={saveLabel}
-      onDelete={label ? () => deleteWithUndo(label, 'Label deleted') : undefined}
+      {...deletionProps}
     >
       <FormTextField name="name" label="Name" icon="tag-outline" autoFocus={!label} isLast />
       <FormTileField name="color" label="Colour" options={COLOR_OPTIONS} />

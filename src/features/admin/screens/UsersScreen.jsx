@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { NoResults, OfflineBanner, PagedList } from '../../../components';
+import { NoResults, OfflineBanner, PagedList, RouteRow } from '../../../components';
 import {
   Avatar,
   Badge,
   FloatingButton,
   Header,
-  ListRow,
   Screen,
   SearchField,
   Stack,
@@ -30,7 +29,7 @@ export function UsersScreen({ navigation }) {
 
   function renderUser(user) {
     return (
-      <ListRow
+      <RouteRow
         leading={
           <Avatar id={user.id} name={user.name} tone={user.active ? undefined : 'neutral'} />
         }
@@ -38,8 +37,8 @@ export function UsersScreen({ navigation }) {
         subtitle={getRoleName(user.role)}
         muted={!user.active}
         trailing={user.id === currentUser.id ? <Badge label="You" tone="primary" /> : null}
-        showChevron
-        onPress={() => navigation.navigate('User', { id: user.id })}
+        route="User"
+        params={{ id: user.id }}
       />
     );
   }

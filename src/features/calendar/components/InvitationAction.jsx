@@ -1,21 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow } from '../../../design-system';
+import { RouteAction } from '../../../components';
 
 export function InvitationAction({ activity, onClose }) {
-  const navigation = useNavigation();
-
-  function openInvitation() {
-    onClose();
-    navigation.navigate('MeetingInvitation', { id: activity.id });
-  }
-
   return activity.type === 'meeting' ? (
-    <ActionRow
+    <RouteAction
       label="Calendar invitation"
       description="Put this meeting in the attendees’ calendars"
       icon="calendar-account-outline"
-      onPress={openInvitation}
+      route="MeetingInvitation"
+      params={{ id: activity.id }}
+      onClose={onClose}
     />
   ) : null;
 }

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { showErrorToast } from '../../../components';
-import { ActionRow, ListRow, SelectSheet, showToast, useDisclosure } from '../../../design-system';
+import { RouteAction, RouteRow, showErrorToast } from '../../../components';
+import { ActionRow, SelectSheet, showToast, useDisclosure } from '../../../design-system';
 import { useIsOnline } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 import { getRecordKind } from '../../../utils/recordKinds';
@@ -10,34 +8,28 @@ import { useCampaigns } from '../queries';
 import { CAMPAIGN_ICON, canEditMembers, getCounts } from '../statuses';
 
 export function CampaignsRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon={CAMPAIGN_ICON}
       tone="primary"
       title="Campaigns"
       subtitle="Mailings and their results"
-      showChevron
-      onPress={() => navigation.navigate('Campaigns')}
+      route="Campaigns"
     />
   );
 }
 
 export function StartCampaignAction({ query, onClose }) {
-  const navigation = useNavigation();
   const canRun = useCanRunCampaigns();
 
-  function openEditor() {
-    onClose();
-    navigation.navigate('CampaignEditor', { initialValues: { queryId: query.id } });
-  }
-
   return canRun && query ? (
-    <ActionRow
+    <RouteAction
       label="Start a campaign"
       description="With these contacts as members"
       icon={CAMPAIGN_ICON}
-      onPress={openEditor}
+      route="CampaignEditor"
+      params={{ initialValues: { queryId: query.id } }}
+      onClose={onClose}
     />
   ) : null;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -6,9 +5,10 @@ import {
   FormDateTimeField,
   FormScreen,
   OfflineBanner,
+  RouteRow,
   useEditorForm,
 } from '../../../components';
-import { ListRow, RowGroup, showToast, Text } from '../../../design-system';
+import { RowGroup, showToast, Text } from '../../../design-system';
 import { useCurrentUser } from '../../../sync';
 import { formatCount } from '../../../utils/format';
 import { AudienceSummary } from '../components/AudienceSummary';
@@ -32,7 +32,6 @@ export function CampaignLaunchScreen({ route }) {
 }
 
 function LaunchForm({ campaign }) {
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const isSynced = useIsCampaignSynced(campaign.id);
   const sendRequest = useCampaignRequest();
@@ -63,14 +62,14 @@ function LaunchForm({ campaign }) {
       <OfflineBanner />
       <AudienceSummary campaign={campaign} />
       <RowGroup>
-        <ListRow
+        <RouteRow
           icon="email-open-outline"
           tone="primary"
           title="Preview and test"
           subtitle={`From ${user.name}, with an unsubscribe link`}
           subtitleLines={2}
-          showChevron
-          onPress={() => navigation.navigate('CampaignPreview', { id: campaign.id })}
+          route="CampaignPreview"
+          params={{ id: campaign.id }}
         />
       </RowGroup>
       <FormChipsField name="timing" label="When" options={TIMING_OPTIONS} />

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow } from '../../../design-system';
+import { RouteAction } from '../../../components';
 
 export function CreateContactAction({ onClose }) {
-  const navigation = useNavigation();
-
-  function openEditor() {
-    onClose();
-    navigation.navigate('ContactEditor');
-  }
-
-  return <ActionRow icon="account-plus-outline" label="New contact" onPress={openEditor} />;
+  return (
+    <RouteAction
+      icon="account-plus-outline"
+      label="New contact"
+      route="ContactEditor"
+      onClose={onClose}
+    />
+  );
 }

@@ -7,11 +7,11 @@ import {
   FormTextField,
 } from '../../../components';
 import { Chip, ChipRow, Stack } from '../../../design-system';
-import { LINKED_TYPES } from '../linkedTypes';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { useDocumentCategories, useSaleOptions } from '../queries';
 import { SUGGESTED_CATEGORIES } from '../schema';
 
-const LINKED_TYPE_OPTIONS = Object.entries(LINKED_TYPES).map(([value, { label }]) => ({
+const LINKED_TYPE_OPTIONS = Object.entries(RECORD_KINDS).map(([value, { label }]) => ({
   value,
   label,
 }));
@@ -64,7 +64,7 @@ function LinkFields() {
   const { setValue } = useFormContext();
   const [linkedType, linkedId] = useWatch({ name: ['linkedType', 'linkedId'] });
   const saleOptions = useSaleOptions(linkedId, { skip: linkedType !== 'sale' }).data ?? [];
-  const type = LINKED_TYPES[linkedType];
+  const type = RECORD_KINDS[linkedType];
 
   return (
     <>

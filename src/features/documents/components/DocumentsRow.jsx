@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function DocumentsRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="file-document-multiple-outline"
       tone="info"
       title="Documents"
       subtitle="Files on your relations and sales"
-      showChevron
-      onPress={() => navigation.navigate('Documents')}
+      route="Documents"
     />
   );
 }

@@ -14,10 +14,11 @@ import {
 } from '../../../design-system';
 import { useRecord } from '../../../sync';
 import { formatFileSize, joinParts } from '../../../utils/format';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { useHistoryAction } from '../../history';
 import { VersionsSection } from '../components/VersionsSection';
 import { getFileIcon } from '../fileTypes';
-import { LINKED_TYPES, useLinkedName } from '../linkedTypes';
+import { useLinkedName } from '../linkedTypes';
 import { getDownloadLinkPath, useDocumentActions } from '../useDocumentActions';
 
 export function DocumentDetailScreen({ navigation, route }) {
@@ -34,7 +35,7 @@ function DocumentDetail({ navigation, record }) {
   const { canDeleteDocument, deleteDocument } = useDocumentActions();
   const historyAction = useHistoryAction('documents', record.id);
   const linkedName = useLinkedName(record);
-  const linkedType = LINKED_TYPES[record.linkedType];
+  const linkedType = RECORD_KINDS[record.linkedType];
 
   function deleteAndLeave() {
     navigation.goBack();
@@ -82,7 +83,7 @@ function DocumentDetail({ navigation, record }) {
                 title={linkedName}
                 subtitle={linkedType.label}
                 showChevron
-                onPress={() => navigation.push(linkedType.route, { id: record.linkedId })}
+                onPress={() => navigation.push(linkedType.detailRoute, { id: record.linkedId })}
               />
             </RowGroup>
           </Section>

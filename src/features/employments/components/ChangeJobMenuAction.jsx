@@ -1,21 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow } from '../../../design-system';
+import { RouteAction } from '../../../components';
 
 export function ChangeJobMenuAction({ contact, onClose }) {
-  const navigation = useNavigation();
-
-  function openJobChange() {
-    onClose();
-    navigation.navigate('ChangeJob', { contactId: contact.id });
-  }
-
   return (
-    <ActionRow
+    <RouteAction
       icon="briefcase-arrow-left-right-outline"
       label="Changed jobs"
       description="End the old job and start the new one"
-      onPress={openJobChange}
+      route="ChangeJob"
+      params={{ contactId: contact.id }}
+      onClose={onClose}
     />
   );
 }

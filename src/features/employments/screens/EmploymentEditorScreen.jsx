@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
-  canDeleteRecord,
   FormDateRangeField,
   FormRecordField,
   FormScreen,
@@ -10,12 +9,12 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
 import { showToast } from '../../../design-system';
-import { useCurrentUser, useRecord } from '../../../sync';
+import { useRecord } from '../../../sync';
 import { getToday } from '../../../utils/format';
 import { ContactCard } from '../components/ContactCard';
 import { getEmploymentStatus } from '../period';
@@ -45,9 +44,8 @@ export function EmploymentEditorScreen({ route }) {
 }
 
 function EmploymentForm({ employment, source }) {
-  const user = useCurrentUser();
   const saveEmployment = useSaveRecord('employments', employment);
-  const deleteWithUndo = useDeleteRecord('employments');
+  const deletionProps = useDeletionProps('employments', employment);
   const form = useEditorForm({
     schema: employmentSchema,
     defaultValues: pickFormValues(EMPTY_VALUES, source),
@@ -80,12 +78,7 @@ function EmploymentForm({ employment, source }) {
       form={form}
       submitDisabled={hasInvalidDates}
       onSubmit={submitEmployment}
-      deleteLabel="Delete employment"
-      onDelete={
-        employment && canDeleteRecord(user, employment)
-          ? () => deleteWithUndo(employment, 'Employment deleted')
-          : undefined
-      }
+      {...deletionProps}
     >
       {source?.contactId ? (
         contact && <ContactCard contact={contact} employmentCount={employments.length} />

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function ExternalLinksRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="open-in-new"
       tone="warning"
       title="Links to other systems"
       subtitle="Back office, intranet and websites"
-      showChevron
-      onPress={() => navigation.navigate('ExternalLinks')}
+      route="ExternalLinks"
     />
   );
 }

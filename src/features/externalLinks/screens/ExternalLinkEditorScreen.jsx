@@ -7,7 +7,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
@@ -30,7 +30,7 @@ export function ExternalLinkEditorScreen({ route }) {
 
 function ExternalLinkForm({ link }) {
   const saveLink = useSaveRecord('external-links', link);
-  const deleteWithUndo = useDeleteRecord('external-links');
+  const deletionProps = useDeletionProps('external-links', link);
   const form = useEditorForm({
     schema: externalLinkSchema,
     defaultValues: pickFormValues(EMPTY_VALUES, link),
@@ -55,8 +55,7 @@ function ExternalLinkForm({ link }) {
       title={link ? 'Edit link' : 'New link'}
       form={form}
       onSubmit={saveLink}
-      deleteLabel="Delete link"
-      onDelete={link ? () => deleteWithUndo(link, 'Link deleted') : undefined}
+      {...deletionProps}
     >
       <FormTextField name="name" label="Name" placeholder="Invoices" />
       <FormChipsField name="appliesTo" label="Shown on" options={TYPE_OPTIONS} />

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function FavoursRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="gift-outline"
       tone="warning"
       title="Favours"
       subtitle="Given and received, per year"
-      showChevron
-      onPress={() => navigation.navigate('Favours')}
+      route="Favours"
     />
   );
 }

@@ -1,5 +1,4 @@
 import {
-  canDeleteRecord,
   FormChipsField,
   FormDateField,
   FormRecordField,
@@ -7,12 +6,12 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
 import { showToast } from '../../../design-system';
-import { useCurrentUser, useWorkspace } from '../../../sync';
+import { useWorkspace } from '../../../sync';
 import { getToday } from '../../../utils/format';
 import { formatDecimalInput } from '../../../utils/moneyFormat';
 import { DIRECTION_OPTIONS } from '../directions';
@@ -35,10 +34,9 @@ function createFormValues(source) {
 }
 
 function FavourForm({ favour, source }) {
-  const user = useCurrentUser();
   const currency = useWorkspace()?.currency;
   const saveFavour = useSaveRecord('favours', favour);
-  const deleteWithUndo = useDeleteRecord('favours');
+  const deletionProps = useDeletionProps('favours', favour);
   const form = useEditorForm({ schema: favourSchema, defaultValues: createFormValues(source) });
 
   async function submitFavour(values) {
@@ -51,12 +49,7 @@ function FavourForm({ favour, source }) {
       title={favour ? 'Edit favour' : 'New favour'}
       form={form}
       onSubmit={submitFavour}
-      deleteLabel="Delete favour"
-      onDelete={
-        favour && canDeleteRecord(user, favour)
-          ? () => deleteWithUndo(favour, 'Favour deleted')
-          : undefined
-      }
+      {...deletionProps}
     >
       <FormRecordField name="contactId" entity="contacts" label="Contact" />
       <FormChipsField name="direction" label="Given or received" options={DIRECTION_OPTIONS} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { RouteRow } from '../../../components';
 import { Button, ListRow, Section } from '../../../design-system';
 import { useHasPulled } from '../../../sync';
 import { formatCount } from '../../../utils/format';
@@ -39,13 +40,12 @@ export function TodaySection({ ownerId }) {
               subtitle={`${formatCount(doneCount, 'activity', 'activities')} finished`}
             />
           ) : (
-            <ListRow
+            <RouteRow
               icon="calendar-blank-outline"
               title="Nothing planned today"
               titleLines={2}
               subtitle="Plan a call, meeting or task"
-              showChevron
-              onPress={() => navigation.navigate('ActivityEditor')}
+              route="ActivityEditor"
             />
           )
         }

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button, ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
+import { Button } from '../../../design-system';
 import { useIsOnline } from '../../../sync';
 import { getRecordKind } from '../../../utils/recordKinds';
 
 export function ImportsRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="tray-arrow-down"
       tone="success"
       title="Import"
       subtitle="From Excel, CSV or an address book"
-      showChevron
-      onPress={() => navigation.navigate('Imports')}
+      route="Imports"
     />
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner, PagedList, usePickFile } from '../../../components';
+import { OfflineBanner, PagedList, RouteRow, usePickFile } from '../../../components';
 import {
   Badge,
   Button,
@@ -8,7 +8,6 @@ import {
   Header,
   IconTile,
   Inline,
-  ListRow,
   Screen,
   SectionHeader,
   Stack,
@@ -52,15 +51,15 @@ export function ImportsScreen({ navigation, route }) {
     const colleague = users.find(({ id }) => id === item.userId && id !== currentUser.id);
     const badge = BADGES_BY_STATUS[item.status];
     return (
-      <ListRow
+      <RouteRow
         icon={icon}
         tone={tone}
         title={item.fileName}
         subtitle={describeCounts(item)}
         detail={joinParts(formatDateTime(item.createdAt), colleague?.name)}
         trailing={badge ? <Badge {...badge} /> : null}
-        showChevron
-        onPress={() => navigation.navigate('ImportDetail', { id: item.id })}
+        route="ImportDetail"
+        params={{ id: item.id }}
       />
     );
   }

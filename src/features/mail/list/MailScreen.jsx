@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { NoResults, OfflineBanner, PagedList } from '../../../components';
+import { NoResults, OfflineBanner, PagedList, RouteRow } from '../../../components';
 import {
   Badge,
   Button,
@@ -10,7 +10,6 @@ import {
   FloatingButton,
   Header,
   IconButton,
-  ListRow,
   RowGroup,
   Screen,
   SearchField,
@@ -139,24 +138,23 @@ function ThreadList({ navigation, filter, onClear }) {
   );
 }
 
-function PendingRows({ navigation, reviewCount, drafts }) {
+function PendingRows({ reviewCount, drafts }) {
   const failedCount = drafts.filter((draft) => draft.failureReason).length;
 
   return (
     <RowGroup>
       {reviewCount > 0 ? (
-        <ListRow
+        <RouteRow
           icon="email-search-outline"
           tone="warning"
           title="To review"
           subtitle="Not filed under a contact yet"
           trailing={<Badge label={formatNumber(reviewCount)} tone="warning" />}
-          showChevron
-          onPress={() => navigation.navigate('MailReview')}
+          route="MailReview"
         />
       ) : null}
       {drafts.length > 0 ? (
-        <ListRow
+        <RouteRow
           icon="email-edit-outline"
           tone="primary"
           title="Drafts"
@@ -164,8 +162,7 @@ function PendingRows({ navigation, reviewCount, drafts }) {
           trailing={
             failedCount > 0 ? <Badge label={`${failedCount} not sent`} tone="danger" /> : null
           }
-          showChevron
-          onPress={() => navigation.navigate('MailDrafts')}
+          route="MailDrafts"
         />
       ) : null}
     </RowGroup>

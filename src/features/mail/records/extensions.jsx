@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionRow, Badge, ListRow, QuickAction, RowGroup, Section } from '../../../design-system';
+import { RouteAction, RouteRow } from '../../../components';
+import { Badge, QuickAction, RowGroup, Section } from '../../../design-system';
 import { formatNumber } from '../../../utils/format';
 import { ThreadRow } from '../list/ThreadRow';
 import { useReviewCount, useThreads } from '../queries';
@@ -22,22 +23,22 @@ export function EmailQuickAction({ contact, organization }) {
 
 /** Writes a new e-mail, about `sale` if one is given. */
 export function WriteMailAction({ sale, onClose }) {
-  const navigation = useNavigation();
-
-  function openComposer() {
-    onClose();
-    navigation.push('MailCompose', sale && { saleId: sale.id });
-  }
-
-  return <ActionRow label="Write an e-mail" icon="email-outline" onPress={openComposer} />;
+  return (
+    <RouteAction
+      label="Write an e-mail"
+      icon="email-outline"
+      route="MailCompose"
+      params={sale && { saleId: sale.id }}
+      onClose={onClose}
+    />
+  );
 }
 
 export function MailRow() {
-  const navigation = useNavigation();
   const reviewCount = useReviewCount().data;
 
   return (
-    <ListRow
+    <RouteRow
       icon="email-outline"
       tone="primary"
       title="Mail"
@@ -47,38 +48,32 @@ export function MailRow() {
           <Badge label={`${formatNumber(reviewCount)} to review`} tone="warning" />
         ) : null
       }
-      showChevron
-      onPress={() => navigation.navigate('Mail')}
+      route="Mail"
     />
   );
 }
 
 export function MailSettingsRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="email-sync-outline"
       tone="primary"
       title="Mail settings"
       subtitle="Signature, mailbox and archive address"
-      showChevron
-      onPress={() => navigation.navigate('MailSettings')}
+      route="MailSettings"
     />
   );
 }
 
 export function ArchiveMailboxRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="archive-outline"
       tone="info"
       title="Archive mailbox"
       subtitle="Collects replies, bounces and Bcc mail"
-      showChevron
-      onPress={() => navigation.navigate('MailboxEditor', { kind: 'archive' })}
+      route="MailboxEditor"
+      params={{ kind: 'archive' }}
     />
   );
 }

@@ -1,8 +1,7 @@
-import { convertHtmlToText, QueryErrorState } from '../../../components';
+import { convertHtmlToText, QueryErrorState, RouteRow } from '../../../components';
 import {
   Card,
   Header,
-  ListRow,
   RowGroup,
   Screen,
   ScreenScrollView,
@@ -14,7 +13,7 @@ import { useMailboxSettings } from '../queries';
 import { ArchiveAddressCard } from './ArchiveAddressCard';
 import { MailboxCard } from './MailboxCard';
 
-export function MailSettingsScreen({ navigation }) {
+export function MailSettingsScreen() {
   const user = useCurrentUser();
   const signature = useRecord('mail-signatures', user.id).data;
 
@@ -23,23 +22,21 @@ export function MailSettingsScreen({ navigation }) {
       <Header title="Mail settings" />
       <ScreenScrollView>
         <RowGroup>
-          <ListRow
+          <RouteRow
             icon="signature-freehand"
             tone="primary"
             title="Signature"
             subtitle={
               convertHtmlToText(signature?.body ?? '').replace(/\s*\n\s*/g, ' · ') || 'None yet'
             }
-            showChevron
-            onPress={() => navigation.navigate('MailSignature')}
+            route="MailSignature"
           />
-          <ListRow
+          <RouteRow
             icon="file-document-edit-outline"
             tone="primary"
             title="Templates"
             subtitle="Texts that you send often"
-            showChevron
-            onPress={() => navigation.navigate('Templates')}
+            route="Templates"
           />
         </RowGroup>
         <MailboxSections isAdmin={user.role === 'admin'} />

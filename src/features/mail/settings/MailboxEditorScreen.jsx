@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { getErrorMessage } from '../../../api';
 import {
   FormChipsField,
   FormScreen,
@@ -10,6 +9,7 @@ import {
   FormTextField,
   pickFormValues,
   QueryErrorState,
+  showErrorToast,
   useEditorForm,
 } from '../../../components';
 import {
@@ -122,7 +122,7 @@ function MailboxForm({ kind, mailbox }) {
       if (name) {
         form.setError(name, { message });
       } else {
-        showToast({ message: getErrorMessage(error), tone: 'danger' });
+        showErrorToast(error);
       }
     } finally {
       setIsTesting(false);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { buildMapsUrl, formatAddress, useOpenUrl } from '../../../components';
 import { Button, createThemedStyles, Inline, Stack, Text } from '../../../design-system';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { useActivityActions } from '../../activities';
-import { RELATION_KINDS } from '../relationKinds';
 import { LocationRow } from './LocationRow';
 
 /** A record from useLocations, with its address and actions. `onLeave` precedes each action. */
@@ -12,14 +12,14 @@ export function LocationCard({ record, origin, onLeave }) {
   const styles = useStyles();
   const openUrl = useOpenUrl();
   const { startCall } = useActivityActions();
-  const { detailRoute, linkField } = RELATION_KINDS[record.entity];
+  const { detailRoute, idField } = RELATION_KINDS[record.entity];
   const phoneNumber = record.mobilePhone || record.phone;
   const address = formatAddress(record).replaceAll('\n', ', ');
   const buttons = [
     phoneNumber && {
       title: 'Call',
       icon: 'phone-outline',
-      run: () => startCall({ phoneNumber, [linkField]: record.id }),
+      run: () => startCall({ phoneNumber, [idField]: record.id }),
     },
     { title: 'Route', icon: 'directions', run: () => openUrl(buildMapsUrl(record)) },
     {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { OfflineBanner } from '../../../components';
+import { OfflineBanner, RelationFilterSheet } from '../../../components';
 import {
   Banner,
   Chip,
@@ -17,7 +17,6 @@ import { usePlatform } from '../../../platform';
 import { formatNumber } from '../../../utils/format';
 import { ClusterMap } from '../components/ClusterMap';
 import { LocationList } from '../components/LocationList';
-import { MapFilterSheet } from '../components/MapFilterSheet';
 import { useMapSummary } from '../queries';
 import { EMPTY_FILTER } from '../relationKinds';
 import { useCurrentPosition } from '../useCurrentPosition';
@@ -118,10 +117,12 @@ export function MapScreen({ navigation, route }) {
           onClearFilter={criterionCount > 0 || filter.entity ? () => setFilter(EMPTY_FILTER) : null}
         />
       )}
-      <MapFilterSheet
+      <RelationFilterSheet
+        title="Filter"
         visible={filterSheet.isOpen}
         filter={filter}
         onChange={changeFilter}
+        onReset={() => changeFilter({ labelIds: [], ownerId: null })}
         onClose={filterSheet.close}
       />
     </Screen>

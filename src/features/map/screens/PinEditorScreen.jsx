@@ -19,10 +19,11 @@ import {
 } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useRecord, useRecordWriter } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { PinMarker } from '../components/markers';
 import { createRegion, fitRegion, getCoordinates, WORLD_BOUNDS } from '../geometry';
 import { useMapSummary } from '../queries';
-import { EMPTY_FILTER, hasPosition, RELATION_KINDS } from '../relationKinds';
+import { EMPTY_FILTER, hasPosition } from '../relationKinds';
 import { useCurrentPosition } from '../useCurrentPosition';
 
 const TOWN_SPAN = 0.1;

@@ -4,8 +4,9 @@ import { DetailList, UnsyncedMarker } from '../../../components';
 import { EmptyState, IconButton, ListRow, RowGroup, SectionHeader } from '../../../design-system';
 import { useIsReadOnly } from '../../../sync';
 import { getToday } from '../../../utils/format';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { describeConnection } from '../kinds';
-import { getExtensionNode, NODE_TYPES } from '../nodeTypes';
+import { getExtensionNode } from '../nodeTypes';
 import { useLinks } from '../queries';
 import { NodeAvatar } from './NodeAvatar';
 
@@ -28,7 +29,7 @@ export function ConnectionsTab(props) {
         subtitleLines={2}
         detail={link.note}
         trailing={<UnsyncedMarker id={link.linkId} />}
-        onPress={() => navigation.push(NODE_TYPES[link.type].route, { id: link.id })}
+        onPress={() => navigation.push(RECORD_KINDS[link.type].detailRoute, { id: link.id })}
         action={
           isReadOnly ? null : (
             <IconButton

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PagedList } from '../../../components';
 import { IconButton, ListRow } from '../../../design-system';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { describeLink, omitSubject } from '../links';
-import { NODE_TYPES } from '../nodeTypes';
 import { useLinks } from '../queries';
 import { NodeAvatar } from './NodeAvatar';
 
@@ -34,7 +34,7 @@ export function LinkList({ root, filter, emptyState, onCentre }) {
           subtitle={omitSubject(describeLink(link, root.name), link.name)}
           subtitleLines={3}
           muted={Boolean(link.isPast)}
-          onPress={() => navigation.push(NODE_TYPES[link.type].route, { id: link.id })}
+          onPress={() => navigation.push(RECORD_KINDS[link.type].detailRoute, { id: link.id })}
           action={
             <IconButton
               variant="plain"

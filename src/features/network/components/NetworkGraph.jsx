@@ -14,9 +14,9 @@ import {
   useTheme,
 } from '../../../design-system';
 import { useHasPulled } from '../../../sync';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { GraphCanvas } from '../graph/GraphCanvas';
 import { omitSubject } from '../links';
-import { NODE_TYPES } from '../nodeTypes';
 import { useGraph } from '../queries';
 import { NodeAvatar } from './NodeAvatar';
 
@@ -55,7 +55,7 @@ function NodePreview({ node, onCentre }) {
   const { spacing } = useTheme();
   const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.md;
-  const { noun, route } = NODE_TYPES[node.type];
+  const { noun, detailRoute } = RECORD_KINDS[node.type];
   const isRoot = node.level === 0;
 
   return (
@@ -86,7 +86,7 @@ function NodePreview({ node, onCentre }) {
         />
         <Button
           title={`Open ${noun}`}
-          onPress={() => navigation.push(route, { id: node.id })}
+          onPress={() => navigation.push(detailRoute, { id: node.id })}
           style={styles.button}
         />
       </Inline>

@@ -1,8 +1,13 @@
 import { Avatar } from '../../../design-system';
-import { NODE_TYPES } from '../nodeTypes';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 
 export function NodeAvatar({ node, ...avatarProps }) {
   return (
-    <Avatar id={node.id} name={node.name} shape={NODE_TYPES[node.type].shape} {...avatarProps} />
+    <Avatar
+      id={node.id}
+      name={node.name}
+      shape={RECORD_KINDS[node.type].avatarShape}
+      {...avatarProps}
+    />
   );
 }

@@ -1,10 +1,11 @@
 import { RecordFallback } from '../../../components';
 import { useRecord } from '../../../sync';
-import { createNode, NODE_TYPES } from '../nodeTypes';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
+import { createNode } from '../nodeTypes';
 
 /** Renders `children(node)`, or the screen for a record that is loading or gone. */
 export function NodeLoader({ type, id, title, children }) {
-  const { entity, noun } = NODE_TYPES[type];
+  const { entity, noun } = RECORD_KINDS[type];
   const query = useRecord(entity, id);
 
   return query.data ? (

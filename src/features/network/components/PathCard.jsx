@@ -13,8 +13,8 @@ import {
 } from '../../../design-system';
 import { useCurrentUser, useIsReadOnly } from '../../../sync';
 import { formatCount } from '../../../utils/format';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { omitSubject } from '../links';
-import { NODE_TYPES } from '../nodeTypes';
 import { NodeAvatar } from './NodeAvatar';
 
 const AVATAR_SIZE = 36;
@@ -69,7 +69,7 @@ export function PathCard({ path: { user, steps } }) {
             avatar={<NodeAvatar node={step} size={AVATAR_SIZE} />}
             name={step.name}
             sentence={steps[index + 1]?.sentence}
-            onPress={() => navigation.push(NODE_TYPES[step.type].route, { id: step.id })}
+            onPress={() => navigation.push(RECORD_KINDS[step.type].detailRoute, { id: step.id })}
           />
         ))}
       </View>

@@ -1,40 +1,37 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow, ListRow } from '../../../design-system';
+import { RouteAction, RouteRow } from '../../../components';
 import { getExtensionNode } from '../nodeTypes';
 
 export function NetworkMenuActions({ onClose, ...props }) {
-  const navigation = useNavigation();
   const { type, id } = getExtensionNode(props);
-
-  function openRoute(routeName) {
-    onClose();
-    navigation.push(routeName, { type, id });
-  }
 
   return (
     <>
-      <ActionRow icon="graph-outline" label="Show network" onPress={() => openRoute('Network')} />
-      <ActionRow
+      <RouteAction
+        icon="graph-outline"
+        label="Show network"
+        route="Network"
+        params={{ type, id }}
+        onClose={onClose}
+      />
+      <RouteAction
         icon="handshake-outline"
         label="Who can introduce me?"
-        onPress={() => openRoute('Introductions')}
+        route="Introductions"
+        params={{ type, id }}
+        onClose={onClose}
       />
     </>
   );
 }
 
 export function IntroductionsRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="handshake-outline"
       tone="success"
       title="Introductions"
       subtitle="Find a way to a person or company"
-      showChevron
-      onPress={() => navigation.navigate('Introductions')}
+      route="Introductions"
     />
   );
 }

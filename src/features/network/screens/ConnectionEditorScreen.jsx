@@ -1,19 +1,19 @@
 import { useWatch } from 'react-hook-form';
 
 import {
-  canDeleteRecord,
   FormChipsField,
   FormRecordField,
   FormScreen,
   FormSelectField,
   FormTextField,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
 import { Banner, ListRow, RowGroup, showToast } from '../../../design-system';
-import { useAccount, useCurrentUser, useRecord } from '../../../sync';
+import { useAccount, useRecord } from '../../../sync';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { NodeAvatar } from '../components/NodeAvatar';
 import { NodeLoader } from '../components/NodeLoader';
 import {
@@ -26,7 +26,7 @@ import {
   listReadingOptions,
 } from '../connectionForm';
 import { describeConnection } from '../kinds';
-import { createNode, NODE_TYPES } from '../nodeTypes';
+import { createNode } from '../nodeTypes';
 import { selectConnectionsBetween } from '../queries';
 
 const TYPE_OPTIONS = [
@@ -49,16 +49,15 @@ export function ConnectionEditorScreen({ route }) {
 }
 
 function ConnectionForm({ subject, connection }) {
-  const user = useCurrentUser();
   const { database } = useAccount();
   const saveConnection = useSaveRecord('connections', connection);
-  const deleteWithUndo = useDeleteRecord('connections');
+  const deletionProps = useDeletionProps('connections', connection);
   const form = useEditorForm({
     schema: connectionSchema,
     defaultValues: createFormValues(subject, connection),
   });
   const values = useWatch({ control: form.control });
-  const { entity } = NODE_TYPES[values.otherType];
+  const { entity } = RECORD_KINDS[values.otherType];
 
   function changeOtherType(otherType) {
     if (otherType === values.otherType) {
@@ -91,12 +90,7 @@ function ConnectionForm({ subject, connection }) {
       title={connection ? 'Edit connection' : 'New connection'}
       form={form}
       onSubmit={submitConnection}
-      deleteLabel="Delete connection"
-      onDelete={
-        connection && canDeleteRecord(user, connection)
-          ? () => deleteWithUndo(connection, 'Connection deleted')
-          : undefined
-      }
+      {...deletionProps}
     >
       <RowGroup>
         <ListRow leading={<NodeAvatar node={subject} />} title={subject.name} titleLines={2} />
@@ -129,7 +123,7 @@ function ConnectionForm({ subject, connection }) {
 }
 
 function ConnectionSentence({ subject, values }) {
-  const { currentData: other } = useRecord(NODE_TYPES[values.otherType].entity, values.otherId);
+  const { currentData: other } = useRecord(RECORD_KINDS[values.otherType].entity, values.otherId);
   const reading = values.reading && decodeReading(values);
   if (!other || !reading?.kind) {
     return null;

@@ -11,10 +11,10 @@ import {
   ScreenScrollView,
 } from '../../../design-system';
 import { useIsReadOnly } from '../../../sync';
+import { RECORD_KINDS } from '../../../utils/recordKinds';
 import { NodeLoader } from '../components/NodeLoader';
 import { PathCard } from '../components/PathCard';
 import { MAX_STEP_COUNT } from '../introductions/findIntroductions';
-import { NODE_TYPES } from '../nodeTypes';
 import { useIntroductions } from '../useIntroductions';
 
 const TITLE = 'Introductions';
@@ -52,7 +52,7 @@ function TargetChoice() {
       {type ? (
         <RecordPicker
           visible
-          entity={NODE_TYPES[type].entity}
+          entity={RECORD_KINDS[type].entity}
           canCreate={false}
           onSelect={({ id }) => navigation.push('Introductions', { type, id })}
           onClose={() => setType(null)}

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function NotificationSettingsRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="bell-outline"
       tone="primary"
       title="Notifications"
       subtitle="Reminders, inbox and morning digest"
-      showChevron
-      onPress={() => navigation.navigate('NotificationSettings')}
+      route="NotificationSettings"
     />
   );
 }

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow } from '../../../design-system';
+import { RouteAction } from '../../../components';
 
 export function CreateOrganizationAction({ onClose }) {
-  const navigation = useNavigation();
-
-  function openEditor() {
-    onClose();
-    navigation.navigate('OrganizationEditor');
-  }
-
-  return <ActionRow icon="domain-plus" label="New organization" onPress={openEditor} />;
+  return (
+    <RouteAction
+      icon="domain-plus"
+      label="New organization"
+      route="OrganizationEditor"
+      onClose={onClose}
+    />
+  );
 }

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorMessage } from '../../../api';
-import { FieldList, isEmptyValue } from '../../../components';
+import { FieldList, isEmptyValue, showErrorToast } from '../../../components';
 import {
   Banner,
   Button,
   Card,
   ConfirmSheet,
   Sheet,
-  showToast,
   Stack,
   useDisclosure,
 } from '../../../design-system';
@@ -41,7 +39,7 @@ export function MutationSheet({ mutation, onClose }) {
       await resolveMutation(mutation.key);
       onClose();
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { Badge, ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
+import { Badge } from '../../../design-system';
 import { useOutbox } from '../../../sync';
 
 export function PendingChangesRow() {
-  const navigation = useNavigation();
   const outbox = useOutbox();
   const hasFailure = outbox.some((mutation) => mutation.status !== 'queued');
 
   return (
-    <ListRow
+    <RouteRow
       icon="cloud-sync-outline"
       title="Pending changes"
       trailing={
@@ -19,8 +17,7 @@ export function PendingChangesRow() {
           'All synced'
         )
       }
-      showChevron
-      onPress={() => navigation.navigate('PendingChanges')}
+      route="PendingChanges"
     />
   );
 }

@@ -1,21 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import {
-  Banner,
-  createThemedStyles,
-  ListRow,
-  RowGroup,
-  Skeleton,
-  Text,
-} from '../../../design-system';
+import { RouteRow } from '../../../components';
+import { Banner, createThemedStyles, RowGroup, Skeleton, Text } from '../../../design-system';
 import { formatCount, formatNumber } from '../../../utils/format';
 import { countSheets } from '../sheets';
 import { LetterThumbnail, SheetThumbnail } from './thumbnails';
 
 /** Shows the outcome of `check`, the query of `options.request`: a sample, and who is skipped. */
 export function CheckCard({ check, options }) {
-  const navigation = useNavigation();
   const styles = useStyles();
 
   if (check.error) {
@@ -56,13 +48,13 @@ export function CheckCard({ check, options }) {
         </View>
       </View>
       {skippedCount > 0 ? (
-        <ListRow
+        <RouteRow
           icon="map-marker-alert-outline"
           tone="warning"
           title={`${formatNumber(skippedCount)} skipped`}
           subtitle="See who and why"
-          showChevron
-          onPress={() => navigation.navigate('PrintoutSkips', { request: options.request })}
+          route="PrintoutSkips"
+          params={{ request: options.request }}
         />
       ) : null}
     </RowGroup>

@@ -1,36 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { getContactName } from '../../../components';
-import { ActionRow, ListRow } from '../../../design-system';
+import { getContactName, RouteAction, RouteRow } from '../../../components';
 import { formatCount } from '../../../utils/format';
 import { getRecordKind, RECORD_KINDS } from '../../../utils/recordKinds';
 
 const ICON = 'printer-outline';
 
 export function PrintingRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon={ICON}
       tone="warning"
       title="Labels and letters"
       subtitle="A PDF to print and post"
-      showChevron
-      onPress={() => navigation.navigate('Printout')}
+      route="Printout"
     />
   );
 }
 
 function PrintAction({ label, description, onClose, ...params }) {
-  const navigation = useNavigation();
-
-  function openPrintout() {
-    onClose();
-    navigation.push('Printout', params);
-  }
-
-  return <ActionRow label={label} description={description} icon={ICON} onPress={openPrintout} />;
+  return (
+    <RouteAction
+      label={label}
+      description={description}
+      icon={ICON}
+      route="Printout"
+      params={params}
+      onClose={onClose}
+    />
+  );
 }
 
 export function ContactPrintAction({ contact, onClose }) {

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionRow, ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
+import { ActionRow } from '../../../design-system';
 import { useCurrentUser } from '../../../sync';
 
 const ICON = 'shield-account-outline';
 
 export function PrivacyRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon={ICON}
       tone="primary"
       title="Privacy and data"
       subtitle="Export or erase a person; export everything"
-      showChevron
-      onPress={() => navigation.navigate('Privacy')}
+      route="Privacy"
     />
   );
 }

@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function QueriesRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="filter-outline"
       tone="primary"
       title="Queries"
       subtitle="Saved selections to export or write to"
-      showChevron
-      onPress={() => navigation.navigate('Queries')}
+      route="Queries"
     />
   );
 }

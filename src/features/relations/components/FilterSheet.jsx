@@ -1,88 +1,60 @@
-import { StyleSheet } from 'react-native';
-
-import { ChipsField, OptionField, useLabelOptions, useUserOptions } from '../../../components';
-import { Button, Inline, Sheet } from '../../../design-system';
+import { ChipsField, OptionField, RelationFilterSheet } from '../../../components';
 import { Extensions } from '../../../extensions';
 import { RELATION_LISTS } from '../listOptions';
 import { useConcernOptions } from '../queries';
 
-/** Changes apply at once, behind the sheet. A search is always by name, and is not exported. */
-export function FilterSheet({ visible, onReset, onClose, ...props }) {
-  return (
-    <Sheet
-      visible={visible}
-      tall
-      title="Filter and sort"
-      onClose={onClose}
-      footer={
-        <Inline>
-          <Button title="Reset" variant="secondary" onPress={onReset} style={styles.button} />
-          <Button title="Done" onPress={onClose} style={styles.button} />
-        </Inline>
-      }
-    >
-      <FilterFields {...props} />
-      {props.isSearching ? null : (
-        <Extensions
-          name="relationListActions"
-          entity={props.entity}
-          filter={props.view.filter}
-          onClose={onClose}
-        />
-      )}
-    </Sheet>
-  );
-}
-
-function FilterFields({ entity, view, isSearching, onChange }) {
+/** A search is always by name, and is not exported. */
+export function FilterSheet({ entity, view, isSearching, onChange, ...sheetProps }) {
   const { filter, sort } = view;
-  const labelOptions = useLabelOptions();
-  const userOptions = useUserOptions(filter.ownerId);
-  const { data: concernOptions = [] } = useConcernOptions();
   const changeFilter = (criteria) => onChange({ sort, filter: { ...filter, ...criteria } });
 
   return (
-    <>
-      {isSearching ? null : (
-        <ChipsField
-          label="Sort by"
-          options={RELATION_LISTS[entity].sortOptions}
-          value={sort}
-          onChange={(nextSort) => onChange({ filter, sort: nextSort })}
-        />
-      )}
-      {labelOptions.length > 0 ? (
-        <ChipsField
-          label="Any of these labels"
-          multiple
-          options={labelOptions}
-          value={filter.labelIds}
-          onChange={(labelIds) => changeFilter({ labelIds })}
-        />
-      ) : null}
-      <OptionField
-        label="Owner"
-        icon="account-outline"
-        placeholder="Anyone"
-        clearable
-        options={userOptions}
-        value={filter.ownerId}
-        onChange={(ownerId) => changeFilter({ ownerId })}
-      />
-      <OptionField
-        label="Concern"
-        icon="file-tree-outline"
-        placeholder="Any"
-        emptyMessage="No organization has companies under it yet."
-        clearable
-        options={concernOptions}
+    <RelationFilterSheet
+      tall
+      title="Filter and sort"
+      filter={filter}
+      onChange={changeFilter}
+      header={
+        isSearching ? null : (
+          <ChipsField
+            label="Sort by"
+            options={RELATION_LISTS[entity].sortOptions}
+            value={sort}
+            onChange={(nextSort) => onChange({ filter, sort: nextSort })}
+          />
+        )
+      }
+      {...sheetProps}
+    >
+      <ConcernField
         value={filter.concernId}
         onChange={(concernId) => changeFilter({ concernId })}
       />
-    </>
+      {isSearching ? null : (
+        <Extensions
+          name="relationListActions"
+          entity={entity}
+          filter={filter}
+          onClose={sheetProps.onClose}
+        />
+      )}
+    </RelationFilterSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
+/** A component of its own, so that its query runs only while the sheet is open. */
+function ConcernField(props) {
+  const { data: options = [] } = useConcernOptions();
+
+  return (
+    <OptionField
+      label="Concern"
+      icon="file-tree-outline"
+      placeholder="Any"
+      emptyMessage="No organization has companies under it yet."
+      clearable
+      options={options}
+      {...props}
+    />
+  );
+}

@@ -1,36 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow, ListRow } from '../../../design-system';
+import { RouteAction, RouteRow } from '../../../components';
 
 export function ReportsRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="chart-box-outline"
       tone="success"
       title="Reports"
       subtitle="Activities, sales, relations and campaigns"
-      showChevron
-      onPress={() => navigation.navigate('Reports')}
+      route="Reports"
     />
   );
 }
 
 export function QueryChartAction({ title, selection, onClose }) {
-  const navigation = useNavigation();
-
-  function openChart() {
-    onClose();
-    navigation.push('QueryChart', { name: title, selection });
-  }
-
   return (
-    <ActionRow
+    <RouteAction
       label="A chart"
       description="Counted by city, owner or any other field"
       icon="chart-bar"
-      onPress={openChart}
+      route="QueryChart"
+      params={{ name: title, selection }}
+      onClose={onClose}
     />
   );
 }

@@ -5,7 +5,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
@@ -32,7 +32,7 @@ export function ProductEditorScreen({ route }) {
 function ProductEditor({ title, product }) {
   const currency = useWorkspace()?.currency;
   const saveRecord = useSaveRecord('products', product);
-  const deleteWithUndo = useDeleteRecord('products');
+  const deletionProps = useDeletionProps('products', product, () => true);
   const form = useEditorForm({
     schema: productSchema,
     defaultValues: {
@@ -43,12 +43,7 @@ function ProductEditor({ title, product }) {
   });
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      onSubmit={saveRecord}
-      onDelete={product ? () => deleteWithUndo(product, 'Product deleted') : undefined}
-    >
+    <FormScreen title={title} form={form} onSubmit={saveRecord} {...deletionProps}>
       <FormTextField name="name" label="Name" autoFocus={!product} />
       <Inline align="flex-start">
         <FormTextField

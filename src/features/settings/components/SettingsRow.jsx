@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function SettingsRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="cog-outline"
       title="Settings"
       subtitle="Notifications, appearance and account"
-      showChevron
-      onPress={() => navigation.navigate('Settings')}
+      route="Settings"
     />
   );
 }

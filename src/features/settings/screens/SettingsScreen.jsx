@@ -1,7 +1,6 @@
-import { OfflineBanner, showErrorToast, useAppearance } from '../../../components';
+import { OfflineBanner, RouteRow, showErrorToast, useAppearance } from '../../../components';
 import {
   Header,
-  ListRow,
   RowGroup,
   Screen,
   ScreenScrollView,
@@ -23,7 +22,7 @@ const APPEARANCE_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ];
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const { config } = usePlatform();
   const { serverUrl } = useSession();
   const { appearance, setAppearance } = useAppearance();
@@ -37,13 +36,12 @@ export function SettingsScreen({ navigation }) {
       <ScreenScrollView>
         <OfflineBanner />
         <RowGroup>
-          <ListRow
+          <RouteRow
             icon="account-clock-outline"
             tone="warning"
             title="Out of touch after"
             subtitle={`${preferences.attentionThresholdDays} days without contact`}
-            showChevron
-            onPress={() => navigation.navigate('AttentionThreshold')}
+            route="AttentionThreshold"
           />
           {featureRows.map(({ key, Component }) => (
             <Component key={key} />
@@ -58,26 +56,18 @@ export function SettingsScreen({ navigation }) {
         </Section>
         <Section title="Account">
           <RowGroup>
-            <ListRow
-              icon="account-outline"
-              title="Profile"
-              subtitle={user.name}
-              showChevron
-              onPress={() => navigation.navigate('Profile')}
-            />
-            <ListRow
+            <RouteRow icon="account-outline" title="Profile" subtitle={user.name} route="Profile" />
+            <RouteRow
               icon="lock-outline"
               title="Password"
               subtitle="Choose a new one"
-              showChevron
-              onPress={() => navigation.navigate('Password')}
+              route="Password"
             />
-            <ListRow
+            <RouteRow
               icon="cellphone"
               title="Devices"
               subtitle="Where you’re signed in"
-              showChevron
-              onPress={() => navigation.navigate('Devices')}
+              route="Devices"
             />
           </RowGroup>
         </Section>

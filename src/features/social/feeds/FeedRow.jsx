@@ -4,10 +4,10 @@ import { canDeleteRecord, showErrorToast, useDeleteRecord, useOpenUrl } from '..
 import { ActionSheet, Badge, ListRow, showToast, useDisclosure } from '../../../design-system';
 import { useAccount, useCurrentUser, useIsOnline, useWorkspace } from '../../../sync';
 import { formatDate } from '../../../utils/format';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { formatLink, NETWORKS } from '../profiles/networks';
 import { NetworkTile } from '../profiles/NetworkTile';
 import { parseLink } from '../profiles/parseLink';
-import { RELATION_KINDS } from '../relations';
 
 const STATUSES = {
   pending: {

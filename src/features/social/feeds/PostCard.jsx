@@ -13,9 +13,9 @@ import {
   Text,
 } from '../../../design-system';
 import { formatRelativeTime } from '../../../utils/format';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { NETWORKS } from '../profiles/networks';
 import { NetworkIcon, NetworkTile } from '../profiles/NetworkTile';
-import { RELATION_KINDS } from '../relations';
 import { buildFollowUpValues, buildLogValues } from './postActivities';
 
 const PREVIEW_LENGTH = 200;

@@ -1,8 +1,8 @@
 import { addBusinessDays } from 'date-fns';
 
 import { formatDate } from '../../../utils/format';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { combineDayAndMinute } from '../../activities';
-import { RELATION_KINDS } from '../relations';
 
 const MAX_SUMMARY_LENGTH = 80;
 const FOLLOW_UP_MINUTE = 9 * 60;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, RowGroup, Section, Stack } from '../../../design-system';
+import { RouteRow } from '../../../components';
+import { RowGroup, Section, Stack } from '../../../design-system';
 import { useWorkspace } from '../../../sync';
 import { getRelation } from '../relations';
 import { FeedRow, isFeedFailing } from './FeedRow';
@@ -33,14 +34,14 @@ export function PostsSection(props) {
       <Stack gap="sm">
         {feeds.length === 0 ? (
           <RowGroup>
-            <ListRow
+            <RouteRow
               icon="rss"
               tone="primary"
               title="Follow a feed"
               subtitle="Website, Mastodon, Bluesky or YouTube"
               subtitleLines={2}
-              showChevron
-              onPress={() => navigation.navigate('FeedEditor', { entity, id: record.id })}
+              route="FeedEditor"
+              params={{ entity, id: record.id }}
             />
           </RowGroup>
         ) : null}

@@ -1,7 +1,7 @@
 import { attachPositions } from '../../../components';
 import { createWordQuery, selectRecords } from '../../../database';
 import { defineLocalQuery } from '../../../sync';
-import { RELATION_KINDS } from '../relations';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 
 const MAX_MATCH_COUNT = 5;
 

@@ -2,8 +2,8 @@ import { showErrorToast, useOpenUrl } from '../../../components';
 import { showToast } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useRecordWriter } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { useActivityActions } from '../../activities';
-import { RELATION_KINDS } from '../relations';
 import { NETWORKS } from './networks';
 import { removeProfile } from './socialUrls';
 

@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { FormScreen, FormTextField, RecordFallback, useEditorForm } from '../../../components';
 import { Field, OptionRow, RowGroup, showToast } from '../../../design-system';
 import { useRecord, useRecordWriter } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { useFeeds } from '../feeds/queries';
 import { createFeedSchema, listFollowableLinks } from '../feeds/schema';
 import { formatLink, NETWORKS } from '../profiles/networks';
 import { NetworkTile } from '../profiles/NetworkTile';
 import { parseLink } from '../profiles/parseLink';
-import { RELATION_KINDS } from '../relations';
 
 const TITLE = 'Follow a feed';
 

@@ -11,13 +11,13 @@ import {
 import { Badge, IconButton, ListRow, RowGroup, showToast } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useAccount, useRecordWriter } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { formatLink, NETWORKS } from '../profiles/networks';
 import { NetworkTile } from '../profiles/NetworkTile';
 import { findLink } from '../profiles/parseLink';
 import { selectProfileHolders } from '../profiles/queries';
 import { createProfileSchema, resolveProfile } from '../profiles/schema';
 import { addProfile, isOrganizationLink, removeProfile } from '../profiles/socialUrls';
-import { RELATION_KINDS } from '../relations';
 
 const NETWORK_OPTIONS = Object.entries(NETWORKS).map(([value, { label }]) => ({ value, label }));
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };

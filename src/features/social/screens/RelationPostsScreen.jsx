@@ -8,10 +8,10 @@ import {
   SectionHeader,
 } from '../../../design-system';
 import { useRecord, useWorkspace } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { FeedRow } from '../feeds/FeedRow';
 import { PostCard } from '../feeds/PostCard';
 import { useFeeds, usePosts } from '../feeds/queries';
-import { RELATION_KINDS } from '../relations';
 
 const TITLE = 'News and posts';
 

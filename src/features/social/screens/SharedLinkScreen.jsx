@@ -23,12 +23,12 @@ import {
   Text,
 } from '../../../design-system';
 import { useHasPulled, useRecordWriter } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { formatLink, NETWORKS } from '../profiles/networks';
 import { NetworkTile } from '../profiles/NetworkTile';
 import { parseLink } from '../profiles/parseLink';
 import { useLinkMatches } from '../profiles/queries';
 import { addProfile, guessName, isOrganizationLink } from '../profiles/socialUrls';
-import { RELATION_KINDS } from '../relations';
 
 /** Opens the relation that has the route's `url`, or offers to attach it or to create one. */
 export function SharedLinkScreen({ navigation, route }) {

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function TemplatesRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="file-document-edit-outline"
       tone="primary"
       title="Templates"
       subtitle="For e-mail, letters and labels"
-      showChevron
-      onPress={() => navigation.navigate('Templates')}
+      route="Templates"
     />
   );
 }

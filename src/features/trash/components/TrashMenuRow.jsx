@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function TrashMenuRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="trash-can-outline"
       title="Trash"
       subtitle="Restore what was deleted"
-      showChevron
-      onPress={() => navigation.navigate('Trash')}
+      route="Trash"
     />
   );
 }

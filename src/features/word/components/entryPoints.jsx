@@ -1,39 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { getContactName } from '../../../components';
-import { ActionRow, ListRow } from '../../../design-system';
+import { getContactName, RouteAction, RouteRow } from '../../../components';
 import { formatCount } from '../../../utils/format';
 import { getRecordKind, RECORD_KINDS } from '../../../utils/recordKinds';
 
 export function WordTemplatesRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="file-word-outline"
       tone="info"
       title="Word templates"
       subtitle="Letters and proposals in your own style"
-      showChevron
-      onPress={() => navigation.navigate('WordTemplates')}
+      route="WordTemplates"
     />
   );
 }
 
 function MergeAction({ label = 'Make a Word document', description, name, selection, onClose }) {
-  const navigation = useNavigation();
-
-  function openMerge() {
-    onClose();
-    navigation.navigate('WordMerge', { name, selection });
-  }
-
   return (
-    <ActionRow
+    <RouteAction
       label={label}
       description={description}
       icon="file-word-outline"
-      onPress={openMerge}
+      route="WordMerge"
+      params={{ name, selection }}
+      onClose={onClose}
     />
   );
 }

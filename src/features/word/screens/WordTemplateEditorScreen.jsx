@@ -2,13 +2,12 @@ import { StyleSheet } from 'react-native';
 import { boolean, object } from 'yup';
 
 import {
-  canDeleteRecord,
   createTextSchema,
   FormScreen,
   FormSwitchField,
   FormTextField,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useFileActions,
   useFormField,
@@ -66,7 +65,7 @@ export function WordTemplateEditorScreen({ route }) {
 function TemplateForm({ template }) {
   const user = useCurrentUser();
   const saveTemplate = useSaveRecord('word-templates', template);
-  const deleteWithUndo = useDeleteRecord('word-templates');
+  const deletionProps = useDeletionProps('word-templates', template);
   const { name, shared, mapping } = template;
   const form = useEditorForm({ schema: templateSchema, defaultValues: { name, shared, mapping } });
 
@@ -76,11 +75,7 @@ function TemplateForm({ template }) {
       form={form}
       draftKey={`word-template:${template.id}:${template.version}`}
       onSubmit={saveTemplate}
-      onDelete={
-        canDeleteRecord(user, template)
-          ? () => deleteWithUndo(template, 'Template deleted')
-          : undefined
-      }
+      {...deletionProps}
     >
       <FileCard template={template} canReplace />
       <FormTextField name="name" label="Name" isLast />

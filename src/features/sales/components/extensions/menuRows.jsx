@@ -1,37 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ActionRow, ListRow } from '../../../../design-system';
+import { RouteAction, RouteRow } from '../../../../components';
 import { useSalesPermissions } from '../../hooks/useSalesPermissions';
 
 export function CreateSaleAction({ onClose }) {
-  const navigation = useNavigation();
-
-  function openEditor() {
-    onClose();
-    navigation.navigate('SaleEditor');
-  }
-
   return useSalesPermissions().canCreate ? (
-    <ActionRow
+    <RouteAction
       icon="chart-timeline-variant"
       label="Add a sale"
       description="A lead or a proposal"
-      onPress={openEditor}
+      route="SaleEditor"
+      onClose={onClose}
     />
   ) : null;
 }
 
 export function LostReasonsAdminRow() {
-  const navigation = useNavigation();
-
   return (
-    <ListRow
+    <RouteRow
       icon="close-circle-outline"
       tone="danger"
       title="Lost reasons"
       subtitle="The choices when a sale is lost"
-      showChevron
-      onPress={() => navigation.navigate('LostReasons')}
+      route="LostReasons"
     />
   );
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { RouteRow } from '../../../../components';
 import { ChipRow, ListRow, RowGroup } from '../../../../design-system';
 import { HorizontalBarChart } from '../../../../design-system/charts';
 import { formatNumber, joinParts } from '../../../../utils/format';
@@ -108,35 +108,33 @@ function OverdueRow({ cockpit: { currency, overdue }, scope }) {
 }
 
 function ReportLinks({ ownerId, onExport }) {
-  const navigation = useNavigation();
   const { canManage } = useSalesPermissions();
 
   return (
     <RowGroup>
-      <ListRow
+      <RouteRow
         icon="chart-waterfall"
         tone="primary"
         title="Pipeline movement"
         subtitle="What came in, changed and closed"
-        showChevron
-        onPress={() => navigation.navigate('SalesMovement', { ownerId })}
+        route="SalesMovement"
+        params={{ ownerId }}
       />
-      <ListRow
+      <RouteRow
         icon="chart-box-outline"
         tone="info"
         title="Statistics"
         subtitle="Conversion, customers and colleagues"
-        showChevron
-        onPress={() => navigation.navigate('SalesStatistics', { ownerId })}
+        route="SalesStatistics"
+        params={{ ownerId }}
       />
       {canManage ? (
-        <ListRow
+        <RouteRow
           icon="bullseye-arrow"
           tone="success"
           title="Targets"
           subtitle="Per month, for the team and each member"
-          showChevron
-          onPress={() => navigation.navigate('SalesTargets')}
+          route="SalesTargets"
         />
       ) : null}
       <ListRow
