@@ -30,6 +30,7 @@ install_debian_packages() {
   # Go's race detector needs a C compiler.
   has_command gcc || packages+=(gcc libc6-dev)
   has_command pg_ctlcluster || [[ -n ${DATABASE_URL:-} ]] || packages+=(postgresql)
+  has_command pg_dump || packages+=(postgresql-client)
   has_command redis-server || [[ -n ${REDIS_URL:-} ]] || packages+=(redis-server)
   if ((${#packages[@]} > 0)); then
     run_as_root apt-get update -qq

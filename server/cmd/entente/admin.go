@@ -64,13 +64,6 @@ func runCreateTenant(ctx context.Context, arguments []string) error {
 	})
 }
 
-func runResetSyncEpoch(ctx context.Context, arguments []string) error {
-	if err := rejectArguments(arguments); err != nil {
-		return err
-	}
-	return runWithStore(ctx, func(store *record.Store) error { return store.ResetSyncEpochs(ctx) })
-}
-
 // runWithStore applies migrations and calls run with a store that has no entities.
 func runWithStore(ctx context.Context, run func(store *record.Store) error) error {
 	settings, err := config.LoadDatabase()

@@ -18,7 +18,7 @@ Commands:
   serve             Apply migrations, then run the API, the job workers and the recurring tasks
   migrate           Apply migrations
   create-tenant     Apply migrations, then create a workspace and its first administrator
-  reset-sync-epoch  Make every phone pull its data again, after a restore from backup
+  reset-sync-epoch  After a restore from backup, stop unfinished mail and make every phone pull again
 
 Settings come from the environment; see docs/reference/running-the-server.md.
 `

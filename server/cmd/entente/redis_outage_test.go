@@ -67,6 +67,6 @@ func TestLiveUpdatesResumeAfterRedisRestarts(t *testing.T) {
 	closeErr := readUntilAnnounced(socket, "labels")
 	require.True(t, websocket.IsCloseError(closeErr, websocket.CloseGoingAway), "read error: %v", closeErr)
 	socket = process.openSocket(client)
-	client.CreateRecord("labels", object{"name": "Customer"})
+	client.CreateRecord("labels", object{"name": "Trade fair"})
 	assert.NoError(t, readUntilAnnounced(socket, "labels"))
 }
