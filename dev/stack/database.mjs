@@ -20,20 +20,33 @@ async function connectToMaintenanceDatabase(databaseUrl) {
   return client;
 }
 
-/** Creates the database that databaseUrl names if it is missing. With reset, drops it first. */
-export async function prepareDatabase(databaseUrl, { reset }) {
-  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+export async function dropDatabase(databaseUrl) {
   const client = await connectToMaintenanceDatabase(databaseUrl);
   try {
-    const identifier = pg.escapeIdentifier(databaseName);
-    if (reset) {
-      await client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
-    }
+    const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+    await client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database that databaseUrl names if it is missing. With reset, drops it first. */
+export async function prepareDatabase(databaseUrl, { reset }) {
+  if (reset) {
+    await dropDatabase(databaseUrl);
+  }
+  const databaseName = getDatabaseName(databaseUrl);
+  const client = await connectToMaintenanceDatabase(databaseUrl);
+  try {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
       databaseName,
     ]);
     if (rowCount === 0) {
-      await client.query(`CREATE DATABASE ${identifier}`);
+      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
     }
   } finally {
     await client.end();

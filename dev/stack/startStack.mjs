@@ -21,7 +21,7 @@ async function checkPrerequisites(settings, includeMetro) {
  * Starts the stand-in services, the server and the preview for one profile.
  * With reset, the profile's database and files are deleted first.
  */
-export async function startStack(settings, { reset, includeMetro = false }) {
+export async function startStack(settings, { reset, includePreview = true, includeMetro = false }) {
   await checkPrerequisites(settings, includeMetro);
   await prepareDatabase(settings.databaseUrl, { reset });
   if (reset) {
@@ -46,9 +46,11 @@ export async function startStack(settings, { reset, includeMetro = false }) {
     const server = await startServer(settings, Object.assign({}, ...environments));
     components.push(server);
 
-    const startPreview =
-      settings.profile === 'dev' ? startDevelopmentPreview : startProductionPreview;
-    components.push(await startPreview(settings));
+    if (includePreview) {
+      const startPreview =
+        settings.profile === 'dev' ? startDevelopmentPreview : startProductionPreview;
+      components.push(await startPreview(settings));
+    }
     if (includeMetro) {
       components.push(startMetro(settings));
     }
