@@ -7,6 +7,7 @@ import { campaignsFeature } from '../features/campaigns';
 import { concernsFeature } from '../features/concerns';
 import { contactsFeature } from '../features/contacts';
 import { documentsFeature } from '../features/documents';
+import { duplicatesFeature } from '../features/duplicates';
 import { employmentsFeature } from '../features/employments';
 import { exportsFeature } from '../features/exports';
 import { externalLinksFeature } from '../features/externalLinks';
@@ -81,6 +82,7 @@ export const features = [
   templatesFeature,
   mailFeature,
   favoursFeature,
+  duplicatesFeature,
   externalLinksFeature,
   importsFeature,
   exportsFeature,

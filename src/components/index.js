@@ -75,4 +75,5 @@ export { UnsyncedMarker } from './UnsyncedMarker';
 export { buildMapsUrl, formatAddress } from './relations/address';
 export { NotesSection, OwnershipSection, ValueRow } from './relations/RelationDetailRows';
 export { useAttentionThreshold } from './relations/useAttentionThreshold';
+export { useKeptRecord } from './relations/useKeptRecord';
 export { WorkspaceLogo } from './WorkspaceLogo';

@@ -1,3 +1,10 @@
 export { createWordQuery } from './createWordQuery';
 export { readLocalValue, writeLocalValue } from './localValues';
-export { getTableName, selectRecord, selectRecords, selectRecordsByIds } from './selectRecords';
+export { MATCH_KINDS, selectMatchKeys } from './matchKeys';
+export {
+  getTableName,
+  selectKeptRecord,
+  selectRecord,
+  selectRecords,
+  selectRecordsByIds,
+} from './selectRecords';

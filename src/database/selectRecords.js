@@ -14,6 +14,18 @@ export async function selectRecord(database, entityName, id) {
   return record ?? null;
 }
 
+/** Returns the record into which the record `id` has been merged, or null. */
+export async function selectKeptRecord(database, entityName, id) {
+  const [record] = await selectRecords(
+    database,
+    `SELECT record.data FROM server_copies AS tombstone
+     CROSS JOIN ${getTableName(entityName)} AS record ON record.id = tombstone.data ->> 'mergedIntoId'
+     WHERE tombstone.entity = ? AND tombstone.id = ?`,
+    [entityName, id],
+  );
+  return record ?? null;
+}
+
 /** Returns the records that exist, in the order of `ids`. */
 export function selectRecordsByIds(database, entityName, ids) {
   return selectRecords(

@@ -161,8 +161,8 @@ function computeRecordState(id, serverCopy, effects, definition) {
     return { id, visibleRecord: applyEffects(serverCopy, effects, definition), serverCopy };
   }
   if (serverCopy?.deletedAt) {
-    const { syncTimestamp, deletedAt } = serverCopy;
-    return { id, visibleRecord: null, serverCopy: { id, syncTimestamp, deletedAt } };
+    const { syncTimestamp, deletedAt, mergedIntoId } = serverCopy;
+    return { id, visibleRecord: null, serverCopy: { id, syncTimestamp, deletedAt, mergedIntoId } };
   }
   return { id, visibleRecord: serverCopy, serverCopy: null };
 }

@@ -153,6 +153,6 @@ export function createFakeNetwork(initialRecords = {}) {
   };
 }
 
-function toTombstone({ id, syncTimestamp, deletedAt }) {
-  return { id, syncTimestamp, deletedAt };
+function toTombstone({ id, syncTimestamp, deletedAt, mergedIntoId }) {
+  return { id, syncTimestamp, deletedAt, mergedIntoId };
 }

@@ -10,6 +10,7 @@ import { officeMigration } from './009-office';
 import { campaignsMigration } from './010-campaigns';
 import { networkMigration } from './011-network';
 import { privacyMigration } from './012-privacy';
+import { duplicatesMigration } from './013-duplicates';
 
 /**
  * Each migration is a list of statements. A database's user_version is the number of migrations
@@ -28,4 +29,5 @@ export const migrations = [
   campaignsMigration,
   networkMigration,
   privacyMigration,
+  duplicatesMigration,
 ];

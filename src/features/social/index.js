@@ -32,6 +32,8 @@ const relationSections = [
   { key: 'posts', order: 70, Component: PostsSection },
 ];
 
+export { NETWORKS } from './profiles/networks';
+
 export const socialFeature = {
   entities: socialEntities,
   screens: {

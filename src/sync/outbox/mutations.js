@@ -19,6 +19,7 @@
  * @property {number} serverErrorCount The number of 500 responses.
  * @property {object} [error] The serialized reason for a rejection.
  * @property {object} [currentRecord] The server's version in a conflict.
+ * @property {boolean} [isRedirected] The edit was made to a record that has been merged into this one.
  * @property {string} createdAt
  */
 
@@ -91,6 +92,22 @@ export function requeueMutation(mutation, key) {
     error: undefined,
     currentRecord: undefined,
   };
+}
+
+/** Turns the updates of the record of `refusedEdit` into updates of `keptId`, which it was merged into. */
+export function redirectUpdates(outbox, refusedEdit, keptId) {
+  const redirectEffect = (effect) =>
+    effect.id === refusedEdit.recordId ? { ...effect, id: keptId } : effect;
+  return outbox.map((mutation) =>
+    mutation.type === 'update' && isSameRecord(mutation, refusedEdit)
+      ? {
+          ...mutation,
+          recordId: keptId,
+          isRedirected: true,
+          effects: mutation.effects.map(redirectEffect),
+        }
+      : mutation,
+  );
 }
 
 /** Gives each unsent edit that was based on a version in `changes` the version that replaced it. */

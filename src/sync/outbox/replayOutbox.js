@@ -6,6 +6,7 @@ import {
   listResponseChanges,
   listUndescribedEntityNames,
   rebaseMutations,
+  redirectUpdates,
 } from './mutations';
 import { findNextMutation } from './replayOrder';
 import { isConflictEmpty, keepServerVersion } from './resolutions';
@@ -97,7 +98,9 @@ function isTransient(error) {
 
 function storeConflict(mutation, currentRecord, localStore) {
   return localStore.commit((outbox) => {
-    const nextOutbox = patchMutation(outbox, mutation, { status: 'conflict', currentRecord });
+    const isMerged = currentRecord.id !== mutation.recordId;
+    const editedOutbox = isMerged ? redirectUpdates(outbox, mutation, currentRecord.id) : outbox;
+    const nextOutbox = patchMutation(editedOutbox, mutation, { status: 'conflict', currentRecord });
     const conflict = nextOutbox.find(({ key }) => key === mutation.key);
     return {
       nextOutbox: isConflictEmpty(nextOutbox, conflict)

@@ -10,6 +10,7 @@ import {
   useAttentionThreshold,
   useContactsWithPositions,
   useDeleteRecord,
+  useKeptRecord,
 } from '../../../components';
 import {
   ActionRow,
@@ -20,11 +21,11 @@ import {
   useDisclosure,
 } from '../../../design-system';
 import { Extensions, useExtensions } from '../../../extensions';
-import { useCurrentUser, useRecord } from '../../../sync';
+import { useCurrentUser } from '../../../sync';
 import { formatRelativeDay, joinParts } from '../../../utils/format';
 
 export function ContactDetailScreen({ route }) {
-  const query = useRecord('contacts', route.params.id);
+  const query = useKeptRecord('contacts', route.params.id);
 
   return query.data ? (
     <ContactDetail contact={query.data} />

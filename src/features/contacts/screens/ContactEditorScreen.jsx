@@ -21,6 +21,7 @@ import {
   useSaveRecord,
 } from '../../../components';
 import { Button, Inline, showToast } from '../../../design-system';
+import { Extensions } from '../../../extensions';
 import { useAccount, useCurrentUser, usePreferences, useRecordWriter } from '../../../sync';
 import { findContactByEmail } from '../queries';
 import { contactSchema, toFormValues, toRecordFields } from '../schema';
@@ -85,6 +86,7 @@ function ContactForm({ contact, initialValues }) {
         <FormTextField name="firstName" label="First name" type="name" style={styles.half} />
         <FormTextField name="lastName" label="Last name" type="name" style={styles.half} />
       </Inline>
+      <Extensions name="relationFormNotices" entity="contacts" record={contact} position="name" />
       {contact ? null : <FirstEmploymentFields />}
       <FormTextField
         name="email"
@@ -104,6 +106,14 @@ function ContactForm({ contact, initialValues }) {
       ) : null}
       <FormTextField name="mobilePhone" label="Mobile" type="phone" icon="cellphone" />
       <FormTextField name="phone" label="Phone" type="phone" icon="phone-outline" isLast />
+      {duplicate ? null : (
+        <Extensions
+          name="relationFormNotices"
+          entity="contacts"
+          record={contact}
+          position="details"
+        />
+      )}
       <FormLabelsField />
       <MoreDetails fieldNames={MORE_FIELD_NAMES}>
         <RareFields canChooseOwner={!contact || canChangeOwner(user, contact)} />

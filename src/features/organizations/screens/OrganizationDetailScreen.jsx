@@ -6,6 +6,7 @@ import {
   LabelBadges,
   RecordFallback,
   UnsyncedMarker,
+  useKeptRecord,
 } from '../../../components';
 import { ActionRow, ActionSheet, Avatar, IconButton, useDisclosure } from '../../../design-system';
 import { Extensions, useExtensions } from '../../../extensions';
@@ -14,7 +15,7 @@ import { joinParts } from '../../../utils/format';
 import { useDeleteOrganization } from '../useDeleteOrganization';
 
 export function OrganizationDetailScreen({ route }) {
-  const query = useRecord('organizations', route.params.id);
+  const query = useKeptRecord('organizations', route.params.id);
 
   return query.data ? (
     <OrganizationDetail organization={query.data} />

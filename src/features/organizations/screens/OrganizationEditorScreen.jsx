@@ -13,6 +13,7 @@ import {
   useSaveRecord,
 } from '../../../components';
 import { showToast } from '../../../design-system';
+import { Extensions } from '../../../extensions';
 import { useCurrentUser, useWorkspace } from '../../../sync';
 import { organizationSchema, toFormValues } from '../schema';
 
@@ -48,6 +49,15 @@ function OrganizationForm({ organization, initialValues }) {
     return savedOrganization;
   }
 
+  const renderNotices = (position) => (
+    <Extensions
+      name="relationFormNotices"
+      entity="organizations"
+      record={organization}
+      position={position}
+    />
+  );
+
   return (
     <FormScreen
       title={organization ? 'Edit organization' : 'New organization'}
@@ -58,13 +68,16 @@ function OrganizationForm({ organization, initialValues }) {
       }
     >
       <FormTextField name="name" label="Name" type="name" icon="domain" />
+      {renderNotices('name')}
       <FormTextField name="website" label="Website" type="url" icon="web" />
       <FormTextField name="phone" label="Phone" type="phone" icon="phone-outline" />
+      {renderNotices('details')}
       <FormAddressFields />
       <FormLabelsField />
       <MoreDetails fieldNames={['email', 'regNo', 'notes', 'ownerId']}>
         <FormTextField name="email" label="E-mail" type="email" icon="email-outline" />
         <FormTextField name="regNo" label="Registration number" type="code" />
+        {renderNotices('regNo')}
         <FormTextField name="notes" label="Notes" multiline />
         {!organization || canChangeOwner(user, organization) ? <FormOwnerField /> : null}
       </MoreDetails>

@@ -29,6 +29,15 @@ export function ConflictSheet({ conflict, onClose }) {
   const authorName = author?.name.split(' ')[0] ?? 'Someone';
   const fieldNames = Object.keys(fields);
 
+  function describeCause() {
+    if (conflict.isRedirected) {
+      return `“${conflict.title}” was merged into “${title}” before your change arrived.`;
+    }
+    return isOwnChange
+      ? `You also changed “${title}” on another device.`
+      : `${authorName} changed “${title}” before your change arrived.`;
+  }
+
   async function keepChosenVersion() {
     const keepVersion = keepsMine
       ? outboxResolver.keepLocalVersion
@@ -45,11 +54,7 @@ export function ConflictSheet({ conflict, onClose }) {
       visible
       onClose={onClose}
       title="Which version do you want to keep?"
-      subtitle={
-        isOwnChange
-          ? `You also changed “${title}” on another device.`
-          : `${authorName} changed “${title}” before your change arrived.`
-      }
+      subtitle={describeCause()}
       footer={
         <>
           <Button title={keepsMine ? 'Keep mine' : 'Keep theirs'} onPress={keepChosenVersion} />

@@ -1,0 +1,160 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildRecord } from '../../testing/records';
+import { renderApp } from '../../testing/renderApp';
+
+const OPENED_AT = '2020-01-01T00:00:00.000Z';
+const buildContact = (fields) =>
+  buildRecord('contacts', { createdAt: OPENED_AT, updatedAt: OPENED_AT, ...fields });
+const kept = buildContact({ firstName: 'Bo', lastName: 'Smit', phone: '020 111' });
+const merged = buildContact({
+  firstName: 'Bob',
+  lastName: 'Smit',
+  phone: '020 222',
+  notes: 'Sails',
+});
+const preview = {
+  kept,
+  merged,
+  choices: ['firstName', 'phone'],
+  additions: ['notes'],
+  moveCounts: { activities: 2 },
+  refusal: '',
+};
+const tombstone = { id: merged.id, deletedAt: OPENED_AT, mergedIntoId: kept.id };
+const mergePath = `/contacts/${kept.id}/merge`;
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+function renderMerge({ previewFields, ...options } = {}) {
+  return renderApp({
+    records: { contacts: [kept, merged] },
+    route: ['Merge', { entity: 'contacts', keptId: kept.id, mergedId: merged.id }],
+    prepare({ network }) {
+      network.respondTo('GET', `${mergePath}-preview`, { body: { ...preview, ...previewFields } });
+      network.respondTo('GET', `/contacts/${merged.id}/merge-preview`, {
+        body: { ...preview, kept: merged, merged: kept, additions: [] },
+      });
+      network.respondTo('POST', mergePath, { body: { changes: [] } });
+    },
+    ...options,
+  });
+}
+
+async function confirmMerge() {
+  await press('Merge');
+  await press('Merge contacts');
+}
+
+test('shows what is added and what moves', async () => {
+  await renderMerge();
+
+  expect(await screen.findByText('2 activities')).toBeOnTheScreen();
+  expect(screen.getByText('Sails')).toBeOnTheScreen();
+});
+
+test('sends the chosen fields with the versions that were shown', async () => {
+  const { network } = await renderMerge();
+  await userEvent.press(await screen.findByRole('radio', { name: /^020 222/ }));
+
+  await confirmMerge();
+
+  await screen.findByText('Merged into one contact');
+  expect(network.listRequests('POST', mergePath)[0].body).toEqual({
+    mergedId: merged.id,
+    keptUpdatedAt: OPENED_AT,
+    mergedUpdatedAt: OPENED_AT,
+    takenFields: ['phone'],
+  });
+});
+
+test('keeps a choice when the two are swapped', async () => {
+  await renderMerge();
+  await userEvent.press(await screen.findByRole('radio', { name: /^020 111/ }));
+
+  await press('Keep the other one');
+
+  await waitFor(() => expect(screen.getByRole('radio', { name: /^Bob/ })).toBeChecked());
+  expect(screen.getByRole('radio', { name: /^020 111/ })).toBeChecked();
+});
+
+test("shows a colleague's edit instead of merging over it", async () => {
+  const { network } = await renderMerge();
+  await screen.findByText('2 activities');
+  const edited = { ...kept, phone: '020 333', updatedAt: '2020-01-02T00:00:00.000Z' };
+  network.respondTo('GET', `${mergePath}-preview`, { body: { ...preview, kept: edited } });
+  network.respondTo('POST', mergePath, {
+    status: 409,
+    body: { code: 'conflict', message: 'Changed.' },
+  });
+
+  await confirmMerge();
+
+  expect(await screen.findByRole('radio', { name: /^020 333/ })).toBeOnTheScreen();
+  expect(screen.getByText(/has just been changed/)).toBeOnTheScreen();
+});
+
+test('explains why the user cannot merge', async () => {
+  await renderMerge({ previewFields: { refusal: 'Only the owner can.' } });
+
+  expect(await screen.findByText('Only the owner can.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
+});
+
+test('offers no swap with a deleted contact', async () => {
+  await renderMerge({
+    records: { contacts: [kept] },
+    previewFields: { merged: { ...merged, deletedAt: OPENED_AT } },
+  });
+
+  expect(await screen.findByText('Deleted')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep the other one')).toBeNull();
+});
+
+test('says offline that merging needs a connection', async () => {
+  await renderMerge({ isOnline: false });
+
+  expect(await screen.findByText('Merging needs a connection.')).toBeOnTheScreen();
+});
+
+test('waits for an unsynced edit of either contact', async () => {
+  const { getAccount } = await renderMerge({ isOnline: false });
+
+  await act(() => getAccount().recordWriter.updateRecord('contacts', merged, { city: 'Delft' }));
+
+  expect(await screen.findByText('Waiting for your changes')).toBeOnTheScreen();
+});
+
+test('turns the open screen of a merged contact into that of the kept one', async () => {
+  const { network, synchronize } = await renderMerge({
+    route: ['ContactDetail', { id: merged.id }],
+  });
+  await screen.findByText('020 222');
+
+  network.changeRecord('contacts', tombstone);
+  await synchronize();
+
+  expect(await screen.findByText('020 111')).toBeOnTheScreen();
+});
+
+test('offers to apply a queued edit of the merged contact to the kept one', async () => {
+  const { network, getAccount, setOnline } = await renderMerge({ route: null, isOnline: false });
+  await act(() => getAccount().recordWriter.updateRecord('contacts', merged, { city: 'Delft' }));
+  network.respondTo('PATCH', `/contacts/${merged.id}`, {
+    status: 409,
+    body: {
+      code: 'conflict',
+      message: 'Changed.',
+      currentRecord: network.listRecords('contacts')[0],
+    },
+  });
+  await setOnline(true);
+  await screen.findByText(/“Bob Smit” was merged into “Bo Smit”/);
+
+  await press('Keep mine');
+
+  await waitFor(() =>
+    expect(network.listRequests('PATCH', `/contacts/${kept.id}`)).toMatchObject([
+      { body: { city: 'Delft', updatedAt: OPENED_AT } },
+    ]),
+  );
+});
