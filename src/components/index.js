@@ -32,6 +32,7 @@ export {
   EMPTY_ADDRESS,
   isEmailAddress,
 } from './form/schemas';
+export { useCreateAndSelect } from './form/useCreateAndSelect';
 export { pickFormValues, useEditorForm, useSaveRecord } from './form/useEditorForm';
 export { useDeletionProps } from './form/useDeletionProps';
 export { useFormField } from './form/useFormField';

@@ -40,10 +40,9 @@ export function FormScreen({ keepsDraft = true, ...props }) {
 
 function FormScreenWithDraft({ draftKey, ...props }) {
   const route = useRoute();
-  const draft = useFormDraft(
-    props.form,
-    draftKey ?? `${route.name}:${JSON.stringify(route.params ?? {})}`,
-  );
+  // `newId` differs each time that useCreateAndSelect opens the same form.
+  const params = { ...route.params, newId: undefined };
+  const draft = useFormDraft(props.form, draftKey ?? `${route.name}:${JSON.stringify(params)}`);
   return <FormScreenLayout draft={draft} {...props} />;
 }
 
