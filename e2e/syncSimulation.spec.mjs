@@ -1,5 +1,6 @@
 import { signIn } from '../dev/client/accounts.mjs';
 import { createRandom } from '../dev/seed/createRandom.mjs';
+import { findNextMutation } from '../src/sync/outbox/replayOrder.js';
 import { createSimulatedDevice } from './simulation/createSimulatedDevice.js';
 import { createUnreliableNetwork } from './simulation/createUnreliableNetwork.js';
 import { createUserActions } from './simulation/userActions.js';
@@ -16,12 +17,24 @@ const ACTION_NAMES = [
   ...['createContact', 'logCall', 'logCall', 'deleteContact', 'restart'],
 ];
 
-/** Notes each version of a record in which the server accepted an entered value. */
+/** Notes each version of a record in which the server stored an entered value. */
 function recordAppliedValues(ledger, request, response) {
   for (const value of request.data?.match(/value-\d+-end/g) ?? []) {
-    const versions = ledger.versionsByValue.get(value) ?? new Set();
-    ledger.versionsByValue.set(value, versions.add(JSON.parse(response.data).updatedAt));
+    if (response.status < 300 && response.data.includes(value)) {
+      const versions = ledger.versionsByValue.get(value) ?? new Set();
+      ledger.versionsByValue.set(value, versions.add(JSON.parse(response.data).updatedAt));
+    }
   }
+}
+
+/** Ends the session on the server while the device has an unsent edit, and signs in again. */
+async function expireSession(device, actions, { api, refreshToken, signInAgain }) {
+  device.setOnline(false);
+  await actions.createContact(device);
+  await api.post('/auth/logout', { refreshToken });
+  device.setOnline(true);
+  await expect.poll(() => device.getState().session.endReason).toBe('expired');
+  await device.signIn(await signInAgain());
 }
 
 async function settleDevice(device, actions) {
@@ -50,14 +63,17 @@ for (const seed of SEEDS) {
       abandonedValues: new Set(),
       versionsByValue: new Map(),
       conflictCount: 0,
+      restartCount: 0,
     };
     const random = createRandom(seed);
-    const faults = { rate: FAULT_RATE, counts: {} };
+    const faults = { rate: FAULT_RATE, writeFaultNames: [] };
     const actions = createUserActions({ random, ledger });
     const devices = [];
+    const sessions = [];
     for (const [index, role] of ['admin', 'admin', 'sales'].entries()) {
       await workspace.getClient(role);
       const session = await signIn(settings, workspace.getLogin(role));
+      sessions.push(session);
       const network = createUnreliableNetwork({
         random: createRandom(seed * 10 + index),
         faults,
@@ -78,12 +94,23 @@ for (const seed of SEEDS) {
       await Promise.all(devices.map(actions.synchronize));
       for (let step = 0; step < STEP_COUNT; step += 1) {
         await actions[random.pickItem(ACTION_NAMES)](random.pickItem(devices));
+        if (step === STEP_COUNT / 2) {
+          await expireSession(devices[0], actions, {
+            api,
+            refreshToken: sessions[0].refreshToken,
+            signInAgain: () => signIn(settings, workspace.getLogin('admin')),
+          });
+        }
       }
       faults.rate = 0;
       for (const device of devices) {
         await settleDevice(device, actions);
       }
 
+      // Only a rejection, which Pending changes shows, may still hold edits back.
+      for (const device of devices) {
+        expect(findNextMutation(device.getOutbox())).toBeFalsy();
+      }
       const pendingText = JSON.stringify(devices.map((device) => device.getOutbox()));
       const lostValues = [...ledger.enteredValues].filter(
         (value) =>
@@ -97,7 +124,10 @@ for (const seed of SEEDS) {
       expect(lostValues).toEqual([]);
       expect(repeatedValues).toEqual([]);
       expect(ledger.conflictCount).toBeGreaterThan(0);
-      expect(Object.keys(faults.counts)).toHaveLength(4);
+      expect(ledger.restartCount).toBeGreaterThan(0);
+      expect(new Set(faults.writeFaultNames)).toEqual(
+        new Set(['loseRequest', 'loseResponse', 'duplicateRequest', 'expireAccessToken']),
+      );
 
       for (const device of devices) {
         await discardOutbox(device);

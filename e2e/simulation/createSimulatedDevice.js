@@ -39,6 +39,7 @@ export async function createSimulatedDevice({ network, signIn }) {
     getOutbox: () => app.store.getState().sync.outbox,
     listRecords: (entity) =>
       selectRecords(getAccount().database, `SELECT data FROM ${entity} ORDER BY id`),
+    signIn: (session) => app.sessionManager.startSession({ ...signIn, ...session }),
     stop: () => app.sessionManager.closeAccount(),
 
     setOnline(nextIsOnline) {

@@ -4,14 +4,15 @@ const sendOverHttp = axios.getAdapter('http');
 
 /**
  * Creates a platform `network` that reaches the real server and, while `faults.rate` is above zero,
- * loses requests and responses, sends requests twice and lets access tokens expire.
+ * loses requests and responses, sends requests twice and lets access tokens expire. Writes meet
+ * faults twice as often, and each kind in turn; `faults.writeFaultNames` lists them.
  *
- * @param {(request: object, response: object) => void} onResponse Sees lost responses too.
+ * @param {(request: object, response: object) => void} [onResponse] Sees lost responses too.
  */
 export function createUnreliableNetwork({ random, faults, onResponse }) {
   async function send(config) {
     const response = await sendOverHttp(config);
-    onResponse(config, response);
+    onResponse?.(config, response);
     return response;
   }
 
@@ -35,13 +36,21 @@ export function createUnreliableNetwork({ random, faults, onResponse }) {
     },
   };
 
+  const faultNames = Object.keys(FAULTS);
+
+  function takeWriteFaultName() {
+    const faultName = faultNames[faults.writeFaultNames.length % faultNames.length];
+    faults.writeFaultNames.push(faultName);
+    return faultName;
+  }
+
   return {
     httpAdapter(config) {
-      if (!random.getBoolean(faults.rate)) {
+      const isWrite = config.headers.has('Idempotency-Key');
+      if (!random.getBoolean(isWrite ? 2 * faults.rate : faults.rate)) {
         return send(config);
       }
-      const faultName = random.pickItem(Object.keys(FAULTS));
-      faults.counts[faultName] = (faults.counts[faultName] ?? 0) + 1;
+      const faultName = isWrite ? takeWriteFaultName() : random.pickItem(faultNames);
       return Promise.resolve(config).then(FAULTS[faultName]);
     },
     createWebSocket: (url, protocols) => new WebSocket(url, protocols),

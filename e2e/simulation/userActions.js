@@ -92,7 +92,10 @@ export function createUserActions({ random, ledger }) {
     },
 
     toggleNetwork: (device) => device.setOnline(!device.getState().sync.hasNetwork),
-    restart: (device) => device.restart(),
+    restart(device) {
+      ledger.restartCount += 1;
+      return device.restart();
+    },
     synchronize: (device) => device.getAccount().synchronize(),
   };
 }
