@@ -135,7 +135,7 @@ test.describe('as marketing', () => {
 
 test('integrations', async ({ page, api, capture }) => {
   await openApp(page, 'entente://integrations');
-  await expect(page.getByText('Off').first()).toBeVisible();
+  await expect(page.getByText('Off', { exact: true }).first()).toBeVisible();
   await capture('integrations');
   await pickFile(
     page,

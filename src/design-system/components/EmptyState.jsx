@@ -50,7 +50,7 @@ export function EmptyState({
               variant={compact ? 'secondary' : 'primary'}
               size={compact ? 'small' : 'regular'}
               onPress={onAction}
-              style={styles.action}
+              style={children ? null : styles.action}
             />
           ) : null}
           {children}
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     marginTop: spacing.md,
+    marginHorizontal: -spacing.lg,
   },
   action: { minWidth: 132 },
 }));

@@ -23,7 +23,7 @@ export function OptionRow({ role = 'radio', checked, ...rowProps }) {
     <ListRow
       role={role}
       aria-checked={checked}
-      titleLines={2}
+      subtitleLines={2}
       trailing={<SelectionMark role={role} checked={checked} />}
       {...rowProps}
     />

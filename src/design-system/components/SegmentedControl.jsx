@@ -24,7 +24,11 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectOption(option)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              options.length > 2 ? styles.fitted : styles.equal,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -54,7 +58,10 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     borderRadius: radii.control,
     backgroundColor: colors.neutralContainer,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 6 },
+  target: { minHeight: sizes.touchTarget, paddingVertical: 6 },
+  equal: { flex: 1 },
+  // Equal thirds or quarters would cut off a long label in large text.
+  fitted: { flexGrow: 1, flexShrink: 1 },
   pressed: { opacity: 0.6 },
   segment: {
     flexGrow: 1,

@@ -21,7 +21,7 @@ export function StatCard({
       <Text variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      <Text variant="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Card>
@@ -29,6 +29,6 @@ export function StatCard({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { flex: 1, padding: spacing.md, paddingRight: spacing.sm },
+  card: { flex: 1, padding: spacing.md, paddingRight: spacing.xs },
   icon: { marginBottom: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, Inline, Text } from '../../../design-system';
 
-const STEP_TITLES = ['Match columns', 'Check', 'Import'];
+const STEP_TITLES = ['Columns', 'Check', 'Import'];
 
 /** Shows which of the three steps of an import is open; `currentIndex` starts at 0. */
 export function ImportSteps({ currentIndex }) {

@@ -40,4 +40,4 @@ export function PreviewRowCard({ row, fields }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, label: { width: '28%' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, label: { width: '36%' } });

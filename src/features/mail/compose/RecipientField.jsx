@@ -125,9 +125,9 @@ export function RecipientField({
         onPress={() => inputRef.current.focus()}
         style={styles.line}
       >
-        <Text color="textTertiary" aria-hidden style={styles.label}>
-          {label}
-        </Text>
+        <View aria-hidden style={styles.label}>
+          <Text color="textTertiary">{label}</Text>
+        </View>
         <View style={styles.chips}>
           {emails.map(renderChip)}
           <TextInput

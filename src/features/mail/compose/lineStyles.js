@@ -10,7 +10,7 @@ export const useLineStyles = createThemedStyles(({ colors, sizes, spacing, typog
     paddingRight: spacing.xs,
     paddingVertical: spacing.xxs,
   },
-  label: { minWidth: 28, paddingTop: (sizes.touchTarget - typography.body.lineHeight) / 2 },
+  label: { minWidth: 28, height: sizes.touchTarget, justifyContent: 'center' },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   input: {
     flexGrow: 1,

@@ -26,9 +26,7 @@ export function MailSettingsScreen() {
             icon="signature-freehand"
             tone="primary"
             title="Signature"
-            subtitle={
-              convertHtmlToText(signature?.body ?? '').replace(/\s*\n\s*/g, ' · ') || 'None yet'
-            }
+            subtitle={convertHtmlToText(signature?.body ?? '').replace(/\s+/g, ' ') || 'None yet'}
             route="MailSignature"
           />
           <RouteRow

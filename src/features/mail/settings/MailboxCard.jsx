@@ -48,7 +48,7 @@ export function MailboxCard({ kind, mailbox, onChanged }) {
         <ListRow
           {...INVITATIONS[kind]}
           tone="primary"
-          subtitleLines={3}
+          subtitleLines={5}
           showChevron
           onPress={openEditor}
         />

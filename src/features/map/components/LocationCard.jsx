@@ -58,5 +58,5 @@ export function LocationCard({ record, origin, onLeave }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { marginHorizontal: -14, marginTop: -spacing.sm, marginBottom: -spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -114,13 +114,13 @@ function PinEditor({ entity, record }) {
               variant="secondary"
               loading={isLocating}
               onPress={placeAtOwnPosition}
-              style={styles.fill}
+              style={styles.button}
             />
             <Button
               title="Save"
               disabled={!pin || isSaving}
               onPress={savePin}
-              style={styles.fill}
+              style={styles.button}
             />
           </Inline>
           {record.hasManualPin ? (
@@ -169,4 +169,5 @@ function PinMap({ ref, entity, record, pin, onPress }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

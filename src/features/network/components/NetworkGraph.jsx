@@ -77,6 +77,7 @@ function NodePreview({ node, onCentre }) {
         <Button
           title={isRoot ? 'Introduce me' : 'Centre here'}
           variant="secondary"
+          size="small"
           onPress={() =>
             isRoot
               ? navigation.push('Introductions', { type: node.type, id: node.id })
@@ -86,6 +87,7 @@ function NodePreview({ node, onCentre }) {
         />
         <Button
           title={`Open ${noun}`}
+          size="small"
           onPress={() => navigation.push(detailRoute, { id: node.id })}
           style={styles.button}
         />

@@ -57,7 +57,7 @@ export function LayoutFields({ options }) {
         options={SHEET_OPTIONS}
         value={settings.sheet}
         onChange={(sheet) => changeSettings({ sheet })}
-        style={styles.half}
+        style={styles.wide}
       />
       <StartPositionField
         sheetCode={settings.sheet}
@@ -92,4 +92,4 @@ export function AddressFields({ options: { settings, changeSettings } }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1 }, wide: { flex: 1.4 } });
