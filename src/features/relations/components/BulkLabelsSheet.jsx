@@ -4,6 +4,9 @@ import { Button, EmptyState, Icon, OptionRow, Sheet } from '../../../design-syst
 import { useAllRecords } from '../../../sync';
 import { formatNumber } from '../../../utils/format';
 
+// With more labels, Apply would scroll out of sight on a small phone.
+const MAX_SHORT_SHEET_LABELS = 5;
+
 /** Calls `onApply({addLabels, removeLabels})`. A label that is not tapped stays as it is. */
 export function BulkLabelsSheet({ subtitle, records, onApply, onClose }) {
   const labels = useAllRecords('labels');
@@ -46,6 +49,7 @@ export function BulkLabelsSheet({ subtitle, records, onApply, onClose }) {
   return (
     <Sheet
       visible
+      tall={labels.length > MAX_SHORT_SHEET_LABELS}
       title="Labels"
       subtitle={subtitle}
       padded={false}

@@ -132,5 +132,5 @@ function BarButton(props) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ export function ChartCard({ title, subtitle, header, table, emptyMessage, childr
   const { share, viewCapture } = usePlatform();
   const openExport = useExport();
   const imageRef = useRef(null);
+  const besideButtons = table ? styles.headerWithExport : styles.header;
 
   async function shareImage() {
     try {
@@ -29,18 +30,18 @@ export function ChartCard({ title, subtitle, header, table, emptyMessage, childr
     <View>
       <View ref={imageRef} collapsable={false} style={styles.image}>
         <Card style={styles.card}>
-          <View style={table ? styles.headerWithExport : styles.header}>
-            {header ?? (
-              <>
-                <Text role="heading" aria-level={2} variant="section">
-                  {title}
-                </Text>
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              </>
-            )}
-          </View>
+          {header ? (
+            <View style={besideButtons}>{header}</View>
+          ) : (
+            <View>
+              <Text role="heading" aria-level={2} variant="section" style={besideButtons}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            </View>
+          )}
           {emptyMessage ? (
             <Text color="textSecondary" align="center" style={styles.empty}>
               {emptyMessage}
