@@ -55,7 +55,3 @@ export function respondWithContent(network, mail, content) {
 export async function pressButton(name) {
   await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
-
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}

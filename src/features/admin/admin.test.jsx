@@ -1,10 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const choose = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 const renderAsAdmin = (route, options) => renderApp({ role: 'admin', route, ...options });
 
@@ -52,7 +51,7 @@ test('keeps the role and shows why when the last admin steps down', async () => 
   network.respondTo('PATCH', `/users/${TEST_USER.id}`, { status: 422, body });
 
   await choose(/^Marketer/);
-  await press('Change my role');
+  await pressButton('Change my role');
 
   expect(await screen.findByText(body.message)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Administrator/ })).toBeChecked();
@@ -61,7 +60,7 @@ test('keeps the role and shows why when the last admin steps down', async () => 
 test('requires a successor to deactivate a user', async () => {
   await renderAsAdmin(['DeactivateUser', { id: TEST_COLLEAGUE.id }]);
 
-  await press('Deactivate and hand over');
+  await pressButton('Deactivate and hand over');
 
   expect(await screen.findByText('Choose who takes over.')).toBeOnTheScreen();
 });
@@ -78,8 +77,8 @@ test('refuses a second label with the same name', async () => {
   const labels = [buildRecord('labels', { name: 'Customer' })];
   await renderAsAdmin(['LabelEditor'], { records: { labels } });
 
-  await fill('Name', ' customer ');
-  await press('Save');
+  await fillField('Name', ' customer ');
+  await pressButton('Save');
 
   expect(await screen.findByText('There is already a label with this name.')).toBeOnTheScreen();
 });
@@ -87,9 +86,9 @@ test('refuses a second label with the same name', async () => {
 test('creates an activity type with the chosen icon', async () => {
   const { network } = await renderAsAdmin(['ActivityTypeEditor']);
 
-  await fill('Name', 'Lunch');
+  await fillField('Name', 'Lunch');
   await choose('Meal');
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(network.listRecords('activity-types')).toMatchObject([

@@ -1,12 +1,11 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../testing/interactions';
 import { TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
 const SESSION = { body: { accessToken: 'access', refreshToken: 'refresh', user: TEST_USER } };
 
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const findMoreTab = () => screen.findByRole('tab', { name: 'More' });
 const refuse = (code, message) => ({ status: 401, body: { code, message } });
 
@@ -17,17 +16,17 @@ async function renderSignIn(prepare) {
 }
 
 async function submitPassword() {
-  await fill('E-mail', TEST_USER.email);
-  await fill('Password', 'correct horse battery');
-  await press('Sign in');
+  await fillField('E-mail', TEST_USER.email);
+  await fillField('Password', 'correct horse battery');
+  await pressButton('Sign in');
 }
 
 async function openCodeScreen(codeResponse) {
   const app = await renderSignIn();
   app.network.respondTo('POST', '/auth/code/request', { status: 202 });
   app.network.respondTo('POST', '/auth/code', codeResponse);
-  await fill('E-mail', TEST_USER.email);
-  await press('E-mail me a code');
+  await fillField('E-mail', TEST_USER.email);
+  await pressButton('E-mail me a code');
   return app;
 }
 
@@ -62,7 +61,7 @@ test('shows the refusal of a wrong password and keeps the address', async () => 
 test('asks for the address before it requests a code', async () => {
   const { network } = await renderSignIn();
 
-  await press('E-mail me a code');
+  await pressButton('E-mail me a code');
 
   expect(await screen.findByText('Enter your e-mail address.')).toBeOnTheScreen();
   expect(network.listRequests('POST', '/auth/code/request')).toEqual([]);
@@ -71,7 +70,7 @@ test('asks for the address before it requests a code', async () => {
 test('signs in as soon as six digits are pasted', async () => {
   const { network } = await openCodeScreen(SESSION);
 
-  await fill('Six-digit code', '123 456');
+  await fillField('Six-digit code', '123 456');
 
   await findMoreTab();
   expect(network.listRequests('POST', '/auth/code')[0].body).toMatchObject({ code: '123456' });
@@ -80,7 +79,7 @@ test('signs in as soon as six digits are pasted', async () => {
 test('shows the refusal of a wrong code', async () => {
   await openCodeScreen(refuse('invalid_code', 'This code is wrong.'));
 
-  await fill('Six-digit code', '000000');
+  await fillField('Six-digit code', '000000');
 
   expect(await screen.findByText('This code is wrong.')).toBeOnTheScreen();
 });
@@ -97,7 +96,7 @@ test('says that signing in needs a connection while offline', async () => {
 test('offers the saved data read-only after the session has expired', async () => {
   await renderEndedSession('session_expired');
 
-  await press(/View saved data/);
+  await pressButton(/View saved data/);
 
   expect(await screen.findByText('Saved data, read-only.')).toBeOnTheScreen();
 });
@@ -112,20 +111,20 @@ test('offers no saved data after the session was revoked', async () => {
 test('switches to a server that answers', async () => {
   const { network } = await renderSignIn();
   network.respondTo('GET', '/health', { status: 200 });
-  await press('Change server');
+  await pressButton('Change server');
 
-  await fill('Server address', 'crm.kade.example');
-  await press('Use this server');
+  await fillField('Server address', 'crm.kade.example');
+  await pressButton('Use this server');
 
   expect(await screen.findByText('crm.kade.example ·')).toBeOnTheScreen();
 });
 
 test('keeps the server when the new address does not answer', async () => {
   await renderSignIn();
-  await press('Change server');
+  await pressButton('Change server');
 
-  await fill('Server address', 'www.kade.example');
-  await press('Use this server');
+  await fillField('Server address', 'www.kade.example');
+  await pressButton('Use this server');
 
   expect(await screen.findByText(/No Entente server answers here/)).toBeOnTheScreen();
   expect(screen.getByText('crm.example ·')).toBeOnTheScreen();
@@ -136,7 +135,7 @@ test('asks for a server first in a build that has none', async () => {
     platform.config.defaultServerUrl = '';
   });
 
-  await press('Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByLabelText('Server address')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildJob, buildPerson } from '../../testing/network';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
@@ -9,7 +10,6 @@ const group = buildRecord('organizations', { name: 'Kade Group' });
 const child = buildRecord('organizations', { name: 'Kade Ports', parentId: group.id });
 const organizations = [group, child];
 const route = ['OrganizationDetail', { id: group.id, tab: 'concern' }];
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function buildTree(data) {
   const defaults = { members: organizations, employments: [], sales: [], currency: 'EUR' };
@@ -48,9 +48,9 @@ test('lets only an admin arrange the concern', async () => {
 
 test('detaches a company', async () => {
   const { network } = await renderApp({ records: { organizations }, route, role: 'admin' });
-  await press('Arrange Kade Ports');
+  await pressButton('Arrange Kade Ports');
 
-  await press(/Detach from the concern/);
+  await pressButton(/Detach from the concern/);
 
   await waitFor(() =>
     expect(network.listRecords('organizations').map(({ parentId }) => parentId)).toEqual([

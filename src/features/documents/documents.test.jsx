@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { createTransferCancelledError } from '../../platform/transferErrors';
 import { createFakeFile } from '../../testing/createFakePlatform';
+import { pressButton } from '../../testing/interactions';
 import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
@@ -29,7 +30,6 @@ function buildDocument(fields) {
 const contract = buildDocument({ title: 'Überlassung contract', category: 'Contract' });
 const report = buildDocument({ title: 'Report', createdBy: TEST_COLLEAGUE.id });
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const openContract = async () => userEvent.press(await screen.findByText(contract.title));
 
 async function renderDocuments(documents = [contract, report], options = {}) {
@@ -73,7 +73,7 @@ test('lists documents from an index, without sorting', async () => {
     listPlanSteps = recordQueryPlans(platform);
   };
   await renderDocuments([contract], { prepare });
-  await press('Contract');
+  await pressButton('Contract');
   await screen.findByText(contract.title);
 
   const steps = await listPlanSteps(/FROM documents WHERE linked_type/);
@@ -105,7 +105,7 @@ test('says that a document that was never opened needs a connection', async () =
 test('offers no Delete on a document of a colleague', async () => {
   await renderDocuments();
 
-  await press('Actions for Report');
+  await pressButton('Actions for Report');
 
   expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
@@ -123,9 +123,9 @@ test('moves a document to an open sale', async () => {
   const { network } = await renderApp({ records, route: ['DocumentEditor', { id: contract.id }] });
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Sale' }));
-  await press(/^Sale/);
+  await pressButton(/^Sale/);
   await userEvent.press(await screen.findByRole('radio', { name: /Fleet sensors/ }));
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(network.listRecords('documents')).toMatchObject([
@@ -139,7 +139,7 @@ test('refuses a file over 25 MB before uploading it', async () => {
   const largeFile = createFakeFile({ name: 'Scan.pdf', sizeBytes: 25 * 1024 * 1024 + 1 });
   platform.documentPicker.pickFile.mockResolvedValue(largeFile);
 
-  await press('Upload');
+  await pressButton('Upload');
 
   expect(await screen.findByText('“Scan.pdf” is larger than 25 MB.')).toBeOnTheScreen();
 });
@@ -152,12 +152,12 @@ test('shows upload progress, and stays on the form after Cancel', async () => {
         signal.addEventListener('abort', () => reject(createTransferCancelledError()));
       }),
   );
-  await press('Upload');
+  await pressButton('Upload');
   await screen.findByText('Uploading · 0%');
   await act(async () => platform.files.upload.mock.calls[0][0].onProgress(0.4));
   expect(screen.getByText('Uploading · 40%')).toBeOnTheScreen();
 
-  await press('Cancel upload');
+  await pressButton('Cancel upload');
 
   await waitFor(() => expect(screen.queryByText(/Uploading/)).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Price list');
@@ -166,10 +166,10 @@ test('shows upload progress, and stays on the form after Cancel', async () => {
 test('retries a failed upload with the same document id', async () => {
   const { platform } = await renderUpload();
   platform.files.upload.mockRejectedValue(new Error('connection lost'));
-  await press('Upload');
+  await pressButton('Upload');
   await screen.findByText(/Can't reach the server/);
 
-  await press('Upload');
+  await pressButton('Upload');
 
   await waitFor(() => expect(platform.files.upload).toHaveBeenCalledTimes(2));
   const [[first], [second]] = platform.files.upload.mock.calls;

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
@@ -7,7 +8,6 @@ import { renderApp } from '../../testing/renderApp';
 const contacts = ['Zoë', 'Zoe'].map((firstName) =>
   buildRecord('contacts', { firstName, lastName: 'Berg' }),
 );
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function typeDuplicateContact(options) {
   const app = await renderApp({
@@ -24,7 +24,7 @@ async function typeDuplicateContact(options) {
 test('warns offline of a contact with the typed name and opens it', async () => {
   await typeDuplicateContact({ isOnline: false });
 
-  await press(/Zoë Berg/);
+  await pressButton(/Zoë Berg/);
 
   expect(await screen.findByRole('button', { name: 'Edit contact' })).toBeOnTheScreen();
 });
@@ -32,7 +32,7 @@ test('warns offline of a contact with the typed name and opens it', async () => 
 test('saves a contact in spite of the warning', async () => {
   const { network } = await typeDuplicateContact();
 
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(network.listRecords('contacts')).toHaveLength(2));
 });
@@ -65,7 +65,7 @@ test('hides a pair that is marked as not a duplicate, and tells the workspace', 
   const { network } = await renderApp({ records: { contacts }, route: ['Duplicates'] });
   await screen.findByText('Same name');
 
-  await press('Not a duplicate');
+  await pressButton('Not a duplicate');
 
   expect(await screen.findByText('No duplicates found')).toBeOnTheScreen();
   await waitFor(() =>

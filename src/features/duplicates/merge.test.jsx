@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -23,7 +24,6 @@ const preview = {
 };
 const tombstone = { id: merged.id, deletedAt: OPENED_AT, mergedIntoId: kept.id };
 const mergePath = `/contacts/${kept.id}/merge`;
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderMerge({ previewFields, ...options } = {}) {
   return renderApp({
@@ -41,8 +41,8 @@ function renderMerge({ previewFields, ...options } = {}) {
 }
 
 async function confirmMerge() {
-  await press('Merge');
-  await press('Merge contacts');
+  await pressButton('Merge');
+  await pressButton('Merge contacts');
 }
 
 test('shows what is added and what moves', async () => {
@@ -71,7 +71,7 @@ test('keeps a choice when the two are swapped', async () => {
   await renderMerge();
   await userEvent.press(await screen.findByRole('radio', { name: /^020 111/ }));
 
-  await press('Keep the other one');
+  await pressButton('Keep the other one');
 
   await waitFor(() => expect(screen.getByRole('radio', { name: /^Bob/ })).toBeChecked());
   expect(screen.getByRole('radio', { name: /^020 111/ })).toBeChecked();
@@ -150,7 +150,7 @@ test('offers to apply a queued edit of the merged contact to the kept one', asyn
   await setOnline(true);
   await screen.findByText(/“Bob Smit” was merged into “Bo Smit”/);
 
-  await press('Keep mine');
+  await pressButton('Keep mine');
 
   await waitFor(() =>
     expect(network.listRequests('PATCH', `/contacts/${kept.id}`)).toMatchObject([

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeFile } from '../../testing/createFakePlatform';
+import { pressButton } from '../../testing/interactions';
 import { TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -46,8 +47,6 @@ function buildImport({ preview, ...fields } = {}) {
     },
   };
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function shareFile(status, body) {
   const app = await renderApp();

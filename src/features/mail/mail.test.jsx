@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildMail, fillField, FINN, pressButton, respondWithContent } from '../../testing/mail';
+import { fillField } from '../../testing/interactions';
+import { buildMail, FINN, pressButton, respondWithContent } from '../../testing/mail';
 import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { buildRecord, TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';

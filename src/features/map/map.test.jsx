@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import { calculateDistanceKm, getViewport } from './geometry';
@@ -16,7 +17,6 @@ const organizations = [
 ];
 const renderMap = (options) =>
   renderApp({ records: { organizations, labels: [label] }, route: ['Map'], ...options });
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('measures the great-circle distance', () => {
   const origin = { latitude: 0, longitude: 179.5 };
@@ -33,7 +33,7 @@ test('reads every longitude while the antimeridian shows', () => {
 test('lists the relations that share a spot', async () => {
   await renderMap();
 
-  await press('2 relations');
+  await pressButton('2 relations');
 
   expect(await screen.findByText('Molen')).toBeOnTheScreen();
   expect(screen.queryByText('Vik')).toBeNull();
@@ -41,16 +41,16 @@ test('lists the relations that share a spot', async () => {
 
 test('calls from the card of a pin', async () => {
   const { platform } = await renderMap();
-  await press('1 relation');
+  await pressButton('1 relation');
 
-  await press('Call');
+  await pressButton('Call');
 
   await waitFor(() => expect(platform.openUrl).toHaveBeenCalledWith('tel:+4755'));
 });
 
 test('closes the card of a pin on a tap on the map', async () => {
   await renderMap();
-  await press('1 relation');
+  await pressButton('1 relation');
   await screen.findByRole('button', { name: 'Call' });
 
   await fireEvent(screen.getByLabelText('Map of relations'), 'press');
@@ -66,7 +66,7 @@ test('says how many relations are missing', async () => {
 
 test('filters by label', async () => {
   await renderMap();
-  await press('Filter');
+  await pressButton('Filter');
 
   await userEvent.press(await screen.findByRole('checkbox', { name: 'Customer' }));
 
@@ -77,7 +77,7 @@ test('sorts by distance from the user', async () => {
   const { platform } = await renderMap();
   platform.location.getCurrentPosition.mockResolvedValue({ latitude: 59.91, longitude: 10.75 });
 
-  await press('Near me');
+  await pressButton('Near me');
 
   const [nearest] = await screen.findAllByRole('button', { name: /km$/ });
   expect(nearest).toHaveTextContent(/Vik< 1 km/);
@@ -86,7 +86,7 @@ test('sorts by distance from the user', async () => {
 test('keeps the map when the location is denied', async () => {
   await renderMap();
 
-  await press('Near me');
+  await pressButton('Near me');
 
   expect(await screen.findByText(/Allow Entente to use your location/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Map of relations')).toBeOnTheScreen();
@@ -104,7 +104,7 @@ test('saves a pin that was placed by hand', async () => {
   const map = await screen.findByLabelText('Map for the pin');
   await fireEvent(map, 'press', { latitude: 10, longitude: 20 });
 
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(network.listRecords('organizations')).toMatchObject([

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
+import { pressButton } from '../../testing/interactions';
 import { buildConnection, buildJob, buildPerson } from '../../testing/network';
 import { recordQueryPlans } from '../../testing/recordQueryPlans';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
@@ -22,7 +23,6 @@ const formerColleagueJobs = [
 const buildAcquaintance = (contact, user) =>
   buildRecord('acquaintances', { contactId: contact.id, userId: user.id, since: null });
 const getDaysAgo = (dayCount) => subDays(new Date(), dayCount).toISOString();
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('connections', () => {
   const records = { ...relations, connections: [buildConnection(kade, 'supplier', molen)] };
@@ -39,12 +39,12 @@ describe('connections', () => {
   test('refuses a connection that exists from the other end', async () => {
     const subject = { type: 'org', id: molen.id };
     await renderApp({ records, route: ['ConnectionEditor', { subject }] });
-    await press(/^Organization/);
-    await press(/Kade/);
-    await press(/^Kind of connection/);
+    await pressButton(/^Organization/);
+    await pressButton(/Kade/);
+    await pressButton(/^Kind of connection/);
     await userEvent.press(await screen.findByRole('radio', { name: /^Customer of/ }));
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/already connected in this way/)).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('network monitor', () => {
   test('explains a former colleague on the second level, offline', async () => {
     await renderApp({ records, route, isOnline: false });
 
-    await press('Bo Smit');
+    await pressButton('Bo Smit');
 
     expect(screen.getByText('Worked with Ana Berg at Kade, 2020–2025')).toBeOnTheScreen();
   });
@@ -65,7 +65,7 @@ describe('network monitor', () => {
   test('leaves out past employments on request', async () => {
     await renderApp({ records, route });
 
-    await press('Current only');
+    await pressButton('Current only');
 
     expect(await screen.findByText('Nothing of this kind')).toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ describe('network monitor', () => {
     const employments = [buildJob(ana, kade, '2999-01-01')];
     await renderApp({ records: { ...relations, employments }, route });
 
-    await press('Kade');
+    await pressButton('Kade');
 
     expect(screen.getByText(/^Ana Berg starts at Kade.* on .*2999/)).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('network monitor', () => {
     const employments = [buildJob(ana, kade, '2999-01-01')];
     await renderApp({ records: { ...relations, employments }, route });
 
-    await press('Current only');
+    await pressButton('Current only');
 
     expect(await screen.findByText('Nothing of this kind')).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('network monitor', () => {
       route: ['Network', { type: 'org', id: kade.id }],
     });
 
-    await press('120 more around Kade');
+    await pressButton('120 more around Kade');
 
     expect(await screen.findByRole('button', { name: 'Centre on Kim 100' })).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -17,8 +18,6 @@ function buildNotification(fields) {
   });
 }
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 function renderInbox(notifications, options) {
   const records = { contacts: [contact], notifications };
   return renderApp({ records, route: ['Notifications'], isOnline: false, ...options });
@@ -35,7 +34,7 @@ test('counts a new notification on the bell without a refresh', async () => {
 test('opens the record that a notification is about', async () => {
   await renderInbox([buildNotification()]);
 
-  await press(/Daan assigned a contact/);
+  await pressButton(/Daan assigned a contact/);
 
   expect(await screen.findByRole('heading', { name: 'Ana Berg' })).toBeOnTheScreen();
 });
@@ -44,7 +43,7 @@ test('opens the tab of a notification about several records', async () => {
   const title = 'Daan assigned 3 activities to you';
   await renderInbox([buildNotification({ title, refType: 'activities', refId: null })]);
 
-  await press(/assigned 3 activities/);
+  await pressButton(/assigned 3 activities/);
 
   expect(await screen.findByRole('tab', { name: 'Planner', selected: true })).toBeOnTheScreen();
 });
@@ -54,7 +53,7 @@ test('marks everything read offline, and sends it after reconnecting', async () 
   const app = await renderInbox([unread, buildNotification({ readAt: '2021-03-01T09:00:00Z' })]);
   app.network.respondTo('POST', '/notifications/mark-read', { body: { changes: [] } });
 
-  await press('Mark all read');
+  await pressButton('Mark all read');
   await waitFor(() => expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen());
   await app.setOnline(true);
   await app.synchronize();
@@ -66,7 +65,7 @@ test('marks everything read offline, and sends it after reconnecting', async () 
 test('says that all is read under the Unread filter', async () => {
   await renderInbox([buildNotification({ readAt: '2021-03-01T09:00:00Z' })]);
 
-  await press('Unread');
+  await pressButton('Unread');
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -11,10 +12,6 @@ function renderDetail({ id }, records) {
     records: { organizations: [parent, child], ...records },
     route: ['OrganizationDetail', { id }],
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('detail', () => {

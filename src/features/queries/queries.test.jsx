@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE, TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -15,8 +16,6 @@ const saved = {
     { field: 'lastActivityAt', op: 'notInLastDays', value: 60 },
   ],
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderQueries(route, options) {
   const items = [buildRecord('contacts', { firstName: 'Ana', lastName: 'Berg' })];

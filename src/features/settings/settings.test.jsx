@@ -1,12 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../testing/interactions';
 import { TEST_USER } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
 const PREFERENCES_PATH = `/preferences/${TEST_USER.id}`;
-
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderPasswordScreen(hasPassword, options) {
   return renderApp({
@@ -20,7 +18,7 @@ test('saves the attention threshold as a number', async () => {
   const { network } = await renderApp({ route: ['AttentionThreshold'] });
 
   await userEvent.press(await screen.findByRole('radio', { name: '1 month' }));
-  await press('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(network.listRequests('PATCH', PREFERENCES_PATH)).toHaveLength(1));
   expect(network.listRecords('preferences')[0].attentionThresholdDays).toBe(30);
@@ -29,8 +27,8 @@ test('saves the attention threshold as a number', async () => {
 test('refuses an attention threshold below seven days', async () => {
   await renderApp({ route: ['AttentionThreshold'] });
 
-  await fill('Days without contact', '6');
-  await press('Save');
+  await fillField('Days without contact', '6');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a whole number from 7 to 365.')).toBeOnTheScreen();
 });
@@ -41,9 +39,9 @@ test('shows a wrong current password under its field', async () => {
   const body = { code: 'validation_failed', message: 'Invalid.', fieldErrors };
   network.respondTo('POST', '/auth/password', { status: 422, body });
 
-  await fill('Current password', 'wrong');
-  await fill('New password', 'another long password');
-  await press('Save');
+  await fillField('Current password', 'wrong');
+  await fillField('New password', 'another long password');
+  await pressButton('Save');
 
   expect(await screen.findByText('Not your password.')).toBeOnTheScreen();
 });
@@ -65,7 +63,7 @@ test('warns about unsynced edits before signing out', async () => {
   const app = await renderApp({ route: ['Settings'], isOnline: false });
   await act(() => app.getAccount().recordWriter.createRecord('contacts', { lastName: 'Berg' }));
 
-  await press('Sign out');
+  await pressButton('Sign out');
 
   expect(await screen.findByText('Sign out and lose 1 change?')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import serverFields from '../../../server/internal/mergefield/testdata/fields.json';
-import { fillField, FINN, pressButton } from '../../testing/mail';
+import { fillField } from '../../testing/interactions';
+import { FINN, pressButton } from '../../testing/mail';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import { MERGE_FIELDS } from './mergeFields';

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 
@@ -22,7 +23,6 @@ const employment = buildItem(
 );
 
 const getRestorePath = ({ entity, record }) => `/${entity}/${record.id}/restore`;
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderTrash(items, options) {
   const entities = items.map((item) => item.entity);
@@ -83,7 +83,7 @@ test('says when a search matches nothing', async () => {
 test('removes a restored record from the list', async () => {
   await renderTrash([contact]);
 
-  await press('Restore Bo Smit');
+  await pressButton('Restore Bo Smit');
 
   expect(await screen.findByText('The Trash is empty')).toBeOnTheScreen();
 });
@@ -91,7 +91,7 @@ test('removes a restored record from the list', async () => {
 test('offers no restore without the permission', async () => {
   await renderTrash([{ ...contact, canRestore: false }]);
 
-  await press(/Bo Smit.*Deleted by/);
+  await pressButton(/Bo Smit.*Deleted by/);
 
   expect(screen.getByText(/permission to restore this contact/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Restore/ })).toBeNull();
@@ -100,9 +100,9 @@ test('offers no restore without the permission', async () => {
 test('names a prerequisite, and restores it together with the record', async () => {
   await renderTrash([organization, employment]);
 
-  await press('Restore Buyer');
+  await pressButton('Restore Buyer');
   expect(screen.getByText(/needs the organization “Kade”/)).toBeOnTheScreen();
-  await press('Restore both');
+  await pressButton('Restore both');
 
   expect(await screen.findByText('The Trash is empty')).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test('names a prerequisite, and restores it together with the record', async () 
 test('offers no restore when a prerequisite is for someone else to restore', async () => {
   await renderTrash([{ ...employment, prerequisites: [{ ...organization, canRestore: false }] }]);
 
-  await press(/Buyer.*Deleted by/);
+  await pressButton(/Buyer.*Deleted by/);
 
   expect(screen.getByText(/Ask the owner or an administrator to restore it/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Restore/ })).toBeNull();
@@ -124,7 +124,7 @@ test('offers a merge when the e-mail address has been taken', async () => {
     body: { code: 'duplicate_email', message, existingRecordId: organization.record.id },
   });
 
-  await press('Restore Bo Smit');
+  await pressButton('Restore Bo Smit');
 
   expect(await screen.findByText(`Not restored. ${message}`)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Merge the two contacts' })).toBeOnTheScreen();

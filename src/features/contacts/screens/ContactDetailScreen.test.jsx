@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -10,10 +11,6 @@ function renderContact(fields, options) {
     route: ['ContactDetail', { id: contact.id }],
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('says what to add for a contact with only a name', async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { readLocalValue, writeLocalValue } from '../../../database';
+import { fillField, pressButton } from '../../../testing/interactions';
 import { buildRecord } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -18,14 +19,6 @@ function renderEditor(params, records) {
     records: { contacts: [contact], ...records },
     route: ['ContactEditor', params],
   });
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function waitForRequestBody(app, method, path) {

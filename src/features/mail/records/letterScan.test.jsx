@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeFile } from '../../../testing/createFakePlatform';
-import { fillField, FINN, pressButton } from '../../../testing/mail';
+import { fillField } from '../../../testing/interactions';
+import { FINN, pressButton } from '../../../testing/mail';
 import { buildRecord } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField } from '../../../testing/interactions';
 import { TEST_COLLEAGUE } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { getToday } from '../../../utils/format';
 import {
   buildSale,
-  fillField,
   getDate,
   organization,
   pressElement,

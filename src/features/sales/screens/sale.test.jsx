@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../testing/interactions';
 import { buildRecord, TEST_COLLEAGUE } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import {
   buildSale,
   buildSalesRecord,
   completeCreatedRecords,
-  fillField,
   getDate,
   organization,
   pressElement,

@@ -1,12 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
-import {
-  buildSalesRecord,
-  fillField,
-  pressElement,
-  waitForRequestBody,
-} from '../../../testing/sales';
+import { buildSalesRecord, pressElement, waitForRequestBody } from '../../../testing/sales';
 
 test('a team target can be set for every month until December', async () => {
   const app = await renderApp({ role: 'manager', route: ['SalesTargets'] });

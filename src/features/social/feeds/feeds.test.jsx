@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/interactions';
 import { recordQueryPlans } from '../../../testing/recordQueryPlans';
 import { buildRecord, TEST_COLLEAGUE, TEST_WORKSPACE } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
@@ -50,10 +51,6 @@ const records = {
   feeds: [kadeFeed, molenFeed],
   posts: [buildPost(kadeFeed, 'New quay'), buildPost(molenFeed, 'New mill')],
 };
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('the stream starts with the posts of my relations', async () => {
   await renderApp({ records, route: ['Social'] });

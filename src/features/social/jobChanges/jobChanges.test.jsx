@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../testing/interactions';
 import { buildRecord } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -33,10 +34,6 @@ async function renderSuggestion(fields, { employments = [employment], ...options
     'job-suggestions': [suggestion],
   };
   return { suggestion, ...(await renderApp({ records, ...options })) };
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function acceptAndSave(network) {
