@@ -47,16 +47,13 @@ export {
 export { NoResults } from './list/NoResults';
 export { ListSectionTitle, PagedList } from './list/PagedList';
 export { useSelection } from './list/useSelection';
+export { OfflineNotice } from './OfflineNotice';
 export { OfflineState } from './OfflineState';
 export { canChangeOwner, canDeleteRecord } from './permissions';
 export { QueryErrorState } from './QueryErrorState';
 export { RecordFallback } from './RecordFallback';
-export {
-  describeContact,
-  describeOrganization,
-  getContactName,
-  splitContactName,
-} from './relations/names';
+export { getContactName, splitContactName } from './relations/names';
+export { FormContactsField } from './relations/FormContactsField';
 export { attachPositions, useContactsWithPositions } from './relations/queries';
 export { FormRecordField, RecordField } from './relations/RecordField';
 export { RecordPicker } from './relations/RecordPicker';

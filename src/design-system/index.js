@@ -1,5 +1,5 @@
 export { ActionRow, ActionSheet } from './components/ActionSheet';
-export { Avatar, getAvatarTone, getInitials } from './components/Avatar';
+export { Avatar, getAvatarTone } from './components/Avatar';
 export { Badge } from './components/Badge';
 export { Banner } from './components/Banner';
 export { Button } from './components/Button';
@@ -36,8 +36,7 @@ export { TabBar } from './components/TabBar';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { showToast, ToastHost } from './components/Toast';
-export { darkTheme, lightTheme } from './theme';
+export { lightTheme } from './theme';
 export { createThemedStyles, ThemeProvider, useHaptics, useTheme } from './ThemeProvider';
-export { TONES } from './tokens/colors';
 export { useBottomInset } from './useBottomInset';
 export { useDisclosure } from './useDisclosure';

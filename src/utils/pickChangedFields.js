@@ -1,5 +1,5 @@
 /** Tells whether two JSON values are equal. Absent, null and empty text count as one value. */
-export function isSameValue(left, right) {
+function isSameValue(left, right) {
   if (left && right && typeof left === 'object' && typeof right === 'object') {
     const keys = new Set([...Object.keys(left), ...Object.keys(right)]);
     return [...keys].every((key) => isSameValue(left[key], right[key]));

@@ -2,7 +2,7 @@
 import TIME_ZONE_NAMES from './timeZoneNames.json';
 
 /** Returns "New York (America)" for "America/New_York". */
-export function formatTimeZone(name) {
+function formatTimeZone(name) {
   const [area, ...locations] = name.replaceAll('_', ' ').split('/');
   return locations.length > 0 ? `${locations.at(-1)} (${area})` : area;
 }

@@ -10,7 +10,6 @@ import { DocumentEditorScreen } from './screens/DocumentEditorScreen';
 import { DocumentsScreen } from './screens/DocumentsScreen';
 import { DocumentUploadScreen } from './screens/DocumentUploadScreen';
 
-export { DocumentRow } from './components/DocumentRow';
 export { getFileIcon } from './fileTypes';
 export { useDocuments } from './queries';
 export { useDocumentActions } from './useDocumentActions';

@@ -4,8 +4,7 @@ import { OrganizationContactsTab } from './components/OrganizationContactsTab';
 import { ChangeJobScreen } from './screens/ChangeJobScreen';
 import { EmploymentEditorScreen } from './screens/EmploymentEditorScreen';
 
-export { describePeriod, getEmploymentStatus } from './period';
-export { useContactEmployments } from './queries';
+export { describePeriod } from './period';
 
 export const employmentsFeature = {
   screens: { EmploymentEditor: EmploymentEditorScreen, ChangeJob: ChangeJobScreen },

@@ -6,12 +6,12 @@ import Big from 'big.js';
  * @param {Array<{direction: string, value: ?string}>} favours
  */
 export function calculateBalance(favours) {
-  const summarize = (direction) => {
+  const summarizeDirection = (direction) => {
     const matches = favours.filter((favour) => favour.direction === direction);
     const value = matches.reduce((sum, favour) => sum.plus(favour.value ?? 0), Big(0));
     return { count: matches.length, value: value.toFixed() };
   };
-  return { given: summarize('given'), received: summarize('received') };
+  return { given: summarizeDirection('given'), received: summarizeDirection('received') };
 }
 
 export function isBalanceEmpty(balance) {

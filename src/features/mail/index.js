@@ -24,7 +24,7 @@ import { MailSignatureScreen } from './settings/MailSignatureScreen';
 import { MailMessageScreen } from './thread/MailMessageScreen';
 import { MailThreadScreen } from './thread/MailThreadScreen';
 
-export { buildPersonalMailSelection, selectMailByIds, useMailboxSettings } from './queries';
+export { buildPersonalMailSelection, selectMailByIds } from './queries';
 export { TimelineMailRow } from './records/TimelineMailRow';
 
 const TAB = { key: 'mail', title: 'Mail', order: 30 };

@@ -75,7 +75,7 @@ function getNextCursor(items) {
 }
 
 /** Returns the SQL and parameters that select one page of `useThreads`. */
-export function buildThreadQuery(filter, cursor) {
+function buildThreadQuery(filter, cursor) {
   const [laterSql, ...laterValues] = joinConditions([
     ['later.thread_id = item.thread_id AND (later.sent_at, later.id) > (item.sent_at, item.id)'],
     // An automatic reply neither answers a mail nor asks for an answer.

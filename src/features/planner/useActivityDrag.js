@@ -42,11 +42,11 @@ export function useActivityDrag({
   const trackingRef = useRef(null);
   const dayCount = dayLayouts.length;
 
-  const locate = (point) => locatePoint(point, { ...viewportRef.current, dayCount });
+  const locateInViewport = (point) => locatePoint(point, { ...viewportRef.current, dayCount });
 
   function startDrag({ x, y }) {
     onGestureStart();
-    const location = locate({ x, y });
+    const location = locateInViewport({ x, y });
     const block = findBlock(dayLayouts, location);
     const dayIndex = Math.floor(location.dayPosition);
     // The part of an activity that runs past midnight is moved from the day on which it starts.
@@ -66,7 +66,7 @@ export function useActivityDrag({
   }
 
   function updateSlot(tracking) {
-    const slot = findDropSlot(locate(tracking.point), tracking.grabOffsetMin, dayCount);
+    const slot = findDropSlot(locateInViewport(tracking.point), tracking.grabOffsetMin, dayCount);
     if (
       slot.dayIndex !== tracking.slot.dayIndex ||
       slot.startMinute !== tracking.slot.startMinute

@@ -1,5 +1,5 @@
 /** The label sheets by Avery code. The server has their exact geometry. */
-export const SHEETS = {
+const SHEETS = {
   L7160: { paper: 'A4', columnCount: 3, rowCount: 7, size: '63.5 × 38.1 mm' },
   L7163: { paper: 'A4', columnCount: 2, rowCount: 7, size: '99.1 × 38.1 mm' },
   L7159: { paper: 'A4', columnCount: 3, rowCount: 8, size: '64 × 33.9 mm' },
@@ -9,7 +9,7 @@ export const SHEETS = {
 
 const LETTER_PAPER_COUNTRIES = ['US', 'CA', 'MX'];
 
-export function getLabelCount(sheetCode) {
+function getLabelCount(sheetCode) {
   return SHEETS[sheetCode].columnCount * SHEETS[sheetCode].rowCount;
 }
 

@@ -7,7 +7,6 @@ import { QueryResultsScreen } from './screens/QueryResultsScreen';
 export { FIELDS_BY_ENTITY } from './catalogue';
 export { useQueryCount } from './queries';
 export { useChoiceOptions } from './useChoiceOptions';
-export { useCriteriaDescriptions } from './useCriteriaDescriptions';
 export { useSelectionOptions } from './useSelectionOptions';
 
 const queriesEntity = {

@@ -2,14 +2,7 @@ import { useLabelOptions } from '../../components';
 import { useAllRecords } from '../../sync';
 import { COUNTRY_OPTIONS } from '../../utils/countries';
 import { CURRENCY_OPTIONS } from '../../utils/currencies';
-import { STAGE_DETAILS } from '../sales';
-
-const STAGE_OPTIONS = Object.entries(STAGE_DETAILS).map(([value, { label, icon, tone }]) => ({
-  value,
-  label,
-  icon,
-  tone,
-}));
+import { STAGE_OPTIONS } from '../sales';
 
 /** Returns the options of each `source` in the field catalogue. */
 export function useChoiceOptions() {

@@ -33,9 +33,9 @@ export { FunnelCard, MonthsCard } from './components/reports/statisticsCards';
 export { SaleRow } from './components/SaleRow';
 export { useReportScope } from './hooks/useReportScope';
 export { useUserNames } from './hooks/useUserNames';
-export { useSalesCockpit, useSalesStatistics } from './queries/reports';
+export { useSalesStatistics } from './queries/reports';
 export { buildStatisticsTable } from './rules/reportTables';
-export { STAGE_DETAILS } from './rules/stages';
+export { STAGE_OPTIONS } from './rules/stages';
 
 export const salesFeature = {
   entities: salesEntities,

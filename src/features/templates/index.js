@@ -5,9 +5,9 @@ import { TemplatePreviewScreen } from './screens/TemplatePreviewScreen';
 import { TemplatesScreen } from './screens/TemplatesScreen';
 
 export { TemplatePicker } from './components/TemplatePicker';
-export { describeEmptyFields, listTokenNames, MERGE_FIELDS } from './mergeFields';
+export { describeEmptyFields, listTokenNames } from './mergeFields';
 export { buildMergeRequest, useTemplates } from './queries';
-export { summarizeTemplate } from './rules';
+export { canEditTemplate, canShareTemplates } from './rules';
 
 const templatesEntity = {
   name: 'templates',

@@ -1,15 +1,5 @@
 import { formatCount, joinParts } from '../../utils/format';
 
-const SHARING_ROLES = ['admin', 'manager', 'marketing'];
-
-export function canShareTemplates(user) {
-  return SHARING_ROLES.includes(user.role);
-}
-
-export function canEditTemplate(user, template) {
-  return !template.shared || canShareTemplates(user);
-}
-
 export function countUnmappedFields({ fieldNames, mapping }) {
   return fieldNames.filter((name) => !mapping[name]).length;
 }

@@ -1,6 +1,7 @@
 import {
   FormScreen,
   FormSelectField,
+  OfflineNotice,
   RecordLoader,
   useEditorForm,
   useUserOptions,
@@ -41,9 +42,7 @@ function DeactivationForm({ navigation, user }) {
       onSubmit={deactivateUser}
       onSaved={(job) => navigation.replace('Job', { id: job.id, title: 'Handover' })}
     >
-      {isOnline ? null : (
-        <Banner tone="warning" icon="cloud-off-outline" message="This needs a connection." />
-      )}
+      <OfflineNotice message="This needs a connection." />
       <RowGroup>
         <ListRow
           leading={<Avatar id={user.id} name={user.name} />}

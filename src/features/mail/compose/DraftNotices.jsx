@@ -1,23 +1,17 @@
+import { OfflineNotice } from '../../../components';
 import { Banner, ListRow, RowGroup } from '../../../design-system';
-import { useIsOnline, useRecord } from '../../../sync';
+import { useRecord } from '../../../sync';
 import { formatDateTime } from '../../../utils/format';
 import { getSenderName } from '../formatMail';
 import { useBounces } from '../queries';
 
 /** What the user should know before sending: no connection, a failed attempt, a dead address. */
 export function DraftNotices({ draft, mergeWarning }) {
-  const isOnline = useIsOnline();
   const bounces = useBounces([...draft.to, ...draft.cc, ...draft.bcc]).data ?? [];
 
   return (
     <>
-      {isOnline ? null : (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="You’re offline. Sending has to wait, and your draft is kept."
-        />
-      )}
+      <OfflineNotice message="You’re offline. Sending has to wait, and your draft is kept." />
       {draft.failureReason ? <Banner tone="danger" message={draft.failureReason} /> : null}
       {mergeWarning ? <Banner tone="warning" message={mergeWarning} /> : null}
       {bounces.map(({ id, email }) => (

@@ -1,6 +1,6 @@
 import { convertHtmlToText, isEmailAddress } from '../../../components';
 
-export const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'];
+const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'];
 const MAX_RECIPIENT_COUNT = 50;
 const MAX_ATTACHMENT_COUNT = 20;
 const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
@@ -85,12 +85,12 @@ export function validateDraft(draft) {
 
 /** Compares the body as text, because an editor rewrites HTML as soon as it loads it. */
 export function hasSameContent(first, second) {
-  const serialize = (draft) =>
+  const serializeDraft = (draft) =>
     JSON.stringify({
       ...pickMailFields(commitTypedText(draft)),
       body: convertHtmlToText(draft.body),
     });
-  return serialize(first) === serialize(second);
+  return serializeDraft(first) === serializeDraft(second);
 }
 
 /** Returns the RFC 6068 link that opens `draft` in the phone's mail app, as plain text. */

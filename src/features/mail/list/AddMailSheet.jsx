@@ -5,7 +5,7 @@ import { ActionSheet } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 
 /** Returns `pickMailFile()`, which archives a file from the picker under the records in `links`. */
-export function useMailFilePicker(links) {
+function useMailFilePicker(links) {
   const navigation = useNavigation();
   const { documentPicker } = usePlatform();
 

@@ -1,17 +1,15 @@
 import { array, object, string } from 'yup';
 
 import {
+  FormContactsField,
   FormRecordField,
   FormScreen,
-  getContactName,
   pickFormValues,
   RecordLoader,
-  RecordPicker,
   useEditorForm,
-  useFormField,
 } from '../../../components';
-import { Chip, ChipGroup, Field, showToast, useDisclosure } from '../../../design-system';
-import { useRecordsByIds, useRecordWriter } from '../../../sync';
+import { showToast } from '../../../design-system';
+import { useRecordWriter } from '../../../sync';
 import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { getSubject } from '../formatMail';
 import { useThread } from '../queries';
@@ -59,7 +57,7 @@ function LinksForm({ item }) {
 
   return (
     <FormScreen title="Filed under" subtitle={getSubject(item)} form={form} onSubmit={submitLinks}>
-      <ContactsField />
+      <FormContactsField name="contactIds" label="Contacts" addLabel="Add a contact" />
       <FormRecordField
         name="organizationId"
         entity="organizations"
@@ -68,38 +66,5 @@ function LinksForm({ item }) {
       />
       <FormSaleField />
     </FormScreen>
-  );
-}
-
-function ContactsField() {
-  const { value: contactIds, error, setValue } = useFormField('contactIds');
-  const contacts = useRecordsByIds('contacts', contactIds).filter(({ id }) =>
-    contactIds.includes(id),
-  );
-  const picker = useDisclosure();
-
-  return (
-    <Field label="Contacts" error={error}>
-      <ChipGroup>
-        {contacts.map((contact) => (
-          <Chip
-            key={contact.id}
-            label={getContactName(contact)}
-            aria-label={`Remove ${getContactName(contact)}`}
-            selected
-            trailingIcon="close"
-            onPress={() => setValue(contactIds.filter((id) => id !== contact.id))}
-          />
-        ))}
-        <Chip label="Add a contact" icon="plus" onPress={picker.open} />
-      </ChipGroup>
-      <RecordPicker
-        visible={picker.isOpen}
-        entity="contacts"
-        excludedIds={contactIds}
-        onSelect={(contact) => setValue([...contactIds, contact.id])}
-        onClose={picker.close}
-      />
-    </Field>
   );
 }

@@ -7,6 +7,7 @@ import {
   FormScreen,
   FormSwitchField,
   FormTextField,
+  OfflineNotice,
   pickFormValues,
   QueryErrorState,
   showErrorToast,
@@ -144,13 +145,7 @@ function MailboxForm({ kind, mailbox }) {
       submitDisabled={!isOnline}
       onSubmit={connectMailbox}
     >
-      {isOnline ? null : (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="Connecting a mailbox needs a connection."
-        />
-      )}
+      <OfflineNotice message="Connecting a mailbox needs a connection." />
       <Text color="textSecondary">{INTRODUCTIONS[kind]}</Text>
       <FormTextField
         name="address"

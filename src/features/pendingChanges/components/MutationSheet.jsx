@@ -34,7 +34,7 @@ export function MutationSheet({ mutation, onClose }) {
     (name) => mutation.type === 'update' || !isEmptyValue(mutation.fields[name]),
   );
 
-  async function resolve(resolveMutation) {
+  async function resolveAndClose(resolveMutation) {
     try {
       await resolveMutation(mutation.key);
       onClose();
@@ -56,7 +56,7 @@ export function MutationSheet({ mutation, onClose }) {
         title="Discard this change?"
         message="It hasn't reached the server, so it can't be brought back."
         confirmLabel="Discard change"
-        onConfirm={() => resolve(outboxResolver.discardMutation)}
+        onConfirm={() => resolveAndClose(outboxResolver.discardMutation)}
         onClose={confirmation.close}
       />
     );
@@ -65,7 +65,10 @@ export function MutationSheet({ mutation, onClose }) {
   const actions = (
     <>
       {missingRecord ? (
-        <RestoreOffer {...missingRecord} onRestored={() => resolve(outboxResolver.retryMutation)} />
+        <RestoreOffer
+          {...missingRecord}
+          onRestored={() => resolveAndClose(outboxResolver.retryMutation)}
+        />
       ) : null}
       {editorRoute ? (
         <Button
@@ -88,7 +91,7 @@ export function MutationSheet({ mutation, onClose }) {
         <Button
           title="Try again"
           variant="secondary"
-          onPress={() => resolve(outboxResolver.retryMutation)}
+          onPress={() => resolveAndClose(outboxResolver.retryMutation)}
         />
       ) : null}
       {canDiscardMutation(mutation) ? (

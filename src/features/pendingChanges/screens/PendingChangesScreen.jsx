@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 
+import { OfflineNotice } from '../../../components';
 import {
-  Banner,
   createThemedStyles,
   EmptyState,
   GroupedRow,
@@ -11,7 +11,7 @@ import {
   SectionHeader,
   useBottomInset,
 } from '../../../design-system';
-import { listBlockedMutations, useIsOnline, useOutbox, useRefresh } from '../../../sync';
+import { listBlockedMutations, useOutbox, useRefresh } from '../../../sync';
 import { ConflictSheet } from '../components/ConflictSheet';
 import { MutationRow } from '../components/MutationRow';
 import { MutationSheet } from '../components/MutationSheet';
@@ -20,7 +20,6 @@ export function PendingChangesScreen() {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const outbox = useOutbox();
-  const isOnline = useIsOnline();
   const refreshProps = useRefresh();
   const [openKey, setOpenKey] = useState(null);
   const items = useMemo(() => buildListItems(outbox), [outbox]);
@@ -45,14 +44,10 @@ export function PendingChangesScreen() {
   return (
     <Screen>
       <Header title="Pending changes" />
-      {isOnline ? null : (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="These stay on your phone and are sent when you're back online."
-          style={styles.banner}
-        />
-      )}
+      <OfflineNotice
+        message="These stay on your phone and are sent when you're back online."
+        style={styles.banner}
+      />
       {outbox.length === 0 ? (
         <EmptyState
           icon="cloud-check-outline"

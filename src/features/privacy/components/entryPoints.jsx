@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { RouteRow } from '../../../components';
-import { ActionRow } from '../../../design-system';
+import { RouteAction, RouteRow } from '../../../components';
 import { useCurrentUser } from '../../../sync';
 
 const ICON = 'shield-account-outline';
@@ -19,18 +16,16 @@ export function PrivacyRow() {
 }
 
 export function PersonalDataAction({ contact, onClose }) {
-  const navigation = useNavigation();
   if (useCurrentUser().role !== 'admin') {
     return null;
   }
   return (
-    <ActionRow
+    <RouteAction
       label="Export or erase personal data"
       icon={ICON}
-      onPress={() => {
-        onClose();
-        navigation.navigate('PersonalData', { id: contact.id });
-      }}
+      route="PersonalData"
+      params={{ id: contact.id }}
+      onClose={onClose}
     />
   );
 }

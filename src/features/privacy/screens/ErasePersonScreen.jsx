@@ -1,4 +1,4 @@
-import { FormScreen, FormTextField, useEditorForm } from '../../../components';
+import { FormScreen, FormTextField, OfflineNotice, useEditorForm } from '../../../components';
 import { Banner, RowGroup, Section } from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { CategoryCounts, CategoryNote } from '../components/CategoryCounts';
@@ -43,9 +43,7 @@ function ErasureForm({ navigation, personalData }) {
       onSubmit={(values) => apiClient.post(`/contacts/${person.id}/erase`, values)}
       onSaved={openErasure}
     >
-      {isOnline ? null : (
-        <Banner tone="warning" icon="cloud-off-outline" message="This needs a connection." />
-      )}
+      <OfflineNotice message="This needs a connection." />
       <RowGroup>
         <PersonRow person={person} />
       </RowGroup>

@@ -1,5 +1,5 @@
+import { OfflineNotice } from '../../../components';
 import {
-  Banner,
   Button,
   Header,
   RowGroup,
@@ -25,13 +25,7 @@ export function PersonalDataScreen({ navigation, route }) {
         <Screen>
           <Header title={TITLE} />
           <ScreenScrollView>
-            {isOnline ? null : (
-              <Banner
-                tone="warning"
-                icon="cloud-off-outline"
-                message="Exporting and erasing need a connection."
-              />
-            )}
+            <OfflineNotice message="Exporting and erasing need a connection." />
             <RowGroup>
               <PersonRow person={person} />
             </RowGroup>

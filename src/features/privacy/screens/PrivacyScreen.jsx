@@ -1,23 +1,15 @@
-import { Banner, Header, Screen, ScreenScrollView, Section } from '../../../design-system';
-import { useIsOnline } from '../../../sync';
+import { OfflineNotice } from '../../../components';
+import { Header, Screen, ScreenScrollView, Section } from '../../../design-system';
 import { ErasureLog } from '../components/ErasureLog';
 import { ExportCard } from '../components/ExportCard';
 import { PeopleSearch } from '../components/PeopleSearch';
 
 export function PrivacyScreen() {
-  const isOnline = useIsOnline();
-
   return (
     <Screen>
       <Header title="Privacy and data" />
       <ScreenScrollView>
-        {isOnline ? null : (
-          <Banner
-            tone="warning"
-            icon="cloud-off-outline"
-            message="Exporting and erasing need a connection."
-          />
-        )}
+        <OfflineNotice message="Exporting and erasing need a connection." />
         <Section title="One person">
           <PeopleSearch />
         </Section>

@@ -1,20 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { OfflineBanner, RecordFallback, UnsyncedMarker } from '../../../components';
 import {
-  OfflineBanner,
-  RecordFallback,
-  showErrorToast,
-  UnsyncedMarker,
-  useDeleteRecord,
-} from '../../../components';
-import {
-  ActionSheet,
   Badge,
   Button,
   Card,
   Header,
-  IconButton,
   Inline,
   RowGroup,
   Screen,
@@ -22,24 +13,17 @@ import {
   Section,
   Stack,
   Text,
-  useDisclosure,
 } from '../../../design-system';
-import { useRecord, useRecordWriter } from '../../../sync';
+import { useRecord } from '../../../sync';
 import { formatDate, joinParts } from '../../../utils/format';
-import { useHistoryAction } from '../../history';
+import { ProposalActions } from '../components/proposal/ProposalActions';
 import { ProposalFooter } from '../components/proposal/ProposalFooter';
 import { formatExactMoney, LineRow, LineTotals } from '../components/proposal/ProposalLines';
 import { useProposalPdf } from '../components/proposal/useProposalPdf';
 import { useSalesPermissions } from '../hooks/useSalesPermissions';
 import { useToday } from '../hooks/useToday';
 import { useProposals, useSaleRow } from '../queries/saleDetail';
-import {
-  buildAmountChange,
-  formatProposalNumber,
-  formatProposalTitle,
-  getProposalBadge,
-  VALIDITY_DAYS,
-} from '../rules/proposals';
+import { formatProposalNumber, getProposalBadge, VALIDITY_DAYS } from '../rules/proposals';
 import { isOpenStage } from '../rules/stages';
 
 export function ProposalDetailScreen({ route }) {
@@ -71,7 +55,7 @@ function ProposalDetail({ proposal, sale }) {
         title="Proposal"
         subtitle={formatProposalNumber(proposal)}
         actions={
-          <HeaderActions
+          <ProposalActions
             proposal={proposal}
             versions={versions}
             sale={sale}
@@ -171,64 +155,6 @@ function TextSection({ title, text }) {
       </Card>
     </Section>
   ) : null;
-}
-
-function HeaderActions({ proposal, versions, sale, pdf, isEditor }) {
-  const navigation = useNavigation();
-  const menu = useDisclosure();
-  const { updateRecord } = useRecordWriter();
-  const deleteWithUndo = useDeleteRecord('proposals');
-  const historyAction = useHistoryAction('proposals', proposal.id);
-  const isOwnDraft = isEditor && proposal.status === 'draft';
-
-  async function deleteDraft() {
-    const sentVersion = versions.find((version) => version.status === 'sent');
-    if (sentVersion && isOpenStage(sale.stage)) {
-      await updateRecord('sales', sale, buildAmountChange(sentVersion)).catch(showErrorToast);
-    }
-    if (await deleteWithUndo(proposal, 'Draft deleted')) {
-      navigation.goBack();
-    }
-  }
-
-  return (
-    <>
-      {isOwnDraft && isOpenStage(sale.stage) ? (
-        <IconButton
-          icon="pencil-outline"
-          label="Edit"
-          onPress={() => navigation.navigate('ProposalEditor', { id: proposal.id })}
-        />
-      ) : null}
-      <IconButton icon="dots-horizontal" label="More actions" onPress={menu.open} />
-      <ActionSheet
-        title={formatProposalTitle(proposal)}
-        visible={menu.isOpen}
-        onClose={menu.close}
-        actions={[
-          isEditor &&
-            !isOwnDraft && {
-              label: 'Send by e-mail',
-              icon: 'email-outline',
-              disabled: !pdf.canMail,
-              onPress: () => pdf.runAction('mail'),
-            },
-          {
-            label: 'Open the sale',
-            icon: 'chart-timeline-variant',
-            onPress: () => navigation.popTo('SaleDetail', { id: sale.id }),
-          },
-          historyAction,
-          isOwnDraft && {
-            label: 'Delete draft',
-            icon: 'trash-can-outline',
-            destructive: true,
-            onPress: deleteDraft,
-          },
-        ]}
-      />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, buttons: { marginTop: 8 } });

@@ -1,5 +1,5 @@
-import { FormScreen, FormTextField, useEditorForm } from '../../../components';
-import { Banner, showToast, Text } from '../../../design-system';
+import { FormScreen, FormTextField, OfflineNotice, useEditorForm } from '../../../components';
+import { showToast, Text } from '../../../design-system';
 import { useApiClient, useIsOnline } from '../../../sync';
 import { NewPasswordField } from '../../auth';
 import { usePasswordStatus } from '../queries';
@@ -28,13 +28,7 @@ export function PasswordScreen() {
       submitDisabled={!isOnline}
       onSubmit={savePassword}
     >
-      {isOnline ? null : (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          message="Changing your password needs a connection."
-        />
-      )}
+      <OfflineNotice message="Changing your password needs a connection." />
       <Text color="textSecondary">
         {hasPassword
           ? 'You stay signed in here. Your other devices will ask for the new password.'

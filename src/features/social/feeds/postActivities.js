@@ -7,7 +7,7 @@ import { combineDayAndMinute } from '../../activities';
 const MAX_SUMMARY_LENGTH = 80;
 const FOLLOW_UP_MINUTE = 9 * 60;
 
-export function summarizePost({ title, text }) {
+function summarizePost({ title, text }) {
   const characters = [...(title || text.split('\n')[0])];
   return characters.length > MAX_SUMMARY_LENGTH
     ? `${characters

@@ -26,7 +26,7 @@ export function useSuggestionActions(suggestion, { onUnknownEmployer }) {
     });
   }
 
-  async function accept() {
+  async function acceptSuggestion() {
     const organizationId = await selectEmployerId(database, suggestion);
     return organizationId ? openJobChange(organizationId) : onUnknownEmployer();
   }
@@ -36,7 +36,7 @@ export function useSuggestionActions(suggestion, { onUnknownEmployer }) {
     await openJobChange(organization.id);
   }
 
-  async function dismiss() {
+  async function dismissSuggestion() {
     const dismissed = await updateRecord('job-suggestions', suggestion, { status: 'dismissed' });
     showToast({
       message: 'Job change dismissed',
@@ -46,9 +46,9 @@ export function useSuggestionActions(suggestion, { onUnknownEmployer }) {
   }
 
   return {
-    accept: () => accept().catch(showErrorToast),
+    accept: () => acceptSuggestion().catch(showErrorToast),
     acceptWithNewEmployer: () => acceptWithNewEmployer().catch(showErrorToast),
     acceptWithEmployer: (organization) => openJobChange(organization.id).catch(showErrorToast),
-    dismiss: () => dismiss().catch(showErrorToast),
+    dismiss: () => dismissSuggestion().catch(showErrorToast),
   };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getErrorMessage } from '../../../api';
-import { FieldList, isEmptyValue, useAuthorName } from '../../../components';
+import { FieldList, isEmptyValue, OfflineNotice, useAuthorName } from '../../../components';
 import { Banner, Button, Card, Sheet } from '../../../design-system';
-import { useAccount, useIsOnline } from '../../../sync';
+import { useAccount, useCurrentUser, useIsOnline } from '../../../sync';
 import { formatDateTime, joinParts } from '../../../utils/format';
 import { describeRestriction, getRestoreLabel } from '../describeItem';
 import { canRestoreItem } from '../restore';
@@ -14,6 +14,7 @@ const COORDINATE_FIELDS = ['lat', 'lng', 'hasManualPin'];
 export function TrashSheet({ item, error, isRestoring, onRestore, onClose }) {
   const navigation = useNavigation();
   const { entities } = useAccount();
+  const isAdmin = useCurrentUser().role === 'admin';
   const isOnline = useIsOnline();
   const { entity, record } = item;
   const definition = entities.get(entity);
@@ -69,12 +70,17 @@ export function TrashSheet({ item, error, isRestoring, onRestore, onClose }) {
     >
       {error ? <Banner tone="danger" message={`Not restored. ${getErrorMessage(error)}`} /> : null}
       {restriction && !error ? <Banner message={restriction} /> : null}
-      {isOnline ? null : (
-        <Banner tone="warning" icon="cloud-off-outline" message="Restoring needs a connection." />
-      )}
+      <OfflineNotice message="Restoring needs a connection." />
       <Card>
         <FieldList definition={definition} record={record} fieldNames={fieldNames} valueLines={4} />
       </Card>
+      {isAdmin && entity === 'contacts' ? (
+        <Button
+          title="Export or erase personal data"
+          variant="text"
+          onPress={() => openRoute('PersonalData', { id: record.id })}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -28,8 +28,8 @@ import {
 } from '../../../design-system';
 import { useCurrentUser, useIsOnline, useRecord } from '../../../sync';
 import { formatFileSize } from '../../../utils/format';
+import { canEditTemplate, canShareTemplates } from '../../templates';
 import { FieldMapping } from '../components/FieldMapping';
-import { canEditTemplate, canShareTemplates } from '../rules';
 import { useTemplateUpload } from '../useTemplateUpload';
 
 const templateSchema = object({
