@@ -13,7 +13,7 @@ const STREET_SPAN = 0.01;
 
 function describePosition(record, isUnsynced) {
   if (!hasPosition(record)) {
-    return isUnsynced
+    return isUnsynced && (record.city || record.postcode)
       ? { title: 'Not on the map yet', subtitle: 'The address is looked up after the next sync' }
       : { title: 'Not on the map', subtitle: 'Add a known town, or place a pin' };
   }
