@@ -151,8 +151,8 @@ func (i *installation) deleteRedisKeys() {
 	i.t.Helper()
 	ctx := context.WithoutCancel(i.t.Context())
 	keys := i.redis.Scan(ctx, 0, "*"+i.redisNamespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(i.t, i.redis.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(i.t, i.redis.Del(ctx, key).Err())
 	}
 	require.NoError(i.t, keys.Err())
 }
