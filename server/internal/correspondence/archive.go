@@ -34,6 +34,8 @@ type Arrival struct {
 	Links   Links
 	// OwnEmail is the address of the mailbox that held the mail, if it is a user's.
 	OwnEmail string
+	// BccEmails holds the Bcc recipients of a mail that the server sent.
+	BccEmails []string
 	// StoredDocumentIDs maps the index of an attachment to the document that already holds it.
 	StoredDocumentIDs map[int]uuid.UUID
 }
@@ -91,6 +93,9 @@ func buildItem(arrival Arrival) *Correspondence {
 	// A date in the future would keep the contact out of the attention monitor until then.
 	if now := time.Now(); item.IsDateMissing || message.Date.After(now) {
 		item.SentAt = database.NewInstant(now)
+	}
+	for _, email := range arrival.BccEmails {
+		item.BccDigests = append(item.BccDigests, digestRecipient(item, email))
 	}
 	ancestorIDs := append(slices.Clone(message.References), message.InReplyTo)
 	if message.Report != nil {

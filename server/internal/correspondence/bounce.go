@@ -1,6 +1,8 @@
 package correspondence
 
 import (
+	"crypto/sha256"
+	"encoding/hex"
 	"slices"
 
 	"github.com/google/uuid"
@@ -40,8 +42,15 @@ func registerBounces(store *record.Store) {
 // Every recipient knows the Message-ID, and could otherwise have any contact flagged.
 func reportsOnlyRecipients(report, sentMail *Correspondence) bool {
 	return !slices.ContainsFunc(report.DeliveryStatuses, func(status DeliveryStatus) bool {
-		return !slices.Contains(sentMail.ToEmails, status.Recipient) && !slices.Contains(sentMail.CcEmails, status.Recipient)
+		return !slices.Contains(sentMail.ToEmails, status.Recipient) && !slices.Contains(sentMail.CcEmails, status.Recipient) &&
+			!slices.Contains(sentMail.BccDigests, digestRecipient(sentMail, status.Recipient))
 	})
+}
+
+// digestRecipient includes the Message-ID, so that two mails to one address have different digests.
+func digestRecipient(mail *Correspondence, email string) string {
+	digest := sha256.Sum256([]byte(mail.MessageID + " " + email))
+	return hex.EncodeToString(digest[:])
 }
 
 // updateBounces flags the hard bounces of a report, and clears the flag of a sender who has written since.

@@ -99,6 +99,8 @@ type Correspondence struct {
 	// AncestorMessageIDs is the References header: oldest first, ending with the parent.
 	AncestorMessageIDs database.List[string] `json:"-" gorm:"column:ancestor_message_ids"`
 	Fingerprint        string                `json:"-"`
+	// BccDigests lets a delivery report on a Bcc recipient be recognized without storing the address.
+	BccDigests database.List[string] `json:"-"`
 	// HTML is sanitized, as mailparse.PrepareDisplayHTML returns it.
 	HTML            string `json:"-"`
 	HasRemoteImages bool   `json:"-"`

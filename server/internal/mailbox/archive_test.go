@@ -104,6 +104,16 @@ func TestBounceOfSentMailFlagsTheAddress(t *testing.T) {
 	assert.Equal(t, []string{finnEmail}, testutil.PluckStrings(f.ListRecords("bounces"), "email"))
 }
 
+func TestBounceOfABccRecipientFlagsTheAddress(t *testing.T) {
+	f := createFixture(t)
+	f.connectArchive()
+	messageID := f.sendMail(object{"to": []string{"vos@molen.example"}, "bcc": []string{finnEmail}, "subject": "Plan"})
+
+	f.deliverAndPoll(imapconn.Inbox, mailtest.BuildDeliveryReport(messageID, finnEmail, "failed", "5.1.1"))
+
+	assert.Equal(t, []string{finnEmail}, testutil.PluckStrings(f.ListRecords("bounces"), "email"))
+}
+
 func TestBounceOfAnAddressThatWasNotMailedFlagsNothing(t *testing.T) {
 	f := createFixture(t)
 	f.connectArchive()

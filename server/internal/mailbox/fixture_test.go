@@ -90,7 +90,12 @@ func (f *fixture) deliverAndPoll(folder string, content []byte) object {
 
 // sendToFinn returns the Message-ID of the sent mail.
 func (f *fixture) sendToFinn() string {
-	mail := f.CreateRecord("outgoing-mails", object{"to": []string{finnEmail}, "subject": "Plan", "body": "<p>Shall we?</p>"})
+	return f.sendMail(object{"to": []string{finnEmail}, "subject": "Plan", "body": "<p>Shall we?</p>"})
+}
+
+// sendMail returns the Message-ID of the sent mail.
+func (f *fixture) sendMail(fields object) string {
+	mail := f.CreateRecord("outgoing-mails", fields)
 	f.waitForJobs()
 	var messageID string
 	require.NoError(f.t, f.tenant.Server.DB.Raw("SELECT message_id FROM outgoing_mails WHERE id = ?", mail.GetID()).Row().Scan(&messageID))

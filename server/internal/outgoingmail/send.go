@@ -181,7 +181,8 @@ func (s *Service) archiveSentMail(ctx context.Context, mail *OutgoingMail, messa
 	}
 	_, err := s.Archive.Archive(ctx, correspondence.Arrival{
 		ID: mail.ID, Message: message, Content: content, Source: correspondence.SourceServer, StoredDocumentIDs: documentIDs,
-		Links: correspondence.Links{ContactID: mail.ContactID, OrganizationID: mail.OrganizationID, SaleID: mail.SaleID},
+		BccEmails: mail.BccEmails,
+		Links:     correspondence.Links{ContactID: mail.ContactID, OrganizationID: mail.OrganizationID, SaleID: mail.SaleID},
 	})
 	if err != nil {
 		return err

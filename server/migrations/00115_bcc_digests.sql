@@ -1,0 +1,3 @@
+-- +goose Up
+
+ALTER TABLE correspondence ADD COLUMN bcc_digests jsonb NOT NULL DEFAULT '[]';
