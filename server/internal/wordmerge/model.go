@@ -11,14 +11,11 @@ import (
 	"entente/server/internal/apperror"
 	"entente/server/internal/database"
 	"entente/server/internal/docx"
-	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/template"
 )
 
 const maxFieldCount = 200
-
-var sharingRoles = []principal.Role{principal.RoleAdmin, principal.RoleManager, principal.RoleMarketing}
 
 // WordTemplate is a template.Shareable that holds a .docx file.
 type WordTemplate struct {

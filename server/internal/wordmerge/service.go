@@ -20,6 +20,7 @@ import (
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/storage"
+	"entente/server/internal/template"
 	"entente/server/internal/upload"
 )
 
@@ -74,8 +75,8 @@ func (s *Service) UploadWordTemplate(ctx context.Context, request api.UploadWord
 	if err != nil {
 		return nil, apperror.NotFound("Word template")
 	}
-	template, err := s.saveTemplate(ctx, replacedID, form.FileName, content)
-	return api.UploadWordTemplate201JSONResponse(template), err
+	current, err := s.saveTemplate(ctx, replacedID, form.FileName, content)
+	return api.UploadWordTemplate201JSONResponse(current), err
 }
 
 // CreateStarterWordTemplate serves POST /word-templates/starter.
@@ -85,8 +86,8 @@ func (s *Service) CreateStarterWordTemplate(ctx context.Context, request api.Cre
 	if err != nil {
 		return nil, err
 	}
-	template, err := s.saveTemplate(ctx, uuid.Nil, starterFileNames[starter], content)
-	return api.CreateStarterWordTemplate201JSONResponse(template), err
+	current, err := s.saveTemplate(ctx, uuid.Nil, starterFileNames[starter], content)
+	return api.CreateStarterWordTemplate201JSONResponse(current), err
 }
 
 // saveTemplate creates a template, or replaces the file of replacedID unless that is uuid.Nil.
@@ -102,23 +103,23 @@ func (s *Service) saveTemplate(ctx context.Context, replacedID uuid.UUID, fileNa
 	// A refused or repeated request leaves the new file unused, and a replacement the old one.
 	unusedPath := stored.Path
 	response, err := record.WriteOnce(ctx, s.store, func(tx *record.Tx) (response record.JSON, err error) {
-		template := &WordTemplate{
+		current := &WordTemplate{
 			Name:   cmp.Or(strings.TrimSuffix(fileName, path.Ext(fileName)), fileName),
-			Shared: tx.Principal.HasRole(sharingRoles...),
+			Shared: template.MayShare(tx.Principal),
 		}
 		write := record.Create[WordTemplate]
 		if replacedID != uuid.Nil {
-			if template, err = record.Get[WordTemplate](tx, replacedID); err != nil {
+			if current, err = record.Get[WordTemplate](tx, replacedID); err != nil {
 				return response, err
 			}
 			write = record.Update[WordTemplate]
 		}
-		previousPath := template.StoragePath
+		previousPath := current.StoragePath
 		tx.AfterCommit(func() { unusedPath = previousPath })
-		template.FileName, template.SizeBytes, template.StoragePath = fileName, stored.SizeBytes, stored.Path
-		template.FieldNames = parsed.FieldNames()
-		template.Version++
-		return record.ToJSON(template), write(tx, template)
+		current.FileName, current.SizeBytes, current.StoragePath = fileName, stored.SizeBytes, stored.Path
+		current.FieldNames = parsed.FieldNames()
+		current.Version++
+		return record.ToJSON(current), write(tx, current)
 	})
 	if unusedPath != "" && !errors.Is(err, record.ErrCommitUnknown) {
 		s.files.Discard(ctx, unusedPath)
@@ -128,11 +129,11 @@ func (s *Service) saveTemplate(ctx context.Context, replacedID uuid.UUID, fileNa
 
 // GetWordTemplateDownloadURL serves GET /word-templates/{id}/download-url.
 func (s *Service) GetWordTemplateDownloadURL(ctx context.Context, request api.GetWordTemplateDownloadURLRequestObject) (api.GetWordTemplateDownloadURLResponseObject, error) {
-	template, err := record.Get[WordTemplate](s.store.Read(ctx), request.ID)
+	current, err := record.Get[WordTemplate](s.store.Read(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
-	link, err := s.downloads.CreateLink(ctx, download.File{Path: template.StoragePath, Name: template.FileName, MimeType: docx.MIMEType})
+	link, err := s.downloads.CreateLink(ctx, download.File{Path: current.StoragePath, Name: current.FileName, MimeType: docx.MIMEType})
 	return api.GetWordTemplateDownloadURL200JSONResponse(link), err
 }
 
