@@ -22,7 +22,7 @@ x-fragments:
     content:
       text/html:
         schema: { type: string }
-  - &token { name: token, in: path, required: true, schema: { type: string } }
+  - &token { name: token, in: path, required: true, schema: { type: string, maxLength: 500 } }
 x-entities:
   campaigns:
     schema: Campaign

@@ -28,8 +28,7 @@ paths:
                 type: object
                 required: [items]
                 properties:
-                  items:
-                    { type: array, maxItems: 100, items: { $ref: '#/components/schemas/LiveLink' } }
+                  items: { type: array, items: { $ref: '#/components/schemas/LiveLink' } }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createLiveLink
@@ -103,7 +102,7 @@ components:
           type: array
           maxItems: 5000
           description: Numbers have a decimal point, a percent is 40 for 40%, dates are YYYY-MM-DD.
-          items: { type: array, items: { type: string, maxLength: 2000 } }
+          items: { type: array, maxItems: 100, items: { type: string, maxLength: 2000 } }
     ExportColumn:
       type: object
       additionalProperties: false

@@ -34,6 +34,8 @@ type route struct {
 	isPublic     bool
 	isCompressed bool
 	maxBodyBytes int64
+	// rateLimit is nil unless the operation is in rateLimitsByOperation.
+	rateLimit *rateLimit
 	// bodySchema is nil unless the operation takes JSON. Any other body is streamed to its handler.
 	bodySchema *openapi3.Schema
 }
@@ -63,6 +65,7 @@ func buildRouteTable(document *openapi3.T) routeTable {
 				isPublic:     operation.Security != nil && len(*operation.Security) == 0,
 				isCompressed: hasTextResponse(operation),
 				maxBodyBytes: defaultMaxBodyBytes,
+				rateLimit:    rateLimitsByOperation[method+" "+path],
 			}
 			if operation.RequestBody != nil {
 				mediaTypes := operation.RequestBody.Value.Content

@@ -9,6 +9,8 @@ import (
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
+	"github.com/go-redis/redis_rate/v10"
+	"github.com/redis/go-redis/v9"
 
 	"entente/server/internal/api"
 	"entente/server/internal/apperror"
@@ -24,6 +26,7 @@ type Dependencies struct {
 	Config config.Config
 	Store  *record.Store
 	Auth   *auth.Service
+	Redis  *redis.Client
 	// Handlers implements every operation that is not a standard operation of an entity.
 	Handlers api.StrictServerInterface
 	Socket   http.Handler
@@ -53,7 +56,8 @@ func New(dependencies Dependencies) (http.Handler, error) {
 		}
 		engine.Use(skipForSocket(cors.New(corsConfig)))
 	}
-	engine.Use(routes.resolve, authenticate(dependencies.Auth), validateRequest, compressResponse())
+	engine.Use(routes.resolve, authenticate(dependencies.Auth), validateRequest,
+		limitRate(redis_rate.NewLimiter(dependencies.Redis), dependencies.Config.RedisNamespace), compressResponse())
 
 	if err := mountEntities(engine, routes, dependencies.Store); err != nil {
 		return nil, err
