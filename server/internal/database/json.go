@@ -4,17 +4,18 @@ import (
 	"database/sql/driver"
 	"encoding/json"
 	"fmt"
-	"slices"
 )
 
 // List is a jsonb array column. A nil List is stored and serialized as [].
 type List[T any] []T
 
 // Deduplicate returns a new list with the first occurrence of each element of list.
-func Deduplicate[T comparable](list List[T]) List[T] {
-	var unique List[T]
+func Deduplicate[S ~[]T, T comparable](list S) S {
+	var unique S
+	isSeen := map[T]bool{}
 	for _, element := range list {
-		if !slices.Contains(unique, element) {
+		if !isSeen[element] {
+			isSeen[element] = true
 			unique = append(unique, element)
 		}
 	}

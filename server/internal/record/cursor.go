@@ -31,6 +31,26 @@ func DecodeCursor(encoded string) (Cursor, error) {
 	return Cursor{Key: key, ID: id}, nil
 }
 
+// PageRequest asks for up to Size rows that follow After, which is nil for the first page.
+type PageRequest struct {
+	After *Cursor
+	Size  int
+}
+
+// ParsePageRequest reads the optional parameters cursor and limit.
+func ParsePageRequest(encodedCursor *string, limit *int) (PageRequest, error) {
+	page := PageRequest{Size: DefaultPageSize}
+	if limit != nil {
+		page.Size = *limit
+	}
+	if encodedCursor == nil || *encodedCursor == "" {
+		return page, nil
+	}
+	cursor, err := DecodeCursor(*encodedCursor)
+	page.After = &cursor
+	return page, err
+}
+
 // NewInvalidCursorError returns the 422 for a cursor that the list did not issue.
 func NewInvalidCursorError() error {
 	return apperror.InvalidField("cursor", "This page doesn't belong to this list.")

@@ -50,3 +50,18 @@ func RestoreWithParent[T Model](tx *Tx, condition string, arguments ...any) erro
 	values := map[string]any{"deleted_at": gorm.Expr("NULL"), "is_deleted_with_parent": false}
 	return UpdateDerived[T](tx, values, "is_deleted_with_parent AND ("+condition+")", arguments...)
 }
+
+// CascadeFromParent adds the rule that deletes and restores each Child together with the Parent to
+// which parentColumn refers. It is called during start-up.
+func CascadeFromParent[Child, Parent Model](store *Store, parentColumn string) {
+	AfterWrite(store, func(tx *Tx, change Change[Parent]) error {
+		switch parentID := GetBase(change.Current).ID; change.Action {
+		case ActionDelete:
+			return DeleteWithParent[Child](tx, parentColumn+" = ?", parentID)
+		case ActionRestore:
+			return RestoreWithParent[Child](tx, parentColumn+" = ?", parentID)
+		default:
+			return nil
+		}
+	})
+}

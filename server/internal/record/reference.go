@@ -50,6 +50,16 @@ func CheckReference[Target, T Model](tx *Tx, change Change[T], jsonName string) 
 	return nil
 }
 
+// RequireUnique returns a 422 with message for the field jsonName if an undeleted record other than
+// model meets an SQL condition.
+func RequireUnique[T Model](tx *Tx, model *T, jsonName, message, condition string, arguments ...any) error {
+	isTaken, err := Exists[T](tx, "("+condition+") AND id <> ?", append(slices.Clone(arguments), GetBase(model).ID)...)
+	if isTaken {
+		return apperror.InvalidField(jsonName, message)
+	}
+	return err
+}
+
 // PreloadReferences looks up ids with one query, so that the reference checks of a Batch need none.
 func PreloadReferences[T Model](tx *Tx, ids []uuid.UUID) error {
 	target := getTable[T](tx.store)

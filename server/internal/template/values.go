@@ -16,6 +16,7 @@ import (
 	"entente/server/internal/organization"
 	"entente/server/internal/record"
 	"entente/server/internal/sale"
+	"entente/server/internal/selection"
 	"entente/server/internal/tenant"
 	"entente/server/internal/user"
 )
@@ -46,6 +47,22 @@ type relatedRecords struct {
 	organizations map[uuid.UUID]*organization.Organization
 	// employments holds each contact's current employments, the primary one first.
 	employments map[uuid.UUID][]employment.Employment
+}
+
+// BuildTargets returns a Target for each of ids, which belong to entity.
+func BuildTargets(entity selection.Entity, ids []uuid.UUID) []Target {
+	targets := make([]Target, len(ids))
+	for index := range ids {
+		switch entity {
+		case selection.EntityContact:
+			targets[index].ContactID = &ids[index]
+		case selection.EntityOrganization:
+			targets[index].OrganizationID = &ids[index]
+		default:
+			targets[index].SaleID = &ids[index]
+		}
+	}
+	return targets
 }
 
 // LoadValues returns one Recipient per target, in order, with six queries in all. The sender's

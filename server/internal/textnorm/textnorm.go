@@ -22,6 +22,23 @@ func CollapseSpace(text string) string {
 	return strings.Join(strings.Fields(text), " ")
 }
 
+// Truncate returns the first maxLength characters of text.
+func Truncate(text string, maxLength int) string {
+	characters := []rune(text)
+	return string(characters[:min(len(characters), maxLength)])
+}
+
+// JoinNonEmpty trims parts and joins those that are not empty.
+func JoinNonEmpty(separator string, parts ...string) string {
+	var nonEmptyParts []string
+	for _, part := range parts {
+		if trimmed := strings.TrimSpace(part); trimmed != "" {
+			nonEmptyParts = append(nonEmptyParts, trimmed)
+		}
+	}
+	return strings.Join(nonEmptyParts, separator)
+}
+
 // Fold returns text in lower case, without accents and with collapsed white space.
 func Fold(text string) string {
 	text = strings.ToLower(CollapseSpace(text))

@@ -65,6 +65,16 @@ func ReadForm(body *multipart.Reader, maxBytes int64) (*Form, error) {
 	return nil, apperror.InvalidField(filePartName, "Choose a file.")
 }
 
+// ReadFile is ReadForm for a file that is needed in memory as a whole.
+func ReadFile(body *multipart.Reader, maxBytes int64) (*Form, []byte, error) {
+	form, err := ReadForm(body, maxBytes)
+	if err != nil {
+		return nil, nil, err
+	}
+	content, err := io.ReadAll(form.Content)
+	return form, content, err
+}
+
 type limitedContent struct {
 	reader   io.Reader
 	maxBytes int64
