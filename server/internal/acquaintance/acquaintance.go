@@ -42,7 +42,7 @@ func Register(store *record.Store) {
 		Authorize: authorize,
 		Validate:  validate,
 	})
-	record.AfterWrite(store, cascadeFromContact)
+	record.CascadeFromParent[Acquaintance, contact.Contact](store, "contact_id")
 }
 
 func authorize(tx *record.Tx, change record.Change[Acquaintance]) error {
@@ -65,20 +65,6 @@ func validate(tx *record.Tx, change record.Change[Acquaintance]) error {
 	if err := record.RequireActiveUser(tx, "userId", current.UserID); err != nil || change.IsBulk {
 		return err
 	}
-	isRepeat, err := record.Exists[Acquaintance](tx, "contact_id = ? AND user_id = ?", current.ContactID, current.UserID)
-	if isRepeat {
-		return apperror.InvalidField("userId", "This colleague is already listed for this contact.")
-	}
-	return err
-}
-
-func cascadeFromContact(tx *record.Tx, change record.Change[contact.Contact]) error {
-	switch change.Action {
-	case record.ActionDelete:
-		return record.DeleteWithParent[Acquaintance](tx, "contact_id = ?", change.Current.ID)
-	case record.ActionRestore:
-		return record.RestoreWithParent[Acquaintance](tx, "contact_id = ?", change.Current.ID)
-	default:
-		return nil
-	}
+	return record.RequireUnique(tx, current, "userId", "This colleague is already listed for this contact.",
+		"contact_id = ? AND user_id = ?", current.ContactID, current.UserID)
 }

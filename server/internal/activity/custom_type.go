@@ -38,12 +38,5 @@ func validateCustomType(tx *record.Tx, change record.Change[CustomType]) error {
 	if customType.Name == "" {
 		return apperror.InvalidField("name", "Enter a name.")
 	}
-	isTaken, err := record.Exists[CustomType](tx, "sort_key = ? AND id <> ?", customType.SortKey, customType.ID)
-	if err != nil {
-		return err
-	}
-	if isTaken {
-		return apperror.InvalidField("name", "There is already an activity type with this name.")
-	}
-	return nil
+	return record.RequireUnique(tx, customType, "name", "There is already an activity type with this name.", "sort_key = ?", customType.SortKey)
 }

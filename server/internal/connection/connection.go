@@ -58,10 +58,10 @@ func Register(store *record.Store) {
 		Validate:  validate,
 	})
 	record.AfterWrite(store, func(tx *record.Tx, change record.Change[contact.Contact]) error {
-		return cascade(tx, change.Action, TypeContact, change.Current.ID)
+		return cascadeToConnections(tx, change.Action, TypeContact, change.Current.ID)
 	})
 	record.AfterWrite(store, func(tx *record.Tx, change record.Change[organization.Organization]) error {
-		return cascade(tx, change.Action, TypeOrganization, change.Current.ID)
+		return cascadeToConnections(tx, change.Action, TypeOrganization, change.Current.ID)
 	})
 }
 
@@ -108,8 +108,8 @@ func RequireEnd(tx *record.Tx, jsonName, endType string, id uuid.UUID) error {
 	return record.RequireReference[organization.Organization](tx, jsonName, id)
 }
 
-// cascade hides the connections of a deleted record, and brings them back when it is restored.
-func cascade(tx *record.Tx, action record.Action, endType string, id uuid.UUID) error {
+// cascadeToConnections hides the connections of a deleted record, and restores them with it.
+func cascadeToConnections(tx *record.Tx, action record.Action, endType string, id uuid.UUID) error {
 	const hasEnd = "((from_type = ? AND from_id = ?) OR (to_type = ? AND to_id = ?))"
 	switch action {
 	case record.ActionDelete:

@@ -17,7 +17,7 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// ChangeJob implements POST /contacts/{id}/change-job.
+// ChangeJob serves POST /contacts/{id}/change-job.
 func (h *Handler) ChangeJob(ctx context.Context, request api.ChangeJobRequestObject) (api.ChangeJobResponseObject, error) {
 	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
 		return changeJob(tx, request.ID, request.Body)

@@ -28,10 +28,10 @@ func Register(store *record.Store) {
 	})
 	record.AfterWrite(store, demoteOtherPrimaries)
 	record.AfterWrite(store, func(tx *record.Tx, change record.Change[contact.Contact]) error {
-		return cascade(tx, change.Action, "contact_id = ?", change.Current.ID)
+		return cascadeToEmployments(tx, change.Action, "contact_id = ?", change.Current.ID)
 	})
 	record.AfterWrite(store, func(tx *record.Tx, change record.Change[organization.Organization]) error {
-		return cascade(tx, change.Action, "organization_id = ?", change.Current.ID)
+		return cascadeToEmployments(tx, change.Action, "organization_id = ?", change.Current.ID)
 	})
 }
 
@@ -71,8 +71,8 @@ func demoteOtherPrimaries(tx *record.Tx, change record.Change[Employment]) error
 		"contact_id = ? AND is_primary AND id <> ?", employment.ContactID, employment.ID)
 }
 
-// cascade hides the employments of a deleted record, and brings them back when it is restored.
-func cascade(tx *record.Tx, action record.Action, parentCondition string, parentID uuid.UUID) error {
+// cascadeToEmployments hides the employments of a deleted record, and restores them with it.
+func cascadeToEmployments(tx *record.Tx, action record.Action, parentCondition string, parentID uuid.UUID) error {
 	switch action {
 	case record.ActionDelete:
 		return record.DeleteWithParent[Employment](tx, parentCondition, parentID)

@@ -39,7 +39,7 @@ func Register(store *record.Store) {
 		Authorize: record.AuthorizeShared[Favour],
 		Validate:  validate,
 	})
-	record.AfterWrite(store, cascadeContactWrite)
+	record.CascadeFromParent[Favour, contact.Contact](store, "contact_id")
 	tenant.ProtectBaseCurrency[Favour](store, "value > 0", "the values of favours")
 }
 
@@ -50,16 +50,4 @@ func validate(tx *record.Tx, change record.Change[Favour]) error {
 		return apperror.InvalidField("description", "Say what the favour was.")
 	}
 	return record.RequireReference[contact.Contact](tx, "contactId", favour.ContactID)
-}
-
-// cascadeContactWrite hides the favours of a deleted contact, and brings them back on a restore.
-func cascadeContactWrite(tx *record.Tx, change record.Change[contact.Contact]) error {
-	switch change.Action {
-	case record.ActionDelete:
-		return record.DeleteWithParent[Favour](tx, "contact_id = ?", change.Current.ID)
-	case record.ActionRestore:
-		return record.RestoreWithParent[Favour](tx, "contact_id = ?", change.Current.ID)
-	default:
-		return nil
-	}
 }

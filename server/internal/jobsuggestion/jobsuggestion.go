@@ -40,21 +40,10 @@ func Register(store *record.Store) {
 		Authorize:    record.AuthorizeShared[Suggestion],
 		SkipsHistory: true,
 	})
-	record.AfterWrite(store, cascadeFromContact)
+	record.CascadeFromParent[Suggestion, contact.Contact](store, "contact_id")
 }
 
 // Accept marks a suggestion of a contact as accepted. A missing one does not stop the job change.
 func Accept(tx *record.Tx, contactID, id uuid.UUID) error {
 	return record.UpdateDerived[Suggestion](tx, map[string]any{"status": StatusAccepted}, "id = ? AND contact_id = ?", id, contactID)
-}
-
-func cascadeFromContact(tx *record.Tx, change record.Change[contact.Contact]) error {
-	switch change.Action {
-	case record.ActionDelete:
-		return record.DeleteWithParent[Suggestion](tx, "contact_id = ?", change.Current.ID)
-	case record.ActionRestore:
-		return record.RestoreWithParent[Suggestion](tx, "contact_id = ?", change.Current.ID)
-	default:
-		return nil
-	}
 }

@@ -40,12 +40,5 @@ func validate(tx *record.Tx, change record.Change[Label]) error {
 	if label.Name == "" {
 		return apperror.InvalidField("name", "Enter a name.")
 	}
-	isTaken, err := record.Exists[Label](tx, "sort_key = ? AND id <> ?", label.SortKey, label.ID)
-	if err != nil {
-		return err
-	}
-	if isTaken {
-		return apperror.InvalidField("name", "There is already a label with this name.")
-	}
-	return nil
+	return record.RequireUnique(tx, label, "name", "There is already a label with this name.", "sort_key = ?", label.SortKey)
 }

@@ -23,7 +23,7 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// ReassignSales implements api.StrictServerInterface.
+// ReassignSales serves POST /sales/reassign.
 func (h *Handler) ReassignSales(ctx context.Context, request api.ReassignSalesRequestObject) (api.ReassignSalesResponseObject, error) {
 	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
 		return reassignSales(tx, request.Body.Ids, request.Body.OwnerID)

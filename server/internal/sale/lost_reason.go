@@ -36,11 +36,7 @@ func validateLostReason(tx *record.Tx, change record.Change[LostReason]) error {
 	if current.Name == "" {
 		return apperror.InvalidField("name", "Enter a reason.")
 	}
-	isTaken, err := record.Exists[LostReason](tx, "lower(name) = lower(?) AND id <> ?", current.Name, current.ID)
-	if isTaken {
-		return apperror.InvalidField("name", "This reason is already on the list.")
-	}
-	return err
+	return record.RequireUnique(tx, current, "name", "This reason is already on the list.", "lower(name) = lower(?)", current.Name)
 }
 
 func createDefaultLostReasons(tx *record.Tx, change record.Change[tenant.Workspace]) error {

@@ -52,9 +52,6 @@ func validateParticipant(tx *record.Tx, change record.Change[Participant]) error
 	if change.Action == record.ActionUpdate {
 		return nil
 	}
-	isInvolved, err := record.Exists[Participant](tx, "sale_id = ? AND contact_id = ?", current.SaleID, current.ContactID)
-	if isInvolved {
-		return apperror.InvalidField("contactId", "This person is already involved in the sale.")
-	}
-	return err
+	return record.RequireUnique(tx, current, "contactId", "This person is already involved in the sale.",
+		"sale_id = ? AND contact_id = ?", current.SaleID, current.ContactID)
 }

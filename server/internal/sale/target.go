@@ -40,10 +40,6 @@ func validateTarget(tx *record.Tx, change record.Change[Target]) error {
 	if err := record.CheckReference[user.User](tx, change, "userId"); err != nil {
 		return err
 	}
-	isTaken, err := record.Exists[Target](tx, "month = ? AND user_id IS NOT DISTINCT FROM ? AND id <> ?",
-		current.Month, current.UserID, current.ID)
-	if isTaken {
-		return apperror.InvalidField("month", "This month already has a target.")
-	}
-	return err
+	return record.RequireUnique(tx, current, "month", "This month already has a target.",
+		"month = ? AND user_id IS NOT DISTINCT FROM ?", current.Month, current.UserID)
 }
