@@ -18,10 +18,8 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// BulkUpdateContacts implements POST /contacts/bulk-update.
+// BulkUpdateContacts serves POST /contacts/bulk-update.
 func (h *Handler) BulkUpdateContacts(ctx context.Context, request api.BulkUpdateContactsRequestObject) (api.BulkUpdateContactsResponseObject, error) {
-	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
-		return relation.BulkUpdate[Contact](tx, request.Body)
-	})
+	changeSet, err := relation.BulkUpdate[Contact](ctx, h.store, request.Body)
 	return api.BulkUpdateContacts200JSONResponse(changeSet), err
 }

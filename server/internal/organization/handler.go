@@ -18,10 +18,8 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// BulkUpdateOrganizations implements POST /organizations/bulk-update.
+// BulkUpdateOrganizations serves POST /organizations/bulk-update.
 func (h *Handler) BulkUpdateOrganizations(ctx context.Context, request api.BulkUpdateOrganizationsRequestObject) (api.BulkUpdateOrganizationsResponseObject, error) {
-	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
-		return relation.BulkUpdate[Organization](tx, request.Body)
-	})
+	changeSet, err := relation.BulkUpdate[Organization](ctx, h.store, request.Body)
 	return api.BulkUpdateOrganizations200JSONResponse(changeSet), err
 }

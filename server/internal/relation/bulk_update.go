@@ -1,6 +1,7 @@
 package relation
 
 import (
+	"context"
 	"slices"
 
 	"github.com/google/uuid"
@@ -20,7 +21,11 @@ type Model[T record.Model] interface {
 // BulkUpdate changes the labels or the owner of the records in request. It skips those that have
 // been deleted since the client selected them, follows those that have been merged, and refuses all
 // if it must refuse one.
-func BulkUpdate[T record.Model, P Model[T]](tx *record.Tx, request *api.RelationBulkUpdate) error {
+func BulkUpdate[T record.Model, P Model[T]](ctx context.Context, store *record.Store, request *api.RelationBulkUpdate) (record.ChangeSet, error) {
+	return record.RunAction(ctx, store, func(tx *record.Tx) error { return updateRecords[T, P](tx, request) })
+}
+
+func updateRecords[T record.Model, P Model[T]](tx *record.Tx, request *api.RelationBulkUpdate) error {
 	ids := database.UUIDArray(request.Ids)
 	keptIDs := record.QueryWithDeleted[T](tx).Select("merged_into_id").Where("id = ANY(?) AND merged_into_id IS NOT NULL", ids)
 	models, err := record.Find[T](tx, "id = ANY(CAST(? AS uuid[]) || ARRAY(?))", ids, keptIDs)
