@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"entente/server/internal/mailer"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/user"
 )
 
@@ -44,7 +45,7 @@ type oneTimeCode struct {
 // requestCode mails a new code to the active user who has email, if there is one. All work that
 // depends on the account runs after the response, which is thus the same for an unknown address.
 func (s *Service) requestCode(ctx context.Context, email string, purpose codePurpose) error {
-	if err := s.limiter.chargeMail(ctx, user.NormalizeEmail(email)); err != nil {
+	if err := s.limiter.chargeMail(ctx, textnorm.NormalizeEmail(email)); err != nil {
 		return err
 	}
 	s.pendingMail.Go(func() {
@@ -112,7 +113,7 @@ func (s *Service) redeemCode(ctx context.Context, email string, purpose codePurp
 	if err != nil {
 		return nil, err
 	}
-	limitKey := string(purpose) + ":" + user.NormalizeEmail(email)
+	limitKey := string(purpose) + ":" + textnorm.NormalizeEmail(email)
 	isValid, err := s.limiter.runAttempt(ctx, limitKey, func() (bool, error) {
 		if account == nil || !account.Active {
 			return false, nil

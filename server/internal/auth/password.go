@@ -7,6 +7,7 @@ import (
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/principal"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/user"
 )
 
@@ -23,7 +24,7 @@ func (s *Service) verifyCredentials(ctx context.Context, email, password string)
 			return nil, err
 		}
 	}
-	isValid, err := s.attemptPassword(ctx, user.NormalizeEmail(email), passwordHash, password)
+	isValid, err := s.attemptPassword(ctx, textnorm.NormalizeEmail(email), passwordHash, password)
 	if err != nil {
 		return nil, err
 	}

@@ -14,6 +14,7 @@ import (
 	"entente/server/internal/mailer"
 	"entente/server/internal/record"
 	"entente/server/internal/tenant"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/user"
 )
 
@@ -162,7 +163,7 @@ func (m *mailing) buildMessage(current delivery) (mailer.Message, error) {
 		To:       []mailer.Address{{Name: current.recipient.Name, Address: current.recipient.Email}},
 		ReplyTo:  []mailer.Address{{Name: m.organizer.Name, Address: m.organizer.Email}},
 		Subject:  subjectPrefix + ": " + event.Summary,
-		TextBody: joinNonEmpty("\n\n", fmt.Sprintf("%s %s “%s”.", m.organizer.Name, introduction, event.Summary), details, closing),
+		TextBody: textnorm.JoinNonEmpty("\n\n", fmt.Sprintf("%s %s “%s”.", m.organizer.Name, introduction, event.Summary), details, closing),
 		Calendar: &mailer.CalendarPart{Method: string(current.method), Content: content.String()},
 	}, nil
 }

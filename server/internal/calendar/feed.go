@@ -4,8 +4,6 @@ package calendar
 
 import (
 	"fmt"
-	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,6 +13,7 @@ import (
 	"entente/server/internal/ics"
 	"entente/server/internal/organization"
 	"entente/server/internal/record"
+	"entente/server/internal/textnorm"
 )
 
 const (
@@ -51,7 +50,7 @@ func ListFeedEvents(scope *record.Scope) ([]ics.Event, error) {
 			UID:         buildUID(each.ID),
 			ModifiedAt:  each.UpdatedAt.Time,
 			Summary:     each.Subject,
-			Description: joinNonEmpty("\n\n", joinNonEmpty("\n", lines...), each.Notes),
+			Description: textnorm.JoinNonEmpty("\n\n", textnorm.JoinNonEmpty("\n", lines...), each.Notes),
 			URL:         "entente://activities/" + each.ID.String(),
 			Start:       each.StartAt.Time,
 			Duration:    time.Duration(each.DurationMin) * time.Minute,
@@ -87,14 +86,10 @@ func describeRelations(scope *record.Scope, activities []activity.Activity) (map
 	}
 	descriptionsByID := map[uuid.UUID]string{}
 	for _, each := range contacts {
-		descriptionsByID[each.ID] = joinNonEmpty(", ", each.GetFullName(), each.MobilePhone, each.Phone)
+		descriptionsByID[each.ID] = textnorm.JoinNonEmpty(", ", each.GetFullName(), each.MobilePhone, each.Phone)
 	}
 	for _, each := range organizations {
-		descriptionsByID[each.ID] = joinNonEmpty(", ", each.Name, each.Address, each.City)
+		descriptionsByID[each.ID] = textnorm.JoinNonEmpty(", ", each.Name, each.Address, each.City)
 	}
 	return descriptionsByID, nil
-}
-
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"slices"
 	"strings"
 	"time"
@@ -38,11 +37,7 @@ const (
 
 // ReadCalendarFile serves POST /calendar-files/read.
 func (s *Service) ReadCalendarFile(ctx context.Context, request api.ReadCalendarFileRequestObject) (api.ReadCalendarFileResponseObject, error) {
-	form, err := upload.ReadForm(request.Body, maxFileBytes)
-	if err != nil {
-		return nil, err
-	}
-	content, err := io.ReadAll(form.Content)
+	_, content, err := upload.ReadFile(request.Body, maxFileBytes)
 	if err != nil {
 		return nil, err
 	}
@@ -95,9 +90,9 @@ func selectEvents(events []ics.Event) []ics.Event {
 
 func convertEvent(scope *record.Scope, event ics.Event) (api.CalendarEvent, error) {
 	item := api.CalendarEvent{
-		Subject:          truncateText(cmp.Or(textnorm.CollapseSpace(event.Summary), "Meeting"), maxSubjectLength),
-		Notes:            truncateText(event.Description, maxNotesLength),
-		Location:         truncateText(event.Location, maxSubjectLength),
+		Subject:          textnorm.Truncate(cmp.Or(textnorm.CollapseSpace(event.Summary), "Meeting"), maxSubjectLength),
+		Notes:            textnorm.Truncate(event.Description, maxNotesLength),
+		Location:         textnorm.Truncate(event.Location, maxSubjectLength),
 		StartAt:          database.NewInstant(event.Start),
 		DurationMin:      min(int(event.Duration.Minutes()), maxDurationMin),
 		ReminderMin:      event.ReminderMinutes,
@@ -150,9 +145,4 @@ func matchParticipants(scope *record.Scope, item *api.CalendarEvent, participant
 	item.ContactIds = append([]uuid.UUID{}, database.Deduplicate(item.ContactIds)...)
 	item.UnknownAttendees = append([]string{}, database.Deduplicate(item.UnknownAttendees)...)
 	return nil
-}
-
-func truncateText(text string, maxLength int) string {
-	characters := []rune(text)
-	return string(characters[:min(len(characters), maxLength)])
 }

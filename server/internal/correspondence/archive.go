@@ -104,7 +104,7 @@ func buildItem(arrival Arrival) *Correspondence {
 			item.DeliveryStatuses = append(item.DeliveryStatuses, DeliveryStatus{status.Email, status.Action, status.Status})
 		}
 	}
-	item.AncestorMessageIDs = slices.DeleteFunc(removeDuplicates(ancestorIDs), func(id string) bool { return id == "" })
+	item.AncestorMessageIDs = slices.DeleteFunc(database.Deduplicate(ancestorIDs), func(id string) bool { return id == "" })
 	item.RootMessageID = item.MessageID
 	if len(item.AncestorMessageIDs) > 0 {
 		item.RootMessageID = item.AncestorMessageIDs[0]

@@ -9,6 +9,7 @@ import (
 
 	"entente/server/internal/apperror"
 	"entente/server/internal/contact"
+	"entente/server/internal/database"
 	"entente/server/internal/document"
 	"entente/server/internal/mailparse"
 	"entente/server/internal/organization"
@@ -126,22 +127,10 @@ func normalizeContacts(change record.Change[Correspondence]) {
 			contactIDs = append([]uuid.UUID{*item.ContactID}, contactIDs...)
 		}
 	}
-	item.ContactIDs, item.ContactID = removeDuplicates(contactIDs), nil
+	item.ContactIDs, item.ContactID = database.Deduplicate(contactIDs), nil
 	if len(item.ContactIDs) > 0 {
 		item.ContactID = new(item.ContactIDs[0])
 	}
-}
-
-func removeDuplicates[T comparable](values []T) []T {
-	var distinctValues []T
-	isSeen := map[T]bool{}
-	for _, value := range values {
-		if !isSeen[value] {
-			isSeen[value] = true
-			distinctValues = append(distinctValues, value)
-		}
-	}
-	return distinctValues
 }
 
 // completeLinks checks the links of a single write, and adds those that follow from them.

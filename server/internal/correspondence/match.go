@@ -107,7 +107,7 @@ func linkParticipants(tx *record.Tx, item *Correspondence) error {
 }
 
 func addContact(item *Correspondence, contactID uuid.UUID) {
-	item.ContactIDs = removeDuplicates(append(item.ContactIDs, contactID))
+	item.ContactIDs = database.Deduplicate(append(item.ContactIDs, contactID))
 	item.ContactID = new(item.ContactIDs[0])
 }
 

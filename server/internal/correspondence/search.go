@@ -21,7 +21,7 @@ const (
 
 // splitWords returns the distinct folded words of text. A word holds no LIKE wildcard.
 func splitWords(text string) []string {
-	return removeDuplicates(strings.FieldsFunc(textnorm.Fold(text), func(character rune) bool {
+	return database.Deduplicate(strings.FieldsFunc(textnorm.Fold(text), func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
 	}))
 }

@@ -15,6 +15,7 @@ import (
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/storage"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/upload"
 )
 
@@ -61,8 +62,8 @@ func (s *Service) validate(tx *record.Tx, change record.Change[Document]) error 
 }
 
 func normalizeDetails(document *Document) error {
-	document.Title = strings.Join(strings.Fields(document.Title), " ")
-	document.Category = strings.Join(strings.Fields(document.Category), " ")
+	document.Title = textnorm.CollapseSpace(document.Title)
+	document.Category = textnorm.CollapseSpace(document.Category)
 
 	fields := apperror.Fields{}
 	fields.Check(document.Title != "", "title", "Enter a title.")

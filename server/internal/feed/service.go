@@ -63,7 +63,7 @@ func NewService(db *gorm.DB, store *record.Store, jobs *job.Runner, reader *feed
 	return service
 }
 
-// RefreshFeed implements POST /feeds/{id}/refresh.
+// RefreshFeed serves POST /feeds/{id}/refresh.
 func (s *Service) RefreshFeed(ctx context.Context, request api.RefreshFeedRequestObject) (api.RefreshFeedResponseObject, error) {
 	response, err := record.WriteRecordOnce(ctx, s.store, func(tx *record.Tx) (*Feed, error) {
 		followed, err := record.Get[Feed](tx, request.ID)

@@ -74,11 +74,7 @@ func (s *Service) UploadImport(ctx context.Context, request api.UploadImportRequ
 // readUpload returns the file and sets the name and the entity of current. The entity part may
 // precede or follow the file.
 func readUpload(body *multipart.Reader, current *Import) ([]byte, error) {
-	form, err := upload.ReadForm(body, MaxFileBytes)
-	if err != nil {
-		return nil, err
-	}
-	content, err := io.ReadAll(form.Content)
+	form, content, err := upload.ReadFile(body, MaxFileBytes)
 	if err != nil {
 		return nil, err
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"entente/server/internal/spreadsheet"
+	"entente/server/internal/textnorm"
 )
 
 // googleSeparator joins several values in one cell of a Google export.
@@ -148,7 +149,7 @@ func holdsFractions(table *spreadsheet.Table, column column) bool {
 
 func collapseFirstValue(text string) string {
 	firstValue, _, _ := strings.Cut(text, googleSeparator)
-	return strings.Join(strings.Fields(firstValue), " ")
+	return textnorm.CollapseSpace(firstValue)
 }
 
 // setValue stores value unless it is empty or an earlier column has filled the field.

@@ -18,6 +18,7 @@ import (
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
 	"entente/server/internal/tenant"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/user"
 )
 
@@ -122,7 +123,7 @@ func (s *Service) send(ctx context.Context, email, name string, role principal.R
 	if err := caller.RequireRole(principal.RoleAdmin); err != nil {
 		return nil, err
 	}
-	email = user.NormalizeEmail(email)
+	email = textnorm.NormalizeEmail(email)
 	if !user.IsValidEmail(email) {
 		return nil, apperror.InvalidField("email", "Enter a valid e-mail address.")
 	}

@@ -179,17 +179,17 @@ func getIdentityKey(connection Connection) string {
 
 // normalizeConnection empties an invalid address, and makes a person's only name the last name.
 func normalizeConnection(connection Connection) Connection {
-	connection.FirstName = truncateText(cleanName(connection.FirstName), maxNameLength)
-	connection.LastName = truncateText(cleanName(connection.LastName), maxNameLength)
+	connection.FirstName = textnorm.Truncate(cleanName(connection.FirstName), maxNameLength)
+	connection.LastName = textnorm.Truncate(cleanName(connection.LastName), maxNameLength)
 	if connection.LastName == "" {
 		connection.FirstName, connection.LastName = "", connection.FirstName
 	}
-	connection.Company = truncateText(textnorm.CollapseSpace(connection.Company), maxJobTextLength)
+	connection.Company = textnorm.Truncate(textnorm.CollapseSpace(connection.Company), maxJobTextLength)
 	if buildCompanyKey(connection.Company) == "" {
 		// Members without an employer write "-" or ".".
 		connection.Company = ""
 	}
-	connection.Position = truncateText(textnorm.CollapseSpace(connection.Position), maxJobTextLength)
+	connection.Position = textnorm.Truncate(textnorm.CollapseSpace(connection.Position), maxJobTextLength)
 
 	link, _ := socialprofile.Parse(connection.ProfileURL)
 	connection.ProfileURL = ""
@@ -201,9 +201,4 @@ func normalizeConnection(connection Connection) Connection {
 		connection.Email = ""
 	}
 	return connection
-}
-
-func truncateText(text string, maxLength int) string {
-	characters := []rune(text)
-	return string(characters[:min(len(characters), maxLength)])
 }

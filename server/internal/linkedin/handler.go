@@ -3,7 +3,6 @@ package linkedin
 import (
 	"context"
 	"errors"
-	"io"
 	"slices"
 	"strings"
 
@@ -28,13 +27,9 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// ReviewLinkedInExport implements POST /linkedin/review.
+// ReviewLinkedInExport serves POST /linkedin/review.
 func (h *Handler) ReviewLinkedInExport(ctx context.Context, request api.ReviewLinkedInExportRequestObject) (api.ReviewLinkedInExportResponseObject, error) {
-	form, err := upload.ReadForm(request.Body, MaxFileBytes)
-	if err != nil {
-		return nil, err
-	}
-	content, err := io.ReadAll(form.Content)
+	_, content, err := upload.ReadFile(request.Body, MaxFileBytes)
 	if err != nil {
 		return nil, err
 	}
@@ -56,7 +51,7 @@ func (h *Handler) ReviewLinkedInExport(ctx context.Context, request api.ReviewLi
 	}, nil
 }
 
-// ImportLinkedInConnections implements POST /linkedin/import.
+// ImportLinkedInConnections serves POST /linkedin/import.
 func (h *Handler) ImportLinkedInConnections(ctx context.Context, request api.ImportLinkedInConnectionsRequestObject) (api.ImportLinkedInConnectionsResponseObject, error) {
 	result, err := record.WriteOnce(ctx, h.store, func(tx *record.Tx) (api.LinkedInImportResult, error) {
 		return importChoices(tx, request.Body)

@@ -7,6 +7,8 @@ import (
 	"strconv"
 	"strings"
 	"time"
+
+	"entente/server/internal/textnorm"
 )
 
 // forwardFieldNames maps the labels of a forward's header block, in English, Dutch, German and
@@ -96,7 +98,7 @@ func joinForwardedLines(lines []string, isQuoted bool) string {
 // parseForwardDate reads a date with a month name. It returns zero for any other spelling, since a
 // numeric date does not tell the day from the month.
 func parseForwardDate(value string, location *time.Location) time.Time {
-	value = strings.ToLower(collapseSpace(value))
+	value = strings.ToLower(textnorm.CollapseSpace(value))
 	for _, pattern := range []*regexp.Regexp{dayFirstPattern, monthFirstPattern} {
 		match := pattern.FindStringSubmatch(value)
 		if match == nil {

@@ -8,6 +8,8 @@ import (
 	"strings"
 
 	"github.com/jhillyerd/enmime/v2"
+
+	"entente/server/internal/textnorm"
 )
 
 const (
@@ -155,11 +157,7 @@ func cleanText(text string, maxBytes int) string {
 }
 
 func cleanLine(text string) string {
-	return collapseSpace(cleanText(text, maxLineBytes))
-}
-
-func collapseSpace(text string) string {
-	return strings.Join(strings.Fields(text), " ")
+	return textnorm.CollapseSpace(cleanText(text, maxLineBytes))
 }
 
 // parseHeaderBlock reads the transport headers of a .msg. It skips lines that are not fields,

@@ -11,6 +11,8 @@ import (
 	"slices"
 	"strings"
 	"time"
+
+	"entente/server/internal/textnorm"
 )
 
 const (
@@ -151,7 +153,7 @@ func (message *Message) CalculateFingerprint() string {
 	if message.MessageID == "" {
 		fields = []string{
 			"content", message.From.Email, strings.Join(ListEmails(message.To), ","), message.Subject,
-			message.Date.UTC().Format(time.RFC3339), collapseSpace(message.Text),
+			message.Date.UTC().Format(time.RFC3339), textnorm.CollapseSpace(message.Text),
 		}
 		for _, attachment := range message.Attachments {
 			fields = append(fields, attachment.Name)

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"entente/server/internal/mailparse/mailtest"
+	"entente/server/internal/textnorm"
 )
 
 func TestParseReadsSamples(t *testing.T) {
@@ -30,7 +31,7 @@ func TestParseReadsSamples(t *testing.T) {
 			if expected.Date != "" {
 				assert.Equal(t, expected.Date, actual.Date.UTC().Format(time.RFC3339))
 			}
-			assert.True(t, strings.HasPrefix(collapseSpace(actual.Text), expected.BodyStartsWith), "text is %.100q", actual.Text)
+			assert.True(t, strings.HasPrefix(textnorm.CollapseSpace(actual.Text), expected.BodyStartsWith), "text is %.100q", actual.Text)
 
 			require.Len(t, actual.Attachments, len(expected.Attachments))
 			for index, attachment := range expected.Attachments {
@@ -67,7 +68,7 @@ func TestDecompressRTFReadsSamples(t *testing.T) {
 			if isHTML {
 				text = ConvertHTMLToText(text)
 			}
-			assert.True(t, strings.HasPrefix(collapseSpace(text), expected.BodyStartsWith), "text is %.100q", text)
+			assert.True(t, strings.HasPrefix(textnorm.CollapseSpace(text), expected.BodyStartsWith), "text is %.100q", text)
 		})
 	}
 }

@@ -5,6 +5,8 @@ import (
 	"strings"
 
 	"golang.org/x/net/html"
+
+	"entente/server/internal/textnorm"
 )
 
 const (
@@ -153,6 +155,6 @@ func hasInlineAnswer(text string) bool {
 // BuildSnippet returns the start of what the author of text wrote, on one line.
 func BuildSnippet(text string) string {
 	authoredText, _ := SplitQuotedText(cleanText(text, 16*maxSnippetRunes))
-	runes := []rune(collapseSpace(authoredText))
+	runes := []rune(textnorm.CollapseSpace(authoredText))
 	return string(runes[:min(len(runes), maxSnippetRunes)])
 }

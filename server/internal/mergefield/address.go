@@ -1,10 +1,10 @@
 package mergefield
 
 import (
-	"strings"
-
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
+
+	"entente/server/internal/textnorm"
 )
 
 // Address is a postal address. Country is an ISO 3166-1 alpha-2 code, or empty.
@@ -28,16 +28,16 @@ func FormatAddress(address Address, homeCountry string) string {
 	case "GB", "IE":
 		lines = append(lines, address.City, address.Postcode)
 	case "US":
-		lines = append(lines, joinNonEmpty(" ", joinNonEmpty(", ", address.City, address.Region), address.Postcode))
+		lines = append(lines, textnorm.JoinNonEmpty(" ", textnorm.JoinNonEmpty(", ", address.City, address.Region), address.Postcode))
 	case "CA", "AU":
-		lines = append(lines, joinNonEmpty(" ", address.City, address.Region, address.Postcode))
+		lines = append(lines, textnorm.JoinNonEmpty(" ", address.City, address.Region, address.Postcode))
 	default:
-		lines = append(lines, joinNonEmpty(" ", address.Postcode, address.City))
+		lines = append(lines, textnorm.JoinNonEmpty(" ", address.Postcode, address.City))
 	}
 	if country != homeCountry {
 		lines = append(lines, GetCountryName(country))
 	}
-	return joinNonEmpty("\n", lines...)
+	return textnorm.JoinNonEmpty("\n", lines...)
 }
 
 // GetCountryName returns the English name of an ISO country code, or code itself if it is unknown.
@@ -47,14 +47,4 @@ func GetCountryName(code string) string {
 		return code
 	}
 	return display.English.Regions().Name(region)
-}
-
-func joinNonEmpty(separator string, parts ...string) string {
-	var nonEmptyParts []string
-	for _, part := range parts {
-		if trimmed := strings.TrimSpace(part); trimmed != "" {
-			nonEmptyParts = append(nonEmptyParts, trimmed)
-		}
-	}
-	return strings.Join(nonEmptyParts, separator)
 }

@@ -4,6 +4,8 @@ import (
 	"html"
 	"regexp"
 	"strings"
+
+	"entente/server/internal/textnorm"
 )
 
 var tokenPattern = regexp.MustCompile(`\{\{([^{}|]*)(?:\|([^{}]*))?\}\}`)
@@ -71,7 +73,7 @@ func FillText(text string, values Values) string {
 // FillLine substitutes the tokens of a subject or file name and collapses all white space, so that
 // a value with a line break cannot start a new mail header.
 func FillLine(text string, values Values) string {
-	return strings.Join(strings.Fields(FillText(text, values)), " ")
+	return textnorm.CollapseSpace(FillText(text, values))
 }
 
 var lineBreakReplacer = strings.NewReplacer("\r\n", "<br>", "\n", "<br>", "\r", "<br>")

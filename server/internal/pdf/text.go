@@ -10,6 +10,8 @@ import (
 	"github.com/jung-kurt/gofpdf"
 	"golang.org/x/image/font/sfnt"
 	"golang.org/x/text/unicode/norm"
+
+	"entente/server/internal/textnorm"
 )
 
 // maximumRune is the last code point that gofpdf accepts; a higher one fails the whole document.
@@ -110,7 +112,7 @@ func wrapParagraph(document *gofpdf.Fpdf, paragraph string, width float64) []str
 // TruncateText sanitizes text and shortens it to one line no wider than width in the document's
 // current font, ending in an ellipsis when characters were removed.
 func TruncateText(document *gofpdf.Fpdf, text string, width float64) string {
-	line := strings.Join(strings.Fields(SanitizeText(text)), " ")
+	line := textnorm.CollapseSpace(SanitizeText(text))
 	if document.GetStringWidth(line) <= width {
 		return line
 	}

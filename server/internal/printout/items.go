@@ -13,7 +13,6 @@ import (
 	"entente/server/internal/mergefield"
 	"entente/server/internal/pdf"
 	"entente/server/internal/record"
-	"entente/server/internal/selection"
 	"entente/server/internal/template"
 	"entente/server/internal/tenant"
 )
@@ -54,7 +53,7 @@ func (p *plan) forEachBatch(scope *record.Scope, visit func(items []item) (bool,
 }
 
 func (p *plan) loadItems(scope *record.Scope, ids []uuid.UUID, homeCountry string) ([]item, error) {
-	recipients, err := template.LoadValues(scope, buildTargets(p.Entity, ids))
+	recipients, err := template.LoadValues(scope, template.BuildTargets(p.Entity, ids))
 	if err != nil {
 		return nil, err
 	}
@@ -88,21 +87,6 @@ func (p *plan) loadItems(scope *record.Scope, ids []uuid.UUID, homeCountry strin
 		items = append(items, current)
 	}
 	return items, nil
-}
-
-func buildTargets(entity selection.Entity, ids []uuid.UUID) []template.Target {
-	targets := make([]template.Target, len(ids))
-	for index := range ids {
-		switch entity {
-		case selection.EntityContact:
-			targets[index].ContactID = &ids[index]
-		case selection.EntityOrganization:
-			targets[index].OrganizationID = &ids[index]
-		default:
-			targets[index].SaleID = &ids[index]
-		}
-	}
-	return targets
 }
 
 // loadAddresses returns, for each recipient, the address of the row of tableName that getID names.

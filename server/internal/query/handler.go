@@ -16,8 +16,6 @@ import (
 	"entente/server/internal/selection"
 )
 
-const defaultPageSize = 100
-
 // Handler serves the results of queries.
 type Handler struct {
 	store *record.Store
@@ -45,17 +43,9 @@ func (h *Handler) loadResults(ctx context.Context, selected selection.Selection,
 	if err != nil {
 		return page, err
 	}
-	var after *record.Cursor
-	if encodedCursor != nil && *encodedCursor != "" {
-		cursor, err := record.DecodeCursor(*encodedCursor)
-		if err != nil {
-			return page, err
-		}
-		after = &cursor
-	}
-	pageSize := defaultPageSize
-	if limit != nil {
-		pageSize = *limit
+	requested, err := record.ParsePageRequest(encodedCursor, limit)
+	if err != nil {
+		return page, err
 	}
 
 	var group errgroup.Group
@@ -66,11 +56,11 @@ func (h *Handler) loadResults(ctx context.Context, selected selection.Selection,
 	group.Go(func() (err error) {
 		switch matches.Entity {
 		case selection.EntityContact:
-			page.Items, page.NextCursor, err = loadPage(matches, after, pageSize, func(model *contact.Contact) string { return model.SortKey })
+			page.Items, page.NextCursor, err = loadPage(matches, requested, func(model *contact.Contact) string { return model.SortKey })
 		case selection.EntityOrganization:
-			page.Items, page.NextCursor, err = loadPage(matches, after, pageSize, func(model *organization.Organization) string { return model.SortKey })
+			page.Items, page.NextCursor, err = loadPage(matches, requested, func(model *organization.Organization) string { return model.SortKey })
 		case selection.EntitySale:
-			page.Items, page.NextCursor, err = loadPage(matches, after, pageSize, func(model *sale.Sale) string { return model.SortKey })
+			page.Items, page.NextCursor, err = loadPage(matches, requested, func(model *sale.Sale) string { return model.SortKey })
 		default:
 			err = apperror.InvalidField("entity", "Choose contacts, organizations or sales.")
 		}
@@ -80,15 +70,15 @@ func (h *Handler) loadResults(ctx context.Context, selected selection.Selection,
 	return page, err
 }
 
-func loadPage[T record.Model](matches *Matches, after *record.Cursor, pageSize int, getSortKey func(*T) string) ([]record.JSON, nullable.Nullable[string], error) {
+func loadPage[T record.Model](matches *Matches, requested record.PageRequest, getSortKey func(*T) string) ([]record.JSON, nullable.Nullable[string], error) {
 	var models []T
-	if err := matches.NewPageQuery(after, pageSize+1).Find(&models).Error; err != nil {
+	if err := matches.NewPageQuery(requested.After, requested.Size+1).Find(&models).Error; err != nil {
 		return nil, nil, fmt.Errorf("load page of matching %s: %w", matches.TableName, err)
 	}
-	if len(models) <= pageSize {
+	if len(models) <= requested.Size {
 		return record.ToJSONList(models), nullable.NewNullNullable[string](), nil
 	}
-	last := &models[pageSize-1]
+	last := &models[requested.Size-1]
 	cursor := record.Cursor{Key: getSortKey(last), ID: record.GetBase(last).ID}
-	return record.ToJSONList(models[:pageSize]), nullable.NewNullableWithValue(cursor.Encode()), nil
+	return record.ToJSONList(models[:requested.Size]), nullable.NewNullableWithValue(cursor.Encode()), nil
 }

@@ -102,7 +102,7 @@ func (h *Handler) ListReportRecords(ctx context.Context, request api.ListReportR
 	if err != nil {
 		return nil, err
 	}
-	page, err := parsePageRequest(requested.Cursor, requested.Limit)
+	page, err := record.ParsePageRequest(requested.Cursor, requested.Limit)
 	if err != nil {
 		return nil, err
 	}
@@ -112,11 +112,11 @@ func (h *Handler) ListReportRecords(ctx context.Context, request api.ListReportR
 		direction, comparison = "DESC", "<"
 	}
 	cursorCondition := "true"
-	if page.after != nil {
+	if page.After != nil {
 		cursorCondition = `(sort_key COLLATE "C", id) ` + comparison + ` (@afterKey, @afterID)`
-		parameters["afterKey"], parameters["afterID"] = page.after.Key, page.after.ID
+		parameters["afterKey"], parameters["afterID"] = page.After.Key, page.After.ID
 	}
-	parameters["limit"] = page.size + 1
+	parameters["limit"] = page.Size + 1
 
 	var rows []recordRow
 	err = scope.DB().Raw(`
@@ -128,5 +128,5 @@ func (h *Handler) ListReportRecords(ctx context.Context, request api.ListReportR
 	if err != nil {
 		return nil, fmt.Errorf("list %s from %s to %s: %w", requested.Subject, requested.From, requested.To, err)
 	}
-	return api.ListReportRecords200JSONResponse(buildPage(rows, page.size)), nil
+	return api.ListReportRecords200JSONResponse(buildPage(rows, page.Size)), nil
 }

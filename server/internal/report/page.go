@@ -8,8 +8,6 @@ import (
 	"entente/server/internal/record"
 )
 
-const defaultPageSize = 100
-
 // recordRow is an api.ReportRecord with the key by which its list is ordered.
 type recordRow struct {
 	ID       uuid.UUID
@@ -20,24 +18,6 @@ type recordRow struct {
 	Subtitle string
 	Date     string
 	SortKey  string
-}
-
-type pageRequest struct {
-	after *record.Cursor
-	size  int
-}
-
-func parsePageRequest(encodedCursor *string, limit *int) (pageRequest, error) {
-	page := pageRequest{size: defaultPageSize}
-	if limit != nil {
-		page.size = *limit
-	}
-	if encodedCursor == nil || *encodedCursor == "" {
-		return page, nil
-	}
-	cursor, err := record.DecodeCursor(*encodedCursor)
-	page.after = &cursor
-	return page, err
 }
 
 // buildPage takes up to pageSize+1 rows; the extra row tells that another page follows.

@@ -7,6 +7,7 @@ import (
 	"entente/server/internal/api"
 	"entente/server/internal/apperror"
 	"entente/server/internal/query"
+	"entente/server/internal/record"
 	"entente/server/internal/selection"
 )
 
@@ -50,7 +51,7 @@ func (h *Handler) ListQueryReportRecords(ctx context.Context, request api.ListQu
 	if err != nil {
 		return nil, err
 	}
-	page, err := parsePageRequest(request.Params.Cursor, request.Params.Limit)
+	page, err := record.ParsePageRequest(request.Params.Cursor, request.Params.Limit)
 	if err != nil {
 		return nil, err
 	}
@@ -60,17 +61,17 @@ func (h *Handler) ListQueryReportRecords(ctx context.Context, request api.ListQu
 	}
 	idColumn := matches.TableName + ".id"
 	orderColumns := matches.GetSortColumn() + ", " + idColumn
-	if page.after != nil {
-		groupQuery = groupQuery.Where("("+orderColumns+") > (?, ?)", page.after.Key, page.after.ID)
+	if page.After != nil {
+		groupQuery = groupQuery.Where("("+orderColumns+") > (?, ?)", page.After.Key, page.After.ID)
 	}
 
 	var rows []recordRow
 	err = groupQuery.
 		Select(orderColumns+", "+idColumn+" AS record_id, CAST(? AS text) AS entity, "+nameColumnsByEntity[matches.Entity], string(matches.Entity)).
 		Where("coalesce(grouped.key, '') = ?", request.Body.Group).
-		Order(orderColumns).Limit(page.size + 1).Scan(&rows).Error
+		Order(orderColumns).Limit(page.Size + 1).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list matching %s of one %s: %w", matches.TableName, request.Body.Field, err)
 	}
-	return api.ListQueryReportRecords200JSONResponse(buildPage(rows, page.size)), nil
+	return api.ListQueryReportRecords200JSONResponse(buildPage(rows, page.Size)), nil
 }

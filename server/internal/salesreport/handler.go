@@ -17,7 +17,7 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// GetSalesCockpit implements api.StrictServerInterface.
+// GetSalesCockpit serves GET /reports/sales-cockpit.
 func (h *Handler) GetSalesCockpit(ctx context.Context, request api.GetSalesCockpitRequestObject) (api.GetSalesCockpitResponseObject, error) {
 	salesReport, err := newReport(h.store.Read(ctx), filters(request.Params))
 	if err != nil {
@@ -27,7 +27,7 @@ func (h *Handler) GetSalesCockpit(ctx context.Context, request api.GetSalesCockp
 	return api.GetSalesCockpit200JSONResponse(cockpit), err
 }
 
-// GetSalesMovement implements api.StrictServerInterface.
+// GetSalesMovement serves GET /reports/sales-movement.
 func (h *Handler) GetSalesMovement(ctx context.Context, request api.GetSalesMovementRequestObject) (api.GetSalesMovementResponseObject, error) {
 	salesReport, err := newReport(h.store.Read(ctx), filters(request.Params))
 	if err != nil {
@@ -37,7 +37,7 @@ func (h *Handler) GetSalesMovement(ctx context.Context, request api.GetSalesMove
 	return api.GetSalesMovement200JSONResponse{Movements: movements}, err
 }
 
-// GetSalesStatistics implements api.StrictServerInterface.
+// GetSalesStatistics serves GET /reports/sales-statistics.
 func (h *Handler) GetSalesStatistics(ctx context.Context, request api.GetSalesStatisticsRequestObject) (api.GetSalesStatisticsResponseObject, error) {
 	salesReport, err := newReport(h.store.Read(ctx), filters(request.Params))
 	if err != nil {
@@ -47,7 +47,7 @@ func (h *Handler) GetSalesStatistics(ctx context.Context, request api.GetSalesSt
 	return api.GetSalesStatistics200JSONResponse(statistics), err
 }
 
-// GetSalesBreakdown implements api.StrictServerInterface.
+// GetSalesBreakdown serves GET /reports/sales-breakdown.
 func (h *Handler) GetSalesBreakdown(ctx context.Context, request api.GetSalesBreakdownRequestObject) (api.GetSalesBreakdownResponseObject, error) {
 	parameters := request.Params
 	salesReport, err := newReport(h.store.Read(ctx), filters{parameters.From, parameters.To, parameters.OwnerID, parameters.ConcernID})

@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/message"
 	"golang.org/x/text/unicode/norm"
 
+	"entente/server/internal/textnorm"
 	"entente/server/internal/ziplimit"
 )
 
@@ -172,7 +173,7 @@ func findFooter(rows []Row, columnCount int) int {
 func buildHeaders(cells []string) []string {
 	headers := make([]string, 0, len(cells))
 	for index, cell := range cells {
-		baseName := strings.Join(strings.Fields(cell), " ")
+		baseName := textnorm.CollapseSpace(cell)
 		if baseName == "" {
 			baseName = fmt.Sprintf("Column %d", index+1)
 		}

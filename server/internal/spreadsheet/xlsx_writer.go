@@ -16,6 +16,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"entente/server/internal/memorygate"
+	"entente/server/internal/textnorm"
 )
 
 const (
@@ -150,7 +151,7 @@ func startSheet(workbook *excelize.File, sheet Sheet, sampleRows [][]string) (*e
 }
 
 func buildSheetName(name string) string {
-	characters := []rune(strings.Join(strings.Fields(sheetNameCleaner.Replace(name)), " "))
+	characters := []rune(textnorm.CollapseSpace(sheetNameCleaner.Replace(name)))
 	if len(characters) == 0 {
 		return "Export"
 	}

@@ -2,7 +2,6 @@ package tenant
 
 import (
 	"context"
-	"io"
 
 	"entente/server/internal/api"
 	"entente/server/internal/principal"
@@ -26,11 +25,7 @@ func (h *Handler) SetWorkspaceLogo(ctx context.Context, request api.SetWorkspace
 	if err := principal.FromContext(ctx).RequireRole(principal.RoleAdmin); err != nil {
 		return nil, err
 	}
-	form, err := upload.ReadForm(request.Body, maxLogoFileBytes)
-	if err != nil {
-		return nil, err
-	}
-	content, err := io.ReadAll(form.Content)
+	_, content, err := upload.ReadFile(request.Body, maxLogoFileBytes)
 	if err != nil {
 		return nil, err
 	}

@@ -14,6 +14,7 @@ import (
 	"entente/server/internal/money"
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
+	"entente/server/internal/textnorm"
 	"entente/server/internal/user"
 )
 
@@ -56,7 +57,7 @@ func Register(store *record.Store) {
 
 func validateWorkspace(_ *record.Tx, change record.Change[Workspace]) error {
 	workspace := change.Current
-	workspace.Name = strings.Join(strings.Fields(workspace.Name), " ")
+	workspace.Name = textnorm.CollapseSpace(workspace.Name)
 	workspace.Country = strings.ToUpper(workspace.Country)
 	workspace.Currency = strings.ToUpper(workspace.Currency)
 

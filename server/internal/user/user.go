@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"net/mail"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -13,6 +12,7 @@ import (
 	"entente/server/internal/database"
 	"entente/server/internal/principal"
 	"entente/server/internal/record"
+	"entente/server/internal/textnorm"
 )
 
 // User is a member of one workspace. A user is deactivated, never deleted.
@@ -59,8 +59,8 @@ func authorizeUser(tx *record.Tx, change record.Change[User]) error {
 
 func validateUser(tx *record.Tx, change record.Change[User]) error {
 	user := change.Current
-	user.Name = strings.Join(strings.Fields(user.Name), " ")
-	user.Email = NormalizeEmail(user.Email)
+	user.Name = textnorm.CollapseSpace(user.Name)
+	user.Email = textnorm.NormalizeEmail(user.Email)
 
 	fields := apperror.Fields{}
 	fields.Check(user.Name != "", "name", "Enter a name.")
@@ -113,7 +113,7 @@ func NewEmailTakenError() error {
 // FindByEmail returns the user of any tenant who has email, or nil.
 func FindByEmail(db *gorm.DB, email string) (*User, error) {
 	var user User
-	err := db.Where("email = ?", NormalizeEmail(email)).Take(&user).Error
+	err := db.Where("email = ?", textnorm.NormalizeEmail(email)).Take(&user).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, nil
 	}
@@ -123,12 +123,8 @@ func FindByEmail(db *gorm.DB, email string) (*User, error) {
 	return &user, nil
 }
 
-// NormalizeEmail returns the form in which an account's address is stored and compared.
-func NormalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
-}
-
-// IsValidEmail reports whether email is one bare address.
+// IsValidEmail reports whether email is one bare address. Unlike a contact, an account may be at a
+// host without a dot.
 func IsValidEmail(email string) bool {
 	address, err := mail.ParseAddress(email)
 	return err == nil && address.Address == email

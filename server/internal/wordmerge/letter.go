@@ -30,17 +30,7 @@ type letter struct {
 
 // loadLetters returns a letter for each of ids that still exists.
 func loadLetters(scope *record.Scope, entity selection.Entity, ids []uuid.UUID) ([]letter, error) {
-	targets := make([]template.Target, len(ids))
-	for index := range ids {
-		switch entity {
-		case selection.EntityContact:
-			targets[index].ContactID = &ids[index]
-		case selection.EntityOrganization:
-			targets[index].OrganizationID = &ids[index]
-		default:
-			targets[index].SaleID = &ids[index]
-		}
-	}
+	targets := template.BuildTargets(entity, ids)
 	recipients, err := template.LoadValues(scope, targets)
 	if err != nil {
 		return nil, err

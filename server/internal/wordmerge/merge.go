@@ -19,6 +19,7 @@ import (
 	"entente/server/internal/query"
 	"entente/server/internal/record"
 	"entente/server/internal/selection"
+	"entente/server/internal/textnorm"
 )
 
 // From gatedRecordCount records on, the combined document is large enough for the memory gate.
@@ -146,8 +147,7 @@ func (s *Service) runMerge(ctx context.Context, run *job.Run, payload jobPayload
 }
 
 func buildTitle(template *WordTemplate, current *letter) string {
-	characters := []rune(template.Name + " - " + current.getRecipientName())
-	return string(characters[:min(len(characters), maxTitleLength)])
+	return textnorm.Truncate(template.Name+" - "+current.getRecipientName(), maxTitleLength)
 }
 
 func (s *Service) storeLetter(ctx context.Context, id uuid.UUID, template *WordTemplate, parsed *docx.Template, payload jobPayload, current *letter) error {

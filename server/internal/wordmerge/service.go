@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"errors"
-	"io"
 	"path"
 	"strings"
 
@@ -63,11 +62,7 @@ func NewService(dependencies Dependencies) *Service {
 
 // UploadWordTemplate serves POST /word-templates/upload.
 func (s *Service) UploadWordTemplate(ctx context.Context, request api.UploadWordTemplateRequestObject) (api.UploadWordTemplateResponseObject, error) {
-	form, err := upload.ReadForm(request.Body, MaxFileBytes)
-	if err != nil {
-		return nil, err
-	}
-	content, err := io.ReadAll(form.Content)
+	form, content, err := upload.ReadFile(request.Body, MaxFileBytes)
 	if err != nil {
 		return nil, err
 	}
