@@ -1162,6 +1162,7 @@ paths:
           required: true
           schema:
             type: string
+            maxLength: 500
       responses:
         "200":
           description: A page for the recipient.
@@ -1187,6 +1188,7 @@ paths:
           required: true
           schema:
             type: string
+            maxLength: 500
       responses:
         "200":
           description: A page for the recipient.
@@ -1965,7 +1967,6 @@ paths:
                 properties:
                   items:
                     type: array
-                    maxItems: 100
                     items:
                       $ref: "#/components/schemas/LiveLink"
         default:
@@ -8307,6 +8308,7 @@ components:
           description: Numbers have a decimal point, a percent is 40 for 40%, dates are YYYY-MM-DD.
           items:
             type: array
+            maxItems: 100
             items:
               type: string
               maxLength: 2000
