@@ -92,6 +92,7 @@ func (a *App) start(ctx context.Context) error {
 		Config:   a.Config,
 		Store:    a.Store,
 		Auth:     a.Auth,
+		Redis:    a.Redis,
 		Handlers: allHandlers,
 		Socket:   realtime.NewSocketHandler(a.Hub, a.Auth),
 	})

@@ -32,6 +32,8 @@ var rateLimitsByOperation = map[string]*rateLimit{
 	"POST /invitations":                mailRateLimit,
 	"POST /invitations/{id}/resend":    mailRateLimit,
 	"POST /campaigns/{id}/export":      jobRateLimit,
+	"POST /contacts/{id}/erase":        jobRateLimit,
+	"POST /contacts/{id}/export":       jobRateLimit,
 	"POST /exports":                    jobRateLimit,
 	"POST /imports/{id}/run":           jobRateLimit,
 	"POST /mailboxes/sync":             jobRateLimit,
@@ -39,6 +41,7 @@ var rateLimitsByOperation = map[string]*rateLimit{
 	"POST /proposals/{id}/render":      jobRateLimit,
 	"POST /proposals/{id}/store":       jobRateLimit,
 	"POST /word-templates/{id}/merge":  jobRateLimit,
+	"POST /workspace-exports":          jobRateLimit,
 }
 
 // limitRate lets a request pass while Redis is down, so that signed-in users can keep working.
