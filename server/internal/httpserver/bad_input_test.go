@@ -4,10 +4,12 @@ import (
 	"encoding/json"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"entente/server/internal/principal"
 	"entente/server/internal/testutil"
@@ -36,15 +38,14 @@ var badTexts = []string{
 
 func TestNoBadInputCausesAServerError(t *testing.T) {
 	t.Parallel()
-	// Writes of one tenant run one at a time, so each method has a tenant of its own.
-	for _, method := range []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete} {
-		t.Run(method, func(t *testing.T) {
+	// Writes of one tenant run one at a time, so the routes are divided among several.
+	const routesPerTenant = 40
+	for operations := range slices.Chunk(listOperations(t), routesPerTenant) {
+		t.Run("from "+operations[0].String(), func(t *testing.T) {
 			t.Parallel()
 			f := createFixtures(t, "Own")
-			for _, each := range listOperations(t) {
-				if each.method == method {
-					t.Run(each.path, func(t *testing.T) { f.withNewRecords(t).tryBadInput(each) })
-				}
+			for _, each := range operations {
+				t.Run(each.String(), func(t *testing.T) { f.withNewRecords(t).tryBadInput(each) })
 			}
 		})
 	}
@@ -77,9 +78,21 @@ func (c badInputCheck) tryParameters() {
 	}
 }
 
+// tryBodies sends every value that a field's schema lets through to the handler. A value that the
+// schema refuses is sent once per type and format, since all those take one path through validation.
 func (c badInputCheck) tryBodies() {
+	isRefusalTried := map[string]bool{}
 	for _, each := range c.listFields(c.valid.getBodySchema(), c.valid.body) {
 		for valueName, value := range badJSONValues {
+			var decoded any
+			require.NoError(c.t, json.Unmarshal(value, &decoded))
+			if !each.schema.IsMatching(decoded) {
+				refusal := fmt.Sprint(valueName, each.schema.Type.Slice(), each.schema.Format)
+				if isRefusalTried[refusal] {
+					continue
+				}
+				isRefusalTried[refusal] = true
+			}
 			c.assertNoServerError(c.valid.withBody(each.buildBody(value)).send(c.owner), each.path+" = "+valueName)
 		}
 	}

@@ -1,6 +1,7 @@
 package httpserver_test
 
 import (
+	"bytes"
 	"maps"
 	"net/http"
 	"regexp"
@@ -94,7 +95,8 @@ func TestEveryRouteHidesPrivateRecordsOfAColleagueFromAnAdmin(t *testing.T) {
 }
 
 // tryInaccessibleRecords sends the valid request of every route as the owner, with one id at a time
-// replaced by that of a record, by collection, that the owner may not see.
+// replaced by that of a record, by collection, that the owner may not see. Neither a response
+// nor the file of a job may reveal one.
 func (f *fixtures) tryInaccessibleRecords(records map[string]object) {
 	for _, each := range slices.DeleteFunc(listOperations(f.t), operation.isPublic) {
 		f.t.Run(each.String(), func(t *testing.T) {
@@ -106,6 +108,9 @@ func (f *fixtures) tryInaccessibleRecords(records map[string]object) {
 			check.tryParameters()
 			check.tryFields()
 		})
+	}
+	for name, content := range f.readJobFiles() {
+		assert.False(f.t, bytes.Contains(content, []byte(confidentialMarker)), "%s holds an inaccessible record", name)
 	}
 }
 

@@ -1,11 +1,18 @@
 package httpserver_test
 
 import (
+	"archive/zip"
+	"bytes"
+	"errors"
 	"fmt"
+	"io"
 	"slices"
 	"strings"
 
 	"github.com/stretchr/testify/require"
+
+	"entente/server/internal/job"
+	"entente/server/internal/ziplimit"
 )
 
 // takeSnapshot waits for the tenant's jobs, and returns all its rows, each as its table's name and
@@ -30,6 +37,38 @@ func (f *fixtures) takeSnapshot() []string {
 	})
 	slices.Sort(rows)
 	return rows
+}
+
+// readJobFiles returns, by name, the files of the owner's jobs, with archives unpacked.
+func (f *fixtures) readJobFiles() map[string][]byte {
+	f.t.Helper()
+	f.WaitForJobs()
+	var jobs []job.Job
+	require.NoError(f.t, f.Server.DB.Where("user_id = ? AND file_path <> ''", f.owner.User.ID).Find(&jobs).Error)
+	require.NotEmpty(f.t, jobs)
+	files := map[string][]byte{}
+	for _, each := range jobs {
+		content, err := f.Server.Files.ReadFile(f.t.Context(), each.FilePath)
+		require.NoError(f.t, err)
+		f.addUnpackedFile(files, each.Kind+" "+each.ID.String(), content)
+	}
+	return files
+}
+
+func (f *fixtures) addUnpackedFile(files map[string][]byte, name string, content []byte) {
+	files[name] = content
+	if !ziplimit.HasSignature(content) {
+		return
+	}
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	require.NoError(f.t, err)
+	for _, entry := range archive.File {
+		reader, err := entry.Open()
+		require.NoError(f.t, err)
+		entryContent, err := io.ReadAll(reader)
+		require.NoError(f.t, errors.Join(err, reader.Close()))
+		f.addUnpackedFile(files, name+"/"+entry.Name, entryContent)
+	}
 }
 
 // findChangedRows returns the rows that only one of two snapshots has.
