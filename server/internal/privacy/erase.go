@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -83,6 +84,9 @@ func (s *Service) erasePerson(tx *record.Tx, subject *person, search *textSearch
 	if err != nil {
 		return err
 	}
+	if err := requireNoJobUsing(tx, held); err != nil {
+		return err
+	}
 	if err := s.rememberErased(tx, subject, held.getKeys("mail")); err != nil {
 		return err
 	}
@@ -108,6 +112,23 @@ func (s *Service) erasePerson(tx *record.Tx, subject *person, search *textSearch
 		}
 	}
 	return record.Create(tx, erasure)
+}
+
+// requireNoJobUsing makes the erasure wait for its next attempt while a running job has one of the
+// person's records as its payload. Such a job, like the sending of a mail, stores what it has read.
+func requireNoJobUsing(tx *record.Tx, held *inventory) error {
+	var payloads []string
+	err := tx.Table("jobs").Where("status = ? AND kind <> ?", job.StatusRunning, erasureJobKind).Pluck("payload", &payloads).Error
+	if err != nil {
+		return fmt.Errorf("list running jobs: %w", err)
+	}
+	isHeld := held.indexKeys()
+	for _, text := range uuidPattern.FindAllString(strings.Join(payloads, " "), -1) {
+		if isHeld[uuid.MustParse(text)] {
+			return fmt.Errorf("a running job uses record %s", text)
+		}
+	}
+	return nil
 }
 
 // withdrawGeneratedFiles queues the deletion of every job result and import file. They are temporary,

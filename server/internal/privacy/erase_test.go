@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -246,31 +247,62 @@ func TestRecurringTaskDeletesFilesThatACrashLeftQueued(t *testing.T) {
 	assert.Empty(t, f.listStoredFiles())
 }
 
-// It is not parallel at first, because registering a job kind is not safe while other jobs start.
-func TestRunningJobCannotSaveWhatItReadBeforeTheErasure(t *testing.T) {
-	hasRead, isErased, saveErrors := make(chan struct{}), make(chan struct{}), make(chan error, 1)
-	runner := testutil.GetServer(t).Jobs
-	job.Register(runner, job.Kind[struct{}]{Name: "slow_export", MaxAttempts: 1, Run: func(ctx context.Context, run *job.Run, _ struct{}) error {
-		close(hasRead)
-		<-isErased
-		saveErrors <- run.SaveFile(ctx, "contacts.csv", "text/csv", func(output io.Writer) error {
+// pausedJob is a job that waits between its start and the saving of its file.
+type pausedJob struct {
+	kind              string
+	started, released chan struct{}
+	saveErrors        chan error
+}
+
+// registerPausedJob must precede t.Parallel, because a kind cannot be added while other jobs start.
+func registerPausedJob(t *testing.T) *pausedJob {
+	paused := &pausedJob{kind: t.Name(), started: make(chan struct{}), released: make(chan struct{}), saveErrors: make(chan error, 1)}
+	job.Register(testutil.GetServer(t).Jobs, job.Kind[string]{Name: paused.kind, Run: func(ctx context.Context, run *job.Run, _ string) error {
+		close(paused.started)
+		<-paused.released
+		paused.saveErrors <- run.SaveFile(ctx, "contacts.csv", "text/csv", func(output io.Writer) error {
 			_, err := io.WriteString(output, "Zoë Quillon")
 			return err
 		})
 		return nil
 	}})
-	f := createFixture(t)
+	return paused
+}
+
+func (p *pausedJob) start(f *fixture, payload string) {
 	f.tenant.Write(func(tx *record.Tx) error {
-		_, err := runner.Enqueue(tx, job.Request{Kind: "slow_export", Payload: struct{}{}})
+		_, err := f.tenant.Server.Jobs.Enqueue(tx, job.Request{Kind: p.kind, Payload: payload})
 		return err
 	})
-	<-hasRead
+	<-p.started
+}
+
+func TestRunningJobCannotSaveWhatItReadBeforeTheErasure(t *testing.T) {
+	paused := registerPausedJob(t)
+	f := createFixture(t)
+	paused.start(f, "everyone")
 
 	f.erase(f.zoe)
-	close(isErased)
+	close(paused.released)
 
-	require.Error(t, <-saveErrors)
+	require.Error(t, <-paused.saveErrors)
 	assert.Empty(t, f.listStoredFiles())
+}
+
+func TestErasureWaitsForARunningJobAboutThePerson(t *testing.T) {
+	paused := registerPausedJob(t)
+	f := createFixture(t)
+	paused.start(f, f.zoe.GetID())
+	defer close(paused.released)
+
+	jobID := f.startJob("/contacts/"+f.zoe.GetID()+"/erase", object{"confirmation": "erase"})
+
+	require.Eventually(t, func() bool {
+		var deferredCount int64
+		err := f.tenant.Server.DB.Table("jobs").Where("id = ? AND status = 'pending' AND attempt_count > 0", jobID).Count(&deferredCount).Error
+		return err == nil && deferredCount == 1
+	}, time.Minute, 25*time.Millisecond, "the erasure is deferred")
+	f.GetRecord("contacts", f.zoe.GetID())
 }
 
 func TestErasureIsRefusedWhileAnImportRuns(t *testing.T) {

@@ -93,21 +93,16 @@ func loadRecords(scope *record.Scope, held *inventory) (map[string][]any, error)
 	return records, nil
 }
 
-// findExcerpts leaves out the records that the export holds in full.
+// findExcerpts leaves out the records that are linked to the person.
 func findExcerpts(scope *record.Scope, subject *person, held *inventory) ([]excerpt, error) {
 	excerpts := []excerpt{}
-	isExported := map[uuid.UUID]bool{}
-	for _, set := range held.listShownSets() {
-		for _, key := range set.keys {
-			isExported[key] = true
-		}
-	}
+	isHeld := held.indexKeys()
 	for _, source := range listTextSources(subject.identifiers) {
 		if source.noun == "" {
 			continue
 		}
 		err := source.scanMentions(source.queryCandidates(scope, subject.identifiers), subject.identifiers, func(found mention) {
-			if text := buildExcerpt(source, found, subject.identifiers); text != "" && !isExported[found.key] {
+			if text := buildExcerpt(source, found, subject.identifiers); text != "" && !isHeld[found.key] {
 				excerpts = append(excerpts, excerpt{Entity: getEntityName(source.table), RecordID: found.key, Text: text, Noun: source.noun})
 			}
 		})

@@ -127,7 +127,7 @@ func (f *fixture) addOwnRecords(person object) {
 	f.create("sale-participants", object{"saleId": sale.GetID(), "contactId": id, "role": "champion"})
 	f.createProposalFile(sale, "Dear "+name)
 	document := f.uploadDocument("contact", person, name+".txt", "First CV of "+name)
-	f.Upload("/documents/"+document.GetID()+"/versions", nil, "cv.txt", []byte("Second CV of "+name)).RequireStatus(http.StatusOK)
+	f.Upload("/documents/"+document.GetID()+"/versions", nil, "cv.txt", []byte("Second CV of "+name)).RequireStatus(http.StatusCreated)
 
 	f.archiveMail(buildMail(name+" <"+email+">", f.User.Email, "Regards, "+name, "Attached by "+name))
 	f.create("outgoing-mails", object{"to": []string{email}, "subject": "Hello " + name, "body": "<p>Hi</p>", "contactId": id})

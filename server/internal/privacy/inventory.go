@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"entente/server/internal/database"
 	"entente/server/internal/record"
 )
@@ -64,6 +66,17 @@ func loadInventory(scope *record.Scope, source []holding, parameters map[string]
 // getKeys returns the keys of the holding called name.
 func (i *inventory) getKeys(name string) database.UUIDArray {
 	return i.parameters[name].(database.UUIDArray)
+}
+
+// indexKeys returns the keys of all rows as a set.
+func (i *inventory) indexKeys() map[uuid.UUID]bool {
+	isHeld := map[uuid.UUID]bool{}
+	for _, set := range i.sets {
+		for _, key := range set.keys {
+			isHeld[key] = true
+		}
+	}
+	return isHeld
 }
 
 // listShownSets leaves out the holdings that are neither shown nor exported.
