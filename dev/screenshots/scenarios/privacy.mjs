@@ -19,6 +19,7 @@ test.use({ role: 'admin' });
 
 test('personal data', async ({ page, capture }) => {
   await openPrivacy(page);
+  await expect(page.getByText(/^(No one has been erased|Erased by)/).first()).toBeVisible();
   await capture('privacy');
   await findPerson(page, 'Mira Okafor');
   await capture('search');

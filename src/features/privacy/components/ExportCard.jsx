@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { JobProgress, showErrorToast, useJob } from '../../../components';
 import { Button, Card, IconTile, Inline, Stack, Text } from '../../../design-system';
 import { useApiClient, useIsOnline, useLocalValue } from '../../../sync';
-import { formatDateTime } from '../../../utils/format';
+import { formatDateTime, joinParts } from '../../../utils/format';
 
 /** Starts the export at `path` and follows it, also after the user has left and come back. */
 export function ExportCard({ path, icon, title, description, actionLabel }) {
@@ -25,13 +25,18 @@ export function ExportCard({ path, icon, title, description, actionLabel }) {
     }
   }
 
-  const buttonProps = { loading: isStarting, disabled: !isOnline, onPress: startExport };
+  const isLoadingJob = Boolean(jobId) && !job && !error;
+  const buttonProps = {
+    loading: isStarting || isLoadingJob,
+    disabled: !isOnline,
+    onPress: startExport,
+  };
 
   // A job is gone after seven days, and after any erasure.
   if (job && error?.status !== 404) {
     return (
       <Stack gap="xs">
-        <JobProgress jobId={jobId} title={`Export of ${formatDateTime(job.createdAt)}`} />
+        <JobProgress jobId={jobId} title={joinParts('Export', formatDateTime(job.createdAt))} />
         {job.finishedAt ? (
           <Button title="Export again" icon="refresh" variant="text" {...buttonProps} />
         ) : null}

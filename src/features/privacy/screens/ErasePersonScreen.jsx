@@ -58,7 +58,7 @@ function ErasureForm({ navigation, personalData }) {
         >
           {identifiers.length > 0 ? (
             <CategoryNote icon="text-search" color="danger">
-              {`In all other notes and mail, “[erased]” replaces ${identifiers.join(' · ')}`}
+              {['In all other notes and mail, “[erased]” replaces:', ...identifiers].join('\n')}
             </CategoryNote>
           ) : null}
           <CategoryNote icon="download-off-outline" color="danger">
@@ -82,7 +82,10 @@ function ErasureForm({ navigation, personalData }) {
         <CategoryCounts categories={[]}>
           {sharedIdentifiers.length > 0 ? (
             <CategoryNote icon="account-multiple-outline" color="warning">
-              {`Another contact, organization or user also has ${sharedIdentifiers.join(' · ')}, so this stays in other text. If that is the same person, merge them first.`}
+              {[
+                'Another contact, organization or user has these too, so they stay in other text. If that is a duplicate, merge it first.',
+                ...sharedIdentifiers,
+              ].join('\n')}
             </CategoryNote>
           ) : null}
           <CategoryNote icon="file-search-outline" color="warning">

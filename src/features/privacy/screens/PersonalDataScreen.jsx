@@ -4,6 +4,7 @@ import {
   Header,
   RowGroup,
   Screen,
+  ScreenFooter,
   ScreenScrollView,
   Section,
 } from '../../../design-system';
@@ -39,6 +40,8 @@ export function PersonalDataScreen({ navigation, route }) {
             <Section title="What is held">
               <CategoryCounts categories={categories} />
             </Section>
+          </ScreenScrollView>
+          <ScreenFooter>
             <Button
               title="Erase this person"
               icon="account-remove-outline"
@@ -46,7 +49,7 @@ export function PersonalDataScreen({ navigation, route }) {
               disabled={!isOnline}
               onPress={() => navigation.navigate('ErasePerson', { id: person.id })}
             />
-          </ScreenScrollView>
+          </ScreenFooter>
         </Screen>
       )}
     </PersonalDataLoader>

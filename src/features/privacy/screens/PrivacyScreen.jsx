@@ -3,8 +3,12 @@ import { Header, Screen, ScreenScrollView, Section } from '../../../design-syste
 import { ErasureLog } from '../components/ErasureLog';
 import { ExportCard } from '../components/ExportCard';
 import { PeopleSearch } from '../components/PeopleSearch';
+import { useErasures } from '../queries';
 
 export function PrivacyScreen() {
+  // An erasure removes finished exports, so the card starts afresh.
+  const latestErasureId = useErasures().data?.[0]?.id;
+
   return (
     <Screen>
       <Header title="Privacy and data" />
@@ -15,6 +19,7 @@ export function PrivacyScreen() {
         </Section>
         <Section title="The whole workspace">
           <ExportCard
+            key={latestErasureId}
             path="/workspace-exports"
             icon="database-export-outline"
             title="Take everything with you"
