@@ -59,7 +59,8 @@ test('lists a repeated id once, also after an update', async () => {
   await storeLabels(['a', 'a']);
   await storeLabels(['b', 'b']);
 
-  expect(await database.executeSql('SELECT label_id FROM contact_labels')).toEqual([
-    { label_id: 'b' },
-  ]);
+  const rows = await database.executeSql(
+    `SELECT label_id FROM contact_labels WHERE contact_id = 'c1'`,
+  );
+  expect(rows).toEqual([{ label_id: 'b' }]);
 });

@@ -30,10 +30,12 @@ export const salesMigration = [
   'CREATE INDEX sales_expected_close ON sales (expected_close, id)',
   'CREATE INDEX sales_organization ON sales (organization_id)',
   'CREATE INDEX sales_contact ON sales (contact_id) WHERE contact_id IS NOT NULL',
-  'CREATE INDEX sales_stage_expected_close ON sales (stage, expected_close, id)',
-  'CREATE INDEX sales_stage_closed_at ON sales (stage, closed_at, id)',
-  'CREATE INDEX sales_follow_up ON sales (follow_up_date, expected_close, id) WHERE is_open = 1',
-  'CREATE INDEX sales_valid_until ON sales (valid_until, id) WHERE is_open = 1',
+  // With owner_id last, a list of one owner's sales passes over the others without reading them.
+  'CREATE INDEX sales_stage_expected_close ON sales (stage, expected_close, id, owner_id)',
+  'CREATE INDEX sales_stage_closed_at ON sales (stage, closed_at, id, owner_id)',
+  `CREATE INDEX sales_follow_up ON sales (follow_up_date, expected_close, id, owner_id)
+    WHERE is_open = 1`,
+  'CREATE INDEX sales_valid_until ON sales (valid_until, id, owner_id) WHERE is_open = 1',
   `CREATE INDEX sales_totals
     ON sales (stage, currency, exchange_rate, amount_thousandths, owner_id, closed_at)`,
   ...createWordIndex({ tableName: 'sale_words', recordTable: 'sales', fieldNames: ['sortKey'] }),

@@ -3,6 +3,7 @@ import { defineLocalPagedQuery, defineLocalQuery } from '../../sync';
 import { calculateBalance } from './balance';
 
 const PAGE_SIZE = 50;
+const AFTER_EVERY_DATE = '9999-99';
 const ENTITIES = ['favours', 'contacts', 'employments'];
 
 // A favour counts for the organizations where its contact worked on its date.
@@ -61,10 +62,18 @@ export const useFavourYears = defineLocalQuery({
   entities: ENTITIES,
   async run(database, scope) {
     const { sql, parameters } = buildSource(scope);
-    const rows = await database.executeSql(
-      `SELECT DISTINCT substr(favour.date, 1, 4) AS year ${sql} ORDER BY year DESC`,
-      parameters,
-    );
-    return rows.map(({ year }) => year);
+    const years = [];
+    // One look-up in the index per year, instead of a pass over every favour.
+    for (;;) {
+      const [latest] = await database.executeSql(
+        `SELECT substr(favour.date, 1, 4) AS year ${sql} AND favour.date < ?
+         ORDER BY favour.date DESC LIMIT 1`,
+        [...parameters, years.at(-1) ?? AFTER_EVERY_DATE],
+      );
+      if (!latest) {
+        return years;
+      }
+      years.push(latest.year);
+    }
   },
 });

@@ -6,6 +6,7 @@ import { convertPointsToDegrees, toRadians } from './geometry';
 
 const PAGE_SIZE = 50;
 const CELL_SIZE = 32;
+const ALL_POSITIONS = { south: -90, north: 90, west: -180, east: 180 };
 const LABEL_SOURCES = {
   organizations: 'organization_id FROM organization_labels',
   contacts: 'contact_id FROM contact_labels',
@@ -14,23 +15,29 @@ const ENTITIES = Object.keys(LABEL_SOURCES);
 
 /** @typedef {{entity: ?string, labelIds: string[], ownerId: ?string}} MapFilter */
 
-function buildAreaCondition({ bounds, isMissing }) {
-  if (!bounds) {
-    return [isMissing ? 'lat IS NULL' : 'lat IS NOT NULL'];
+function buildAreaCondition({ bounds, isMissing, isByName }) {
+  if (isMissing) {
+    return ['lat IS NULL'];
   }
-  const { south, north, west, east } = bounds;
+  // The plus sign makes SQLite walk the names, and stop at the end of the page.
+  if (!bounds && isByName) {
+    return ['+lat IS NOT NULL'];
+  }
+  // For IS NOT NULL, SQLite would read every record instead of the index of positions.
+  const { south, north, west, east } = bounds ?? ALL_POSITIONS;
   return ['lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?', south, north, west, east];
 }
 
 /**
- * Runs `buildSql(source)`, where `source` has the columns entity, id, lat and lng of the records
- * that match `filter` and lie within `bounds`, or that have no position when `isMissing`.
+ * Runs `buildSql(source)`, where `source` has the columns entity, id, lat, lng and sort_key of the
+ * records that match `filter` and lie within `bounds`, or that have no position when `isMissing`.
  */
 function selectLocations(database, { filter, ...area }, buildSql, parameters = []) {
+  const ownerColumn = area.isByName && !area.bounds ? 'owner_id' : '+owner_id';
   const parts = (filter.entity ? [filter.entity] : ENTITIES).map((entity) => {
     const conditions = [
       buildAreaCondition(area),
-      filter.ownerId && ['+owner_id = ?', filter.ownerId],
+      filter.ownerId && [`${ownerColumn} = ?`, filter.ownerId],
       filter.labelIds.length > 0 && [
         `id IN (SELECT ${LABEL_SOURCES[entity]} WHERE label_id IN (SELECT value FROM json_each(?)))`,
         JSON.stringify(filter.labelIds),
@@ -126,8 +133,10 @@ export const useLocations = defineLocalPagedQuery({
     const [order, ...orderParameters] = origin ? buildDistanceOrder(origin) : ['sort_key'];
     const rows = await selectLocations(
       database,
-      scope,
-      (source) => `SELECT entity, id FROM ${source} ORDER BY ${order}, id LIMIT ? OFFSET ?`,
+      { ...scope, isByName: !origin },
+      // SQLite merges the two tables in index order only if it orders by a selected column.
+      (source) => `SELECT entity, id ${origin ? '' : ', sort_key'} FROM ${source}
+        ORDER BY ${order}, id LIMIT ? OFFSET ?`,
       [...orderParameters, PAGE_SIZE, offset],
     );
     return {

@@ -6,9 +6,12 @@ import { defineLocalPagedQuery } from '../../../sync';
 import { convertMoney, sumMoney } from '../../../utils/money';
 import { CONCERN_MEMBERS_SQL } from '../../relations';
 import { shiftDate, toDayStart } from '../rules/dates';
+import { OPEN_STAGES } from '../rules/stages';
 import { joinConditions, RATE_SQL, selectBaseCurrency, selectSaleRowsByIds } from './saleRows';
 
 const PAGE_SIZE = 50;
+// The same as is_open = 1, in the form that the indexes on the stage serve.
+const IS_OPEN = `stage IN (${OPEN_STAGES.map((stage) => `'${stage}'`).join(', ')})`;
 
 function buildPeriodCondition(sql, { from, to }) {
   return [
@@ -21,7 +24,7 @@ function buildPeriodCondition(sql, { from, to }) {
 const buildWonCondition = (period) => buildPeriodCondition(`stage = 'won'`, period);
 
 function buildForecastCondition({ from, to }) {
-  return ['is_open = 1 AND expected_close BETWEEN ? AND ?', from, to];
+  return [`${IS_OPEN} AND expected_close BETWEEN ? AND ?`, from, to];
 }
 
 function buildProjectedCondition(period) {
@@ -33,15 +36,15 @@ function buildProjectedCondition(period) {
 const FIGURES = {
   forecast: { buildCondition: buildForecastCondition, isWeighted: true },
   projected: { buildCondition: buildProjectedCondition, isWeighted: true },
-  pipeline: { buildCondition: () => ['is_open = 1'] },
-  overdue: { buildCondition: ({ today }) => ['is_open = 1 AND expected_close < ?', today] },
+  pipeline: { buildCondition: () => [IS_OPEN] },
+  overdue: { buildCondition: ({ today }) => [`${IS_OPEN} AND expected_close < ?`, today] },
   won: { buildCondition: buildWonCondition },
   lost: { buildCondition: (period) => buildPeriodCondition(`stage = 'lost'`, period) },
   unexplained: {
     buildCondition: (period) =>
       buildPeriodCondition(`stage = 'lost' AND data ->> 'lostReason' = ''`, period),
   },
-  closed: { buildCondition: (period) => buildPeriodCondition('is_open = 0', period) },
+  closed: { buildCondition: (period) => buildPeriodCondition(`stage IN ('won', 'lost')`, period) },
 };
 
 /** The other figures replay the history of stages and amounts, which only the server does. */
@@ -62,7 +65,7 @@ function selectAmounts(database, query) {
   return database.executeSql(
     `SELECT id, currency, ${RATE_SQL} AS rate, data ->> 'amount' AS amount,
        data ->> 'probability' AS probability
-     FROM sales WHERE ${sql} ORDER BY id`,
+     FROM sales WHERE ${sql} ORDER BY +id`,
     parameters,
   );
 }

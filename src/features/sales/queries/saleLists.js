@@ -54,12 +54,19 @@ const FLAG_CONDITIONS = {
   ],
 };
 
+/** Tells whether `filter` has a criterion that leaves fewer sales than a stage does. */
+function isSelective({ organizationId, contactId, searchText }) {
+  return Boolean(organizationId || contactId || createWordQuery(searchText ?? ''));
+}
+
 /** @param {SaleFilter} filter */
 function buildCondition(filter) {
   const { stages, ownerId, organizationId, contactId, flag, today, closedSince } = filter;
   const wordQuery = createWordQuery(filter.searchText ?? '');
+  // The plus sign keeps SQLite from starting at an index on the stage.
+  const stageColumn = isSelective(filter) ? '+stage' : 'stage';
   return joinConditions([
-    stages && [`stage IN (${stages.map(() => '?').join(', ')})`, ...stages],
+    stages && [`${stageColumn} IN (${stages.map(() => '?').join(', ')})`, ...stages],
     ownerId && ['owner_id = ?', ownerId],
     organizationId && ['organization_id = ?', organizationId],
     contactId && [
@@ -83,10 +90,13 @@ function buildCondition(filter) {
 export async function selectSalePage(database, filter, cursor) {
   const offset = cursor ?? 0;
   const { sql, parameters } = buildCondition(filter);
+  const sort = filter.sort ?? 'expectedClose';
+  // For several stages, SQLite would take another index on the stage and read each of their sales.
+  const hasOrderedIndex = filter.stages && sort === 'expectedClose' && !isSelective(filter);
   const items = await selectSaleRows(
     database,
-    `SELECT id FROM sales WHERE ${sql}
-     ORDER BY ${ORDERS[filter.sort ?? 'expectedClose']} LIMIT ? OFFSET ?`,
+    `SELECT id FROM sales ${hasOrderedIndex ? 'INDEXED BY sales_stage_expected_close' : ''}
+     WHERE ${sql} ORDER BY ${ORDERS[sort]} LIMIT ? OFFSET ?`,
     [...parameters, PAGE_SIZE, offset],
   );
   return { items, nextCursor: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
@@ -130,7 +140,7 @@ export async function selectSaleTotals(database, filter) {
   const groups = await database.executeSql(
     `SELECT currency, ${RATE_SQL} AS rate, count(*) AS saleCount,
        CAST(sum(amount_thousandths) AS TEXT) AS thousandths
-     FROM sales WHERE ${sql}
+     FROM sales ${isSelective(filter) || filter.flag ? '' : 'INDEXED BY sales_totals'} WHERE ${sql}
      GROUP BY currency, exchange_rate, CASE WHEN currency <> ? THEN amount_thousandths END`,
     [...parameters, baseCurrency],
   );
