@@ -11,3 +11,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+afterEach(() => {
+  const { takeTableScans } = require('./src/testing/tableScans');
+  // A query that has to read a whole table belongs in WHOLE_TABLE_QUERIES there.
+  expect(takeTableScans()).toEqual([]);
+});

@@ -1,5 +1,7 @@
 import { Database } from 'node-sqlite3-wasm';
 
+import { recordTableScans } from './tableScans';
+
 /** Creates the `sqlite` member on in-memory databases that keep their data across a reopen. */
 export function createFakeSqlite() {
   const databasesByFileName = new Map();
@@ -30,7 +32,11 @@ function createConnection(database, fileName) {
   }
 
   return {
-    executeSql: async (sql, parameters) => runStatement(sql, parameters),
+    async executeSql(sql, parameters) {
+      const rows = runStatement(sql, parameters);
+      recordTableScans(runStatement, sql, parameters);
+      return rows;
+    },
     async executeBatch(statements) {
       runStatement('BEGIN');
       try {
