@@ -42,6 +42,9 @@ test('stream, feeds and import', async ({ page, capture }) => {
   await openSocial(page);
   await expect(page.getByText('Latest posts')).toBeVisible();
   await capture('social');
+  await getButton(page, 'See all job changes').last().click();
+  await capture('job-changes');
+  await getButton(page, 'Back').click();
   await page
     .getByRole('heading', { name: 'Latest posts' })
     .evaluate((heading) => heading.scrollIntoView());

@@ -42,7 +42,7 @@ export function ProfileCard() {
       <Divider />
       <Inline gap="sm">
         {workspace ? <WorkspaceLogo workspace={workspace} size={32} /> : null}
-        <Text variant="captionStrong" numberOfLines={1} style={styles.fill}>
+        <Text variant="captionStrong" numberOfLines={2} style={styles.fill}>
           {workspace?.name}
         </Text>
         <View>

@@ -33,6 +33,7 @@ export function ConfirmImportSheet({ choices, onConfirm, onClose }) {
   return (
     <Sheet
       visible
+      tall
       title={`Import ${formatCount(choices.length, 'person', 'people')}?`}
       subtitle="Your team will see that you know them."
       onClose={onClose}

@@ -72,12 +72,14 @@ function PeriodChoices({ scope, onChoose }) {
         <Inline align="flex-start">
           <DateField
             label="From"
+            icon={null}
             value={range.from}
             onChange={(from) => setRange({ ...range, from })}
             style={styles.half}
           />
           <DateField
             label="To"
+            icon={null}
             value={range.to}
             invalid={Boolean(error)}
             onChange={(to) => setRange({ ...range, to })}
