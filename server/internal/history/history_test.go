@@ -82,6 +82,21 @@ func TestEntryHasTheRecordAsItThenWas(t *testing.T) {
 	}
 }
 
+func TestMergeNamesTheMergedRecord(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	kept := client.CreateRecord("contacts", object{"lastName": "Berg"})
+	merged := client.CreateRecord("contacts", object{"lastName": "de Berg"})
+	client.Post("/contacts/"+kept.GetID()+"/merge", object{
+		"mergedId": merged.GetID(), "keptUpdatedAt": kept["updatedAt"], "mergedUpdatedAt": merged["updatedAt"],
+	}).RequireStatus(http.StatusOK)
+
+	actual := listEntries(client, "contacts", kept.GetID())[0]
+
+	assert.Equal(t, "merge", actual["action"])
+	assert.Equal(t, "de Berg", actual.GetObject("fields").GetObject("mergedRecord")["old"])
+}
+
 func TestEntityWithPrivateDataIsRefused(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Admin

@@ -83,6 +83,19 @@ func TestRecordHiddenWithItsParentIsNotListed(t *testing.T) {
 	assert.Equal(t, []string{contactID}, pluckIDs(listItems(client, "")))
 }
 
+func TestMergedRecordIsNotListed(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+	kept := client.CreateRecord("contacts", object{"lastName": "Berg"})
+	merged := client.CreateRecord("contacts", object{"lastName": "de Berg"})
+
+	client.Post("/contacts/"+kept.GetID()+"/merge", object{
+		"mergedId": merged.GetID(), "keptUpdatedAt": kept["updatedAt"], "mergedUpdatedAt": merged["updatedAt"],
+	}).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, listItems(client, ""))
+}
+
 func TestEntityFilterKeepsTheListOfEntities(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales
