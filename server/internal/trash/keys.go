@@ -14,6 +14,8 @@ import (
 	"entente/server/internal/relation"
 )
 
+const latestFirst = "deleted_at DESC, id DESC"
+
 // reader reads the trash on behalf of one caller.
 type reader struct {
 	store *record.Store
@@ -55,7 +57,6 @@ func (r reader) queryKind(source kind) *gorm.DB {
 
 // listKeys returns up to limit keys that match selected, latest first.
 func (r reader) listKeys(selected filter, limit int) ([]key, error) {
-	const order = "deleted_at DESC, id DESC"
 	subqueries := make([]any, len(selected.kinds))
 	for index, source := range selected.kinds {
 		query := r.queryKind(source)
@@ -69,11 +70,11 @@ func (r reader) listKeys(selected filter, limit int) ([]key, error) {
 		if selected.after != nil {
 			query = query.Where("(deleted_at, id) < (?, ?)", selected.after.DeletedAt, selected.after.ID)
 		}
-		subqueries[index] = query.Order(order).Limit(limit)
+		subqueries[index] = query.Order(latestFirst).Limit(limit)
 	}
 
 	var keys []key
-	statement := buildUnion(len(subqueries)) + " ORDER BY " + order + " LIMIT ?"
+	statement := buildUnion(len(subqueries)) + " ORDER BY " + latestFirst + " LIMIT ?"
 	if err := r.scope.DB().Raw(statement, append(subqueries, limit)...).Scan(&keys).Error; err != nil {
 		return nil, fmt.Errorf("list trash: %w", err)
 	}
@@ -84,7 +85,8 @@ func (r reader) listKeys(selected filter, limit int) ([]key, error) {
 func (r reader) listEntities() ([]string, error) {
 	subqueries := make([]any, len(kinds))
 	for index, source := range kinds {
-		subqueries[index] = r.queryKind(source).Limit(1)
+		// Without the order, PostgreSQL may scan the live rows for the first deleted one.
+		subqueries[index] = r.queryKind(source).Order(latestFirst).Limit(1)
 	}
 	var keys []key
 	if err := r.scope.DB().Raw(buildUnion(len(subqueries)), subqueries...).Scan(&keys).Error; err != nil {
