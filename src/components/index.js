@@ -20,6 +20,7 @@ export {
   OptionField,
 } from './form/choiceFields';
 export { DateField, FormDateField, FormDateRangeField, FormDateTimeField } from './form/dateFields';
+export { DiscardSheet } from './form/DiscardSheet';
 export { FormScreen } from './form/FormScreen';
 export { FormTextField } from './form/FormTextField';
 export { MoreDetails } from './form/MoreDetails';

@@ -7,7 +7,6 @@ import { getErrorMessage } from '../../api';
 import {
   Banner,
   Button,
-  ConfirmSheet,
   createThemedStyles,
   Header,
   IconButton,
@@ -17,6 +16,7 @@ import {
   useBottomInset,
   useHaptics,
 } from '../../design-system';
+import { DiscardSheet } from './DiscardSheet';
 import { useFormDraft } from './useFormDraft';
 
 // Keeps the focused field and its error above the footer, which rides on the keyboard.
@@ -185,13 +185,8 @@ function FormScreenLayout({
             {footer}
           </ScreenFooter>
         </KeyboardStickyView>
-        <ConfirmSheet
+        <DiscardSheet
           visible={blockedAction !== null}
-          title="Discard your changes?"
-          message="What you entered here has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
           onConfirm={discardChanges}
           onClose={() => setBlockedAction(null)}
         />

@@ -36,6 +36,7 @@ export {
   selectActivities,
   selectActivityPage,
 } from './selectActivities';
+export { useEmployerId } from './queries';
 export { useActivityActions } from './useActivityActions';
 export { useNow } from './useNow';
 

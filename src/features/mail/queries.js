@@ -6,6 +6,7 @@ import {
   defineServerPagedQuery,
   defineServerQuery,
 } from '../../sync';
+import { joinConditions } from '../../utils/joinConditions';
 
 /** @typedef {import('../../api/schema').components['schemas']['Correspondence']} Correspondence */
 
@@ -64,11 +65,6 @@ function buildScope(alias, { contactId, organizationId, saleId, userId, channel 
   ];
 }
 
-function joinConditions(conditions) {
-  const present = conditions.filter(Boolean);
-  return [present.map(([sql]) => sql).join(' AND '), ...present.flatMap(([, ...values]) => values)];
-}
-
 function getNextCursor(items) {
   const lastItem = items[PAGE_SIZE - 1];
   return lastItem && { sentAt: new Date(lastItem.sentAt).toISOString(), id: lastItem.id };
@@ -76,13 +72,13 @@ function getNextCursor(items) {
 
 /** Returns the SQL and parameters that select one page of `useThreads`. */
 function buildThreadQuery(filter, cursor) {
-  const [laterSql, ...laterValues] = joinConditions([
+  const later = joinConditions([
     ['later.thread_id = item.thread_id AND (later.sent_at, later.id) > (item.sent_at, item.id)'],
     // An automatic reply neither answers a mail nor asks for an answer.
     filter.lastDirection && [`later.kind = 'personal'`],
     ...buildScope('later', filter),
   ]);
-  const [sql, ...values] = joinConditions([
+  const { sql, parameters } = joinConditions([
     ...buildScope('item', filter),
     filter.lastDirection && [
       `item.direction = ? AND item.kind = 'personal' AND +item.channel = 'email'`,
@@ -91,8 +87,8 @@ function buildThreadQuery(filter, cursor) {
     cursor && ['(item.sent_at, item.id) < (?, ?)', cursor.sentAt, cursor.id],
     [
       `NOT EXISTS (SELECT 1 FROM correspondence AS later INDEXED BY correspondence_thread
-        WHERE ${laterSql})`,
-      ...laterValues,
+        WHERE ${later.sql})`,
+      ...later.parameters,
     ],
   ]);
   // CROSS JOIN makes SQLite start from the contact's few messages.
@@ -104,7 +100,7 @@ function buildThreadQuery(filter, cursor) {
     `SELECT item.data, (SELECT count(*) FROM correspondence INDEXED BY correspondence_thread
         WHERE thread_id = item.thread_id AND status <> 'dismissed') AS messageCount
      FROM ${source} WHERE ${sql} ORDER BY item.sent_at DESC, item.id DESC LIMIT ${PAGE_SIZE}`,
-    filter.contactId ? [filter.contactId, ...values] : values,
+    filter.contactId ? [filter.contactId, ...parameters] : parameters,
   ];
 }
 
@@ -140,7 +136,7 @@ function buildLinkCondition({ saleId, contactId, organizationId }) {
  * sale, else of a contact, else of an organization.
  */
 export function buildPersonalMailSelection(links) {
-  const [sql, ...parameters] = joinConditions([buildLinkCondition(links), [`kind = 'personal'`]]);
+  const { sql, parameters } = joinConditions([buildLinkCondition(links), [`kind = 'personal'`]]);
   return { sql: `SELECT id, sent_at FROM correspondence WHERE ${sql}`, parameters };
 }
 
@@ -167,14 +163,14 @@ export const useThread = defineLocalQuery({
 export const useReviewItems = defineLocalPagedQuery({
   entities: ['correspondence'],
   async run(database, _argument, cursor) {
-    const [sql, ...values] = joinConditions([
+    const { sql, parameters } = joinConditions([
       [`status = 'review'`],
       cursor && ['(sent_at, id) < (?, ?)', cursor.sentAt, cursor.id],
     ]);
     const items = await selectRecords(
       database,
       `SELECT data FROM correspondence WHERE ${sql} ORDER BY sent_at DESC, id DESC LIMIT ${PAGE_SIZE}`,
-      values,
+      parameters,
     );
     return { items, nextCursor: getNextCursor(items) };
   },

@@ -1,5 +1,3 @@
-export { RELATION_KINDS } from '../../utils/recordKinds';
-
 export const EMPTY_FILTER = { entity: null, labelIds: [], ownerId: null };
 
 export function hasPosition(record) {

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { ListRow } from '../../../design-system';
+import { RouteRow } from '../../../components';
 
 export function DuplicatesRow() {
-  const navigation = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       icon="set-merge"
       tone="info"
       title="Duplicates"
       subtitle="Find and merge double entries"
-      showChevron
-      onPress={() => navigation.navigate('Duplicates')}
+      route="Duplicates"
     />
   );
 }

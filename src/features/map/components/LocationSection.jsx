@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { ListRow, RowGroup, Section, useTheme } from '../../../design-system';
 import { usePlatform } from '../../../platform';
 import { useIsReadOnly, useRecordSyncStatus } from '../../../sync';
+import { RELATION_KINDS } from '../../../utils/recordKinds';
 import { createRegion, getCoordinates } from '../geometry';
-import { hasPosition, RELATION_KINDS } from '../relationKinds';
+import { hasPosition } from '../relationKinds';
 import { PinMarker } from './markers';
 
 const TOWN_SPAN = 0.4;

@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 
-import { showErrorToast, useEditorForm } from '../../../components';
-import { Button, ConfirmSheet, Sheet, Stack, useDisclosure } from '../../../design-system';
+import { DiscardSheet, showErrorToast, useEditorForm } from '../../../components';
+import { Button, Sheet, Stack, useDisclosure } from '../../../design-system';
 
 /** A short form in a sheet that is open while mounted, and closes once `onSubmit` has resolved. */
 export function FormSheet({
@@ -28,18 +28,7 @@ export function FormSheet({
   }
 
   if (discardSheet.isOpen) {
-    return (
-      <ConfirmSheet
-        visible
-        title="Discard your changes?"
-        message="What you entered here has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={onClose}
-        onClose={discardSheet.close}
-      />
-    );
+    return <DiscardSheet visible onConfirm={onClose} onClose={discardSheet.close} />;
   }
   return (
     <Sheet

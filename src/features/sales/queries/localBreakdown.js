@@ -3,11 +3,12 @@
 import Big from 'big.js';
 
 import { defineLocalPagedQuery } from '../../../sync';
+import { joinConditions } from '../../../utils/joinConditions';
 import { convertMoney, sumMoney } from '../../../utils/money';
 import { CONCERN_MEMBERS_SQL } from '../../relations';
 import { shiftDate, toDayStart } from '../rules/dates';
 import { OPEN_STAGES } from '../rules/stages';
-import { joinConditions, RATE_SQL, selectBaseCurrency, selectSaleRowsByIds } from './saleRows';
+import { RATE_SQL, selectBaseCurrency, selectSaleRowsByIds } from './saleRows';
 
 const PAGE_SIZE = 50;
 // The same as is_open = 1, in the form that the indexes on the stage serve.

@@ -1,7 +1,8 @@
 import { defineLocalPagedQuery, defineLocalQuery } from '../../../sync';
+import { joinConditions } from '../../../utils/joinConditions';
 import { EXPIRY_WARNING_DAYS } from '../rules/attention';
 import { shiftDate } from '../rules/dates';
-import { joinConditions, NEXT_ACTIVITY_SQL, SALE_ROW_ENTITIES, selectSaleRows } from './saleRows';
+import { NEXT_ACTIVITY_SQL, SALE_ROW_ENTITIES, selectSaleRows } from './saleRows';
 
 const PAGE_SIZE = 30;
 const FOLLOW_UP_ORDER = 'follow_up_date, expected_close, id';

@@ -70,16 +70,3 @@ export const useSaleRow = defineLocalQuery({
   entities: SALE_ROW_ENTITIES,
   run: async (database, id) => (await selectSaleRowsByIds(database, [id]))[0],
 });
-
-/** The organization of a contact's main current employment, or null. */
-export const useEmployerId = defineLocalQuery({
-  entities: ['employments'],
-  async run(database, { contactId, today }) {
-    const [row] = await database.executeSql(
-      `SELECT organization_id AS id FROM employments
-       WHERE contact_id = ? AND (end_date IS NULL OR end_date > ?) ORDER BY is_primary DESC LIMIT 1`,
-      [contactId, today],
-    );
-    return row?.id;
-  },
-});

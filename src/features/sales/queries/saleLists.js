@@ -2,12 +2,12 @@ import Big from 'big.js';
 
 import { createWordQuery } from '../../../database';
 import { defineLocalPagedQuery, defineLocalQuery } from '../../../sync';
+import { joinConditions } from '../../../utils/joinConditions';
 import { convertMoney, sumMoney } from '../../../utils/money';
 import { DEPARTURE_WARNING_DAYS, INACTIVITY_DAYS } from '../rules/attention';
 import { shiftDate, toDayStart } from '../rules/dates';
 import {
   buildEndDateSql,
-  joinConditions,
   LAST_ACTIVITY_SQL,
   NEXT_ACTIVITY_SQL,
   RATE_SQL,

@@ -4,10 +4,9 @@ import { DetailList } from '../../../../components';
 import { Button, Inline, Stack, StatCard } from '../../../../design-system';
 import { formatDate, formatNumber } from '../../../../utils/format';
 import { formatCompactMoney } from '../../../../utils/moneyFormat';
+import { useEmployerId } from '../../../activities';
 import { formatAmounts } from '../../formatSale';
 import { useSalesPermissions } from '../../hooks/useSalesPermissions';
-import { useToday } from '../../hooks/useToday';
-import { useEmployerId } from '../../queries/saleDetail';
 import { useSalePages, useSaleTotals } from '../../queries/saleLists';
 import { isOpenStage, OPEN_STAGES } from '../../rules/stages';
 import { NoSalesState } from '../NoSalesState';
@@ -26,7 +25,7 @@ export function OrganizationSalesTab({ organization }) {
 }
 
 export function ContactSalesTab({ contact }) {
-  const organizationId = useEmployerId({ contactId: contact.id, today: useToday() }).data;
+  const organizationId = useEmployerId(contact.id).data ?? undefined;
 
   return (
     <SalesTab
