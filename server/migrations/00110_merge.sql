@@ -30,7 +30,8 @@ CREATE TABLE campaign_member_aliases (
     member_id uuid NOT NULL,
     email text NOT NULL,
     PRIMARY KEY (tenant_id, id),
-    FOREIGN KEY (tenant_id, member_id) REFERENCES campaign_members (tenant_id, id) ON DELETE CASCADE
+    FOREIGN KEY (tenant_id, member_id) REFERENCES campaign_members (tenant_id, id)
+        ON UPDATE CASCADE ON DELETE CASCADE
 );
 CREATE INDEX campaign_member_aliases_member_index ON campaign_member_aliases (tenant_id, member_id);
 

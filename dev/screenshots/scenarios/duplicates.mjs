@@ -8,7 +8,7 @@ test('duplicates and merge', async ({ page, api, capture }) => {
   await startApp(page);
   await page.getByRole('tab', { name: 'More' }).click();
   await press(/^Duplicates/);
-  await expect(page.getByText('Pria Banerjee')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Pria Banerjee/ })).toBeVisible();
   await capture('contacts');
   await page.getByRole('tab', { name: 'Organizations' }).click();
   await expect(page.getByText('Same website').first()).toBeVisible();
@@ -19,10 +19,10 @@ test('duplicates and merge', async ({ page, api, capture }) => {
   await press('More actions');
   await press('Merge with…');
   await page.getByLabel('Search contacts').fill('Pria');
-  await press(/^Pria Banerjee|^PB Pria Banerjee/);
+  await press(/^Pria Banerjee/);
   await expect(page.getByText('Choose what to keep')).toBeVisible();
   await capture('merge');
-  await page.getByText('1 favour').scrollIntoViewIfNeeded();
+  await page.getByText('1 favour').last().scrollIntoViewIfNeeded();
   await capture('merge-moves');
   await press(/^Merge$/);
   await capture('merge-confirm');

@@ -60,3 +60,14 @@ func TestNewContactShowsTheOptOutOfItsAddress(t *testing.T) {
 
 	assert.Equal(t, true, f.getContact("Berg")["optOut"])
 }
+
+func TestUnsubscribeLinkOfMergedContactCoversItsAddress(t *testing.T) {
+	f := createFixture(t, "Berg", "Smit")
+	f.sendMailing()
+	f.mergeContacts("Berg", "Smit")
+	postOneClick(t, f.getUnsubscribeURL("Smit")).RequireStatus(http.StatusOK)
+
+	actual := f.CreateRecord("contacts", object{"lastName": "Smit", "email": f.getEmail("Smit")})
+
+	assert.Equal(t, true, actual["optOut"])
+}

@@ -126,9 +126,10 @@ func optOut(tx *record.Tx, found *subscription) error {
 			return err
 		}
 	}
-	// A deleted contact is opted out too, since it can be restored.
+	// A deleted contact is opted out too, since it can be restored, and so are those merged into the
+	// contact, whose opt-out covers their former address.
 	values := map[string]any{"opt_out": true, "opt_out_at": tx.Now, "opt_out_source": OptOutSourceUnsubscribe}
-	if err := record.UpdateDerived[contact.Contact](tx, values, "id = ? AND NOT opt_out", found.ContactID); err != nil {
+	if err := record.UpdateDerived[contact.Contact](tx, values, "(id = ? OR merged_into_id = ?) AND NOT opt_out", found.ContactID, found.ContactID); err != nil {
 		return err
 	}
 	changedCount, err := updateMembers(queryMember(tx, Member{ID: found.ID}).Where("unsubscribed_at IS NULL"),

@@ -21,11 +21,12 @@ const (
 // contactImport imports the rows of one batch as contacts, their organizations and employments.
 type contactImport struct {
 	*batch
-	contacts      *recordSet[contact.Contact]
-	idsByEmail    map[string]uuid.UUID
-	idsByName     map[string][]uuid.UUID
-	organizations *organizationSet
-	employments   *employmentSet
+	contacts       *recordSet[contact.Contact]
+	idsByEmail     map[string]uuid.UUID
+	keptIDsByEmail map[string]uuid.UUID
+	idsByName      map[string][]uuid.UUID
+	organizations  *organizationSet
+	employments    *employmentSet
 }
 
 func (b *batch) importContacts(rows []*rowResult) (err error) {
@@ -82,7 +83,14 @@ func (c *contactImport) loadContacts(rows []*rowResult) (err error) {
 	if err != nil {
 		return err
 	}
-	found := slices.Concat(byEmail, byName, byProfile)
+	if c.keptIDsByEmail, err = findKeptIDsByEmail(c.reader, emails); err != nil {
+		return err
+	}
+	byMergedEmail, err := record.FindByIDs[contact.Contact](c.reader, slices.Collect(maps.Values(c.keptIDsByEmail)))
+	if err != nil {
+		return err
+	}
+	found := slices.Concat(byEmail, byName, byProfile, byMergedEmail)
 	c.contacts.addAll(found)
 	for index := range found {
 		c.indexContact(&found[index])
@@ -141,6 +149,9 @@ func (c *contactImport) findMatch(row *rowResult) *contact.Contact {
 	if id, exists := c.idsByEmail[row.Values["email"]]; exists {
 		return c.contacts.byID[id]
 	}
+	if kept := c.contacts.byID[c.keptIDsByEmail[row.Values["email"]]]; kept != nil && kept.DeletedAt == nil {
+		return kept
+	}
 	profileKeys := listProfileKeys(row.Lists["socialUrls"])
 	for _, key := range profileKeys {
 		if found := c.contacts.byID[c.contactIDsByProfile[key]]; found != nil && found.DeletedAt == nil {
@@ -187,7 +198,7 @@ func (c *contactImport) applyRow(row *rowResult, current *contact.Contact, isExp
 	case isExported || current.Email == "":
 		current.Email = email
 	default:
-		// The row matched on a social profile, and the stored address stays the main one.
+		// The row matched on a profile or a merged contact, and the stored address stays the main one.
 		otherEmails = append(otherEmails, email)
 	}
 	if current.OtherEmails = database.Deduplicate(otherEmails); len(current.OtherEmails) > maxOtherEmailCount {

@@ -33,6 +33,8 @@ var otherColumns = []string{
 	"contacts.merged_into_id", "organizations.merged_into_id",
 	// The history of the merged record stays with it.
 	"record_changes.record_id",
+	// These name erased records, which cannot be merged.
+	"erasures.contact_ids", "erasures.record_ids",
 	// No job refers to a contact or an organization.
 	"jobs.ref_id",
 }
