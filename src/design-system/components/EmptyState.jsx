@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../ThemeProvider';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+// In a lower window the large icon would push the action out of sight.
+const MIN_HEIGHT_FOR_LARGE_ICON = 700;
 
 /**
  * Says why there is nothing and what to do next. The action is `actionLabel` with `onAction`;
@@ -22,11 +25,12 @@ export function EmptyState({
   children,
 }) {
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const hasAction = Boolean(actionLabel && onAction);
 
   return (
     <View style={[styles.state, compact ? styles.compact : styles.regular, style]}>
-      {compact ? (
+      {compact || windowHeight < MIN_HEIGHT_FOR_LARGE_ICON ? (
         <IconTile icon={icon} tone={tone} size={52} style={styles.compactIcon} />
       ) : (
         <View style={styles.halo}>

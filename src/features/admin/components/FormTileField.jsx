@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useFormField } from '../../../components';
 import {
   Card,
@@ -18,20 +20,21 @@ export function FormTileField({ name, label, options }) {
     <Field label={label} error={error}>
       <Card role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
-          <PressableScale
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={option.value === value}
-            haptic="selection"
-            onPress={() => setValue(option.value)}
-            style={[
-              styles.tile,
-              option.value === value && { borderColor: tones[option.tone].color },
-            ]}
-          >
-            <IconTile icon={option.icon} tone={option.tone} />
-          </PressableScale>
+          <View key={option.value} style={styles.cell}>
+            <PressableScale
+              role="radio"
+              aria-label={option.label}
+              aria-checked={option.value === value}
+              haptic="selection"
+              onPress={() => setValue(option.value)}
+              style={[
+                styles.tile,
+                option.value === value && { borderColor: tones[option.tone].color },
+              ]}
+            >
+              <IconTile icon={option.icon} tone={option.tone} />
+            </PressableScale>
+          </View>
         ))}
       </Card>
     </Field>
@@ -42,12 +45,11 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    columnGap: spacing.xxs,
     rowGap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
+  cell: { width: '16.66%', alignItems: 'center' },
   tile: {
     padding: spacing.xxs,
     borderWidth: 2,

@@ -54,9 +54,13 @@ function MessageText({ item }) {
     );
   }
   if (!content) {
-    return ['92%', '100%', '60%'].map((width) => (
-      <Skeleton key={width} width={width} height={14} />
-    ));
+    return (
+      <Stack gap="sm" accessible role="progressbar" aria-label="Loading">
+        {['92%', '100%', '60%'].map((width) => (
+          <Skeleton key={width} width={width} height={14} />
+        ))}
+      </Stack>
+    );
   }
   const isShortened = content.text.length > MAX_TEXT_LENGTH;
   const hasFullView = isShortened || content.html !== '';

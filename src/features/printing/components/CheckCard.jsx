@@ -23,7 +23,11 @@ export function CheckCard({ check, options }) {
     );
   }
   if (!check.currentData) {
-    return <Skeleton height={168} style={styles.skeleton} />;
+    return (
+      <View accessible role="progressbar" aria-label="Loading">
+        <Skeleton height={168} style={styles.skeleton} />
+      </View>
+    );
   }
 
   const { printableCount, skippedCount, sampleLines } = check.currentData;

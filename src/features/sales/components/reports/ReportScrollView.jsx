@@ -1,14 +1,18 @@
 import { QueryErrorState } from '../../../../components';
 import {
   Banner,
+  Card,
   createThemedStyles,
   Inline,
   ScreenScrollView,
   Skeleton,
+  SkeletonList,
+  Stack,
 } from '../../../../design-system';
 import { useOutbox, useRefresh } from '../../../../sync';
 import { formatDateTime } from '../../../../utils/format';
 
+const SKELETON_BAR_HEIGHTS = [112, 84, 96, 56, 72, 40];
 const OFFLINE_MESSAGE =
   'These figures need a connection. The pipeline, monitor and list work offline.';
 
@@ -56,20 +60,34 @@ function ReportSkeleton() {
   const styles = useStyles();
 
   return (
-    <>
-      <Skeleton height={260} style={styles.skeleton} />
-      <Inline accessible role="progressbar" aria-label="Loading">
+    <Stack accessible role="progressbar" aria-label="Loading">
+      <Card>
+        <Stack gap="sm">
+          <Skeleton width="40%" height={12} />
+          <Skeleton width="55%" height={26} />
+          <Inline gap="md" align="flex-end" style={styles.bars}>
+            {SKELETON_BAR_HEIGHTS.map((height) => (
+              <Skeleton key={height} height={height} style={styles.bar} />
+            ))}
+          </Inline>
+        </Stack>
+      </Card>
+      <Inline>
         {[0, 1, 2].map((index) => (
-          <Skeleton key={index} height={72} style={[styles.skeleton, styles.tile]} />
+          <Card key={index} style={styles.tile}>
+            <Skeleton width="70%" height={20} />
+            <Skeleton height={10} />
+          </Card>
         ))}
       </Inline>
-      <Skeleton height={160} style={styles.skeleton} />
-    </>
+      <SkeletonList rowCount={2} />
+    </Stack>
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { paddingTop: spacing.xs },
-  skeleton: { borderRadius: radii.card },
-  tile: { flex: 1, width: undefined },
+  bars: { marginTop: spacing.lg },
+  bar: { flex: 1, width: undefined },
+  tile: { flex: 1, gap: spacing.sm },
 }));
