@@ -93,6 +93,17 @@ func TestMarkSentMovesTheSaleAndSetsItsDates(t *testing.T) {
 	})
 }
 
+func TestMarkSentRaisesOnlyTheDefaultProbability(t *testing.T) {
+	t.Parallel()
+	client := testutil.CreateTenant(t).Sales
+
+	for probability, expected := range map[int]float64{10: 50, 30: 30} {
+		saleID := client.UpdateRecord("sales", createSale(client), object{"probability": probability}).GetID()
+		createSentProposal(client, saleID, "10")
+		assert.InDelta(t, expected, client.GetRecord("sales", saleID)["probability"], 0)
+	}
+}
+
 func TestMarkSentKeepsALaterStage(t *testing.T) {
 	t.Parallel()
 	client := testutil.CreateTenant(t).Sales

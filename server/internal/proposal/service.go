@@ -126,9 +126,7 @@ func freezeDraft(tx *record.Tx, draft *Proposal, proposedSale *sale.Sale, option
 	proposedSale.Amount, proposedSale.Currency = draft.Subtotal, draft.Currency
 	proposedSale.ProposalSentAt, proposedSale.ValidUntil = sentAt, validUntil
 	proposedSale.FollowUpDate = cmp.Or(options.FollowUpDate, new(sentOn.AddDays(defaultFollowUpDays)))
-	if proposedSale.Stage == sale.StageLead {
-		proposedSale.Stage, proposedSale.StageChangedAt = sale.StageProposal, *sentAt
-	}
+	proposedSale.AdvanceToProposal(*sentAt)
 	return record.Update(tx, proposedSale)
 }
 

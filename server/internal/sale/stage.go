@@ -11,7 +11,21 @@ const (
 	lostProbability = 0
 	// reopenedProbability is restored to a sale that was created closed.
 	reopenedProbability = 50
+	// proposalProbability is what the app suggests for StageProposal.
+	proposalProbability = 50
 )
+
+// AdvanceToProposal moves a lead to StageProposal at changedAt, and leaves a later stage alone. A
+// probability that nobody has changed moves along, as it does in the app.
+func (s *Sale) AdvanceToProposal(changedAt database.Instant) {
+	if s.Stage != StageLead {
+		return
+	}
+	s.Stage, s.StageChangedAt = StageProposal, changedAt
+	if s.Probability == defaultProbability {
+		s.Probability = proposalProbability
+	}
+}
 
 // applyInitialStage completes the stage fields of a new sale.
 func applyInitialStage(current *Sale, now database.Instant) {

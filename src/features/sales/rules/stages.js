@@ -1,7 +1,7 @@
 export const OPEN_STAGES = ['lead', 'proposal', 'negotiation'];
 export const STAGES = [...OPEN_STAGES, 'won', 'lost'];
 
-/** `probability` is forced by a closed stage, and suggested for a new sale by an open one. */
+/** `probability` is forced by a closed stage, and suggested by an open one. */
 export const STAGE_DETAILS = {
   lead: { label: 'Lead', icon: 'lightbulb-outline', tone: 'info', probability: 10 },
   proposal: { label: 'Proposal', icon: 'file-document-outline', tone: 'primary', probability: 50 },
@@ -21,12 +21,19 @@ export function isOpenStage(stage) {
   return OPEN_STAGES.includes(stage);
 }
 
-/** Returns the probability that `sale` has once it is in `stage`. */
+/**
+ * Returns the probability that `sale` has once it is in `stage`. Between open stages, a suggested
+ * probability follows the stage, and one that the user chose stays.
+ */
 export function getProbabilityInStage(sale, stage) {
   if (!isOpenStage(stage)) {
     return STAGE_DETAILS[stage].probability;
   }
-  return isOpenStage(sale.stage) ? sale.probability : sale.openProbability;
+  if (!isOpenStage(sale.stage)) {
+    return sale.openProbability;
+  }
+  const isSuggested = sale.probability === STAGE_DETAILS[sale.stage].probability;
+  return isSuggested ? STAGE_DETAILS[stage].probability : sale.probability;
 }
 
 /**

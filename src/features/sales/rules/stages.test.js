@@ -12,6 +12,12 @@ test.each([
   expect(actual.probability).toBe(expected);
 });
 
+test('a suggested probability follows the stage', () => {
+  const actual = buildStageChange({ stage: 'lead', probability: 10 }, 'negotiation', { now });
+
+  expect(actual.probability).toBe(75);
+});
+
 test('reopening restores the probability and clears the outcome', () => {
   const lead = { stage: 'lead', probability: 40, openProbability: 50 };
   const lost = buildStageChange(lead, 'lost', { now, lostReason: 'Price' });
