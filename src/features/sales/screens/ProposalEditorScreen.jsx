@@ -100,7 +100,7 @@ function ProposalEditor({ draft, source, sale }) {
       onSubmit={saveProposal}
       onSaved={leaveEditor}
     >
-      <LinesField currency={currency} />
+      <LinesField sale={sale} currency={currency} />
       <FormTextField name="introduction" label="Introduction" multiline />
       <FormTextField name="terms" label="Terms" multiline />
       <FormDateField

@@ -57,6 +57,18 @@ test('a proposal needs a line', async () => {
   expect(await screen.findByText('Add at least one line.')).toBeOnTheScreen();
 });
 
+test('the first line starts with the title and amount of the sale', async () => {
+  const app = await renderRoute(['ProposalEditor', { saleId: sale.id }]);
+
+  await pressElement('button', /Add a line/);
+  await pressElement('button', 'Add');
+  await screen.findByText('Total before tax');
+  await pressElement('button', 'Save draft');
+
+  const { lines } = await waitForRequestBody(app, 'POST', '/proposals');
+  expect(lines).toMatchObject([{ name: 'Sensors', quantity: '1', unitPrice: '1000' }]);
+});
+
 test('saving a draft makes its total before tax the amount of the sale', async () => {
   const products = [
     buildSalesRecord('products', { name: 'Sensor', unitPrice: '10.01', taxRate: '21' }),

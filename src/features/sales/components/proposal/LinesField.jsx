@@ -30,8 +30,8 @@ const EMPTY_LINE = {
   taxRate: '0',
 };
 
-/** The form field `lines`, with its running totals. */
-export function LinesField({ currency }) {
+/** The form field `lines` of a proposal for `sale`, with its running totals. */
+export function LinesField({ sale, currency }) {
   const { value: lines, error, setValue: setLines } = useFormField('lines');
   const products = useAllRecords('products');
   const baseCurrency = useWorkspace()?.currency;
@@ -56,6 +56,16 @@ export function LinesField({ currency }) {
       ({ id }) => id === productId,
     );
     startLine({ name, description, unit, taxRate, unitPrice: convertPrice(unitPrice) });
+  }
+
+  /** The first line starts as the sale itself, and a later one with the tax rate above it. */
+  function addOwnLine() {
+    if (lines.length > 0) {
+      startLine({ taxRate: lines.at(-1).taxRate });
+      return;
+    }
+    const hasPrice = sale.currency === currency && Big(sale.amount).gt(0);
+    startLine({ name: sale.title, unitPrice: hasPrice ? sale.amount : '' });
   }
 
   function replaceLines(start, count, ...newLines) {
@@ -109,7 +119,7 @@ export function LinesField({ currency }) {
             variant="secondary"
             size="small"
             disabled={isFull}
-            onPress={() => startLine({ taxRate: lines.at(-1)?.taxRate ?? EMPTY_LINE.taxRate })}
+            onPress={addOwnLine}
             style={styles.button}
           />
         </Inline>
