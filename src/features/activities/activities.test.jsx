@@ -68,6 +68,23 @@ describe('editor', () => {
     expect(await screen.findByText('Enter a subject.')).toBeOnTheScreen();
   });
 
+  test('names an activity without a subject after its type and contact', async () => {
+    const { network } = await openEditor({ type: 'meeting', contactId: contact.id });
+    await screen.findByPlaceholderText('Meeting with Bo Smit');
+
+    await press('Save');
+
+    await expectActivities(network, [{ subject: 'Meeting with Bo Smit' }]);
+  });
+
+  test('requires a subject for a task with a contact', async () => {
+    await openEditor({ type: 'task', contactId: contact.id });
+
+    await saveWithSubject('');
+
+    expect(await screen.findByText('Enter a subject.')).toBeOnTheScreen();
+  });
+
   test('links a new activity with a contact to their current employer', async () => {
     const { network } = await openEditor({ contactId: contact.id });
 

@@ -1,6 +1,7 @@
 import { formatCount, formatDuration } from '../../utils/format';
 
 const MINUTES_PER_DAY = 24 * 60;
+const SPOKEN_TYPES = ['call', 'meeting'];
 
 export function getFirstName(fullName) {
   return fullName.split(' ')[0];
@@ -9,6 +10,14 @@ export function getFirstName(fullName) {
 /** "Mira Okafor, Halden Marine", for an activity from selectActivities. */
 export function formatRelationNames({ contactName, organizationName }) {
   return [contactName, organizationName].filter(Boolean).join(', ');
+}
+
+/** "Call with Mira Okafor" or "Letter to Halden Marine". Null for a task, which needs its own words. */
+export function suggestSubject({ type, label }, relationName) {
+  if (type === 'task' || !relationName) {
+    return null;
+  }
+  return `${label} ${SPOKEN_TYPES.includes(type) ? 'with' : 'to'} ${relationName}`;
 }
 
 /** Returns the owner's first name, or null when the owner is the user `userId`. */

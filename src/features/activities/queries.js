@@ -1,5 +1,5 @@
-import { attachPositions } from '../../components';
-import { selectRecords } from '../../database';
+import { attachPositions, getContactName } from '../../components';
+import { selectRecord, selectRecords } from '../../database';
 import { defineLocalPagedQuery, defineLocalQuery } from '../../sync';
 import {
   ACTIVITY_ENTITIES,
@@ -49,6 +49,22 @@ export async function hasNextStep(database, activity) {
   });
   return activities.length > 0;
 }
+
+/** Returns the name of the contact, else of the organization, else null. */
+export async function selectRelationName(database, { contactId, organizationId }) {
+  const contact = contactId && (await selectRecord(database, 'contacts', contactId));
+  if (contact) {
+    return getContactName(contact);
+  }
+  const organization =
+    organizationId && (await selectRecord(database, 'organizations', organizationId));
+  return organization?.name ?? null;
+}
+
+export const useRelationName = defineLocalQuery({
+  entities: ['contacts', 'organizations'],
+  run: selectRelationName,
+});
 
 function selectEmployments(database, contactId) {
   return selectRecords(

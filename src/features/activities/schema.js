@@ -5,11 +5,12 @@ import { ACTIVITY_TYPES } from './activityTypes';
 import { getDefaultStart } from './schedule';
 
 export const MAXIMUM_NOTES_LENGTH = 20_000;
-const MAXIMUM_SUBJECT_LENGTH = 300;
+export const MAXIMUM_SUBJECT_LENGTH = 300;
 const MAXIMUM_ATTENDEE_COUNT = 200;
 
 export const activitySchema = object({
-  subject: createTextSchema(MAXIMUM_SUBJECT_LENGTH).required('Enter a subject.'),
+  // An empty subject is refused on saving, unless the form has one to suggest.
+  subject: createTextSchema(MAXIMUM_SUBJECT_LENGTH),
   notes: createTextSchema(MAXIMUM_NOTES_LENGTH),
   startAt: string().required(),
   durationMin: number().required(),

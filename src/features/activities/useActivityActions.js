@@ -1,11 +1,11 @@
-import { getContactName, showErrorToast } from '../../components';
-import { selectRecord } from '../../database';
+import { showErrorToast } from '../../components';
 import { showToast } from '../../design-system';
 import { usePlatform } from '../../platform';
 import { useAccount, useIsReadOnly, useRecordWriter } from '../../sync';
 import { formatDateTime } from '../../utils/format';
 import { ACTIVITY_TYPES } from './activityTypes';
-import { hasNextStep, selectEmployerId } from './queries';
+import { suggestSubject } from './formatActivity';
+import { hasNextStep, selectEmployerId, selectRelationName } from './queries';
 import { useActivityPrompt } from './useActivityPrompt';
 
 export const NOT_DONE = { done: false, doneAt: null };
@@ -27,16 +27,6 @@ export function pickLinks({ contactId, organizationId, saleId }) {
     organizationId: organizationId ?? null,
     saleId: saleId ?? null,
   };
-}
-
-async function selectRelationName(database, { contactId, organizationId }) {
-  const contact = contactId && (await selectRecord(database, 'contacts', contactId));
-  if (contact) {
-    return getContactName(contact);
-  }
-  const organization =
-    organizationId && (await selectRecord(database, 'organizations', organizationId));
-  return organization?.name ?? null;
 }
 
 /** Returns what any screen can do with an activity. All of it works offline. */
@@ -107,7 +97,7 @@ export function useActivityActions() {
       values: {
         ...links,
         type,
-        subject: subject ?? (relationName ? `${label} with ${relationName}` : label),
+        subject: subject ?? suggestSubject({ type, label }, relationName) ?? label,
         notes,
         durationMin,
         startAt: new Date().toISOString(),

@@ -16,8 +16,14 @@ import {
 import { showToast } from '../../../design-system';
 import { Extensions } from '../../../extensions';
 import { useCurrentUser } from '../../../sync';
-import { activitySchema, createActivityFields, createFormValues } from '../schema';
+import {
+  activitySchema,
+  createActivityFields,
+  createFormValues,
+  MAXIMUM_SUBJECT_LENGTH,
+} from '../schema';
 import { useActivityActions } from '../useActivityActions';
+import { useSuggestedSubject } from '../useSuggestedSubject';
 import { AttendeesField } from './AttendeesField';
 import { DurationField } from './DurationField';
 import { TypeField } from './TypeField';
@@ -37,9 +43,15 @@ export function ActivityForm({ activity, initialValues }) {
   const saveRecord = useSaveRecord('activities', activity);
   const { offerNextStep } = useActivityActions();
   const organizationId = useWatch({ control: form.control, name: 'organizationId' });
+  const suggestedSubject = useSuggestedSubject(form.control);
 
   async function saveActivity(values) {
-    const savedActivity = await saveRecord(createActivityFields(values, activity));
+    const subject = values.subject || suggestedSubject?.slice(0, MAXIMUM_SUBJECT_LENGTH);
+    if (!subject) {
+      form.setError('subject', { message: 'Enter a subject.' }, { shouldFocus: true });
+      return false;
+    }
+    const savedActivity = await saveRecord(createActivityFields({ ...values, subject }, activity));
     const isJustDone = savedActivity.done && !activity?.done;
     if (isJustDone && (await offerNextStep(savedActivity))) {
       return;
@@ -56,7 +68,12 @@ export function ActivityForm({ activity, initialValues }) {
 
   return (
     <FormScreen title={getTitle(activity, initialValues)} form={form} onSubmit={saveActivity}>
-      <FormTextField name="subject" label="Subject" placeholder="What is it about?" isLast />
+      <FormTextField
+        name="subject"
+        label="Subject"
+        placeholder={suggestedSubject ?? 'What is it about?'}
+        isLast
+      />
       <TypeField isNew={!activity} />
       <FormDateTimeField name="startAt" />
       <DurationField />
