@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { fillField } from '../../testing/interactions';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import { campaignSchema, launchSchema } from './schema';
@@ -125,4 +126,32 @@ test('asks before resending a mail whose delivery is unknown', async () => {
 
   expect(await screen.findByText(/may already have this e-mail/)).toBeOnTheScreen();
   expect(listActions('retry')).toEqual([]);
+});
+
+describe('the editor', () => {
+  const openEditor = () => renderApp({ role: 'marketing', route: ['CampaignEditor'] });
+
+  test('selects a query that was built from it', async () => {
+    await openEditor();
+
+    await press(/Build a query/);
+    await screen.findByRole('heading', { name: 'New query' });
+    await fillField('Name', 'Readers');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: 'Query, Readers' })).toBeOnTheScreen();
+  });
+
+  test('selects a template that was written from it', async () => {
+    await openEditor();
+
+    await press(/^E-mail template/);
+    await press(/New template/);
+    await screen.findByRole('heading', { name: /^New .*template/ });
+    await fillField('Name', 'News');
+    await fillField('Text', 'Our news');
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: 'E-mail template, News' })).toBeOnTheScreen();
+  });
 });

@@ -9,6 +9,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
+  useCreateAndSelect,
   useEditorForm,
   useFormField,
   useSaveRecord,
@@ -68,7 +69,7 @@ function CampaignForm({ campaign, source }) {
       onSubmit={submitCampaign}
       onSaved={campaign ? undefined : ({ id }) => navigation.replace('CampaignDetail', { id })}
     >
-      <FormTextField name="name" label="Name" icon={CAMPAIGN_ICON} isLast />
+      <FormTextField name="name" label="Name" icon={CAMPAIGN_ICON} autoFocus={!campaign} isLast />
       <FormDateRangeField endPlaceholder="Open" isEndClearable />
       {campaign?.launchedAt ? (
         <Banner icon="lock-outline" message="The members and the e-mail were fixed at launch." />
@@ -85,7 +86,8 @@ function CampaignForm({ campaign, source }) {
 }
 
 function QueryField() {
-  const navigation = useNavigation();
+  const { value: queryId, setValue } = useFormField('queryId');
+  const openEditor = useCreateAndSelect('queries', ({ id }) => setValue(id));
   const options = useAllRecords('queries')
     .map(({ id, name, entity }) => ({
       value: id,
@@ -108,14 +110,14 @@ function QueryField() {
         options={options}
         clearable
       />
-      {options.length === 0 ? (
+      {queryId ? null : (
         <Button
           title="Build a query"
           icon="plus"
           variant="secondary"
-          onPress={() => navigation.navigate('QueryEditor')}
+          onPress={() => openEditor('QueryEditor')}
         />
-      ) : null}
+      )}
     </>
   );
 }

@@ -17,18 +17,21 @@ import { CriteriaBuilder } from '../components/CriteriaBuilder';
 import { LiveCount } from '../components/LiveCount';
 import { querySchema, toFormValues, toSelection } from '../schema';
 
-/** Route parameters: `id`, or `initialValues` with any of a query's fields. */
+/**
+ * Route parameters: `id`, or `initialValues` with any of a query's fields and the `newId` of
+ * useCreateAndSelect.
+ */
 export function QueryEditorScreen({ route }) {
-  const { id, initialValues } = route.params ?? {};
+  const { id, initialValues, newId } = route.params ?? {};
 
   return (
     <RecordLoader entity="queries" id={id} title="Edit query" noun="query">
-      {(query) => <QueryForm query={query} initialValues={initialValues} />}
+      {(query) => <QueryForm query={query} initialValues={initialValues} newId={newId} />}
     </RecordLoader>
   );
 }
 
-function QueryForm({ query, initialValues }) {
+function QueryForm({ query, initialValues, newId }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const saveQuery = useSaveRecord('queries', query);
@@ -52,9 +55,14 @@ function QueryForm({ query, initialValues }) {
       form={form}
       footer={<LiveCount />}
       onSubmit={(values) =>
-        saveQuery({ ...values, ...toSelection(values), ownerId: query?.ownerId ?? user.id })
+        saveQuery({
+          ...values,
+          ...toSelection(values),
+          ...(newId && { id: newId }),
+          ownerId: query?.ownerId ?? user.id,
+        })
       }
-      onSaved={query ? undefined : ({ id }) => navigation.replace('QueryResults', { id })}
+      onSaved={query || newId ? undefined : ({ id }) => navigation.replace('QueryResults', { id })}
     >
       <FormTextField name="name" label="Name" placeholder="Buyers in Rotterdam" isLast />
       {query ? null : (

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { useCreateAndSelect } from '../../../components';
 import { ActionRow, ActionSheet } from '../../../design-system';
 import { useTemplates } from '../queries';
 import { summarizeTemplate, TEMPLATE_KINDS } from '../rules';
 
-/** A sheet with the templates of one `kind`. `onSelect` receives the chosen template. */
+/** A sheet with the templates of one `kind`. `onSelect` receives the chosen or new template. */
 export function TemplatePicker({ visible, kind, onSelect, onClose }) {
-  const navigation = useNavigation();
+  const openEditor = useCreateAndSelect('templates', onSelect);
   const templates = useTemplates(kind).data ?? [];
   const { icon, tone, purpose } = TEMPLATE_KINDS[kind];
 
@@ -26,7 +25,7 @@ export function TemplatePicker({ visible, kind, onSelect, onClose }) {
           label: 'New template',
           icon: 'plus',
           tone: 'neutral',
-          onPress: () => navigation.navigate('TemplateEditor', { kind }),
+          onPress: () => openEditor('TemplateEditor', { kind }),
         },
       ]}
     >

@@ -20,9 +20,12 @@ import { canDeleteTemplate, canShareTemplates, TEMPLATE_KINDS, templateSchema } 
 const MARKUP_HINT = 'Type **bold**, or start a line with # for a heading or - for a bullet.';
 const FALLBACK_HINT = '{{firstName|there}} writes “there” when a contact has no first name.';
 
-/** Route parameters: `id`, or the `kind` and optional `initialValues` of a new template. */
+/**
+ * Route parameters: `id`, or the `kind` of a new template with optional `initialValues` and the
+ * `newId` of useCreateAndSelect.
+ */
 export function TemplateEditorScreen({ route }) {
-  const { id, kind = 'email', initialValues } = route.params ?? {};
+  const { id, kind = 'email', initialValues, newId } = route.params ?? {};
 
   return (
     <RecordLoader entity="templates" id={id} title="Edit template" noun="template">
@@ -31,6 +34,7 @@ export function TemplateEditorScreen({ route }) {
           template={template}
           kind={template?.kind ?? kind}
           initialValues={initialValues}
+          newId={newId}
         />
       )}
     </RecordLoader>
@@ -64,7 +68,7 @@ function useTokenInsertion(form, kind) {
   return { editorRef, insertToken, trackFocus, trackSelection };
 }
 
-function TemplateForm({ template, kind, initialValues }) {
+function TemplateForm({ template, kind, initialValues, newId }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const saveTemplate = useSaveRecord('templates', template);
@@ -82,7 +86,7 @@ function TemplateForm({ template, kind, initialValues }) {
   const isAuthor = !template || (template.createdBy ?? user.id) === user.id;
 
   async function submitTemplate(values) {
-    await saveTemplate(values);
+    await saveTemplate({ ...values, ...(newId && { id: newId }) });
     showToast({ message: 'Template saved' });
   }
 
