@@ -9,9 +9,19 @@ export const STEP_MIN = 15;
 const SCROLL_EDGE_HEIGHT = 56;
 const MAXIMUM_SCROLL_STEP = 12;
 const PAGE_EDGE_WIDTH = 14;
+const EARLIEST_INITIAL_HOUR = 6;
+const FIRST_WORKING_HOUR = 8;
+const VISIBLE_HOUR_COUNT = 6;
 
 export function clamp(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** Returns the hour to open on: the start of the working day, unless that hides `currentHour`. */
+export function getInitialHour(currentHour) {
+  return currentHour < FIRST_WORKING_HOUR + VISIBLE_HOUR_COUNT
+    ? clamp(currentHour, EARLIEST_INITIAL_HOUR, FIRST_WORKING_HOUR)
+    : currentHour - 2;
 }
 
 export function convertMinutesToPoints(minutes) {

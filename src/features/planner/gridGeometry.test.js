@@ -1,4 +1,10 @@
-import { findBlock, findDropSlot, getEdgeScrollStep, locatePoint } from './gridGeometry';
+import {
+  findBlock,
+  findDropSlot,
+  getEdgeScrollStep,
+  getInitialHour,
+  locatePoint,
+} from './gridGeometry';
 
 test('locates a point in a scrolled week', () => {
   const viewport = { width: 402, scrollOffset: 512, dayCount: 7 };
@@ -36,4 +42,13 @@ test.each([
   [600, 12],
 ])('scrolls a 500-point grid, held at %i, by %i points a frame', (y, expected) => {
   expect(getEdgeScrollStep(y, 500)).toBe(expected);
+});
+
+test.each([
+  [1, 6],
+  [7, 7],
+  [11, 8],
+  [16, 14],
+])('at hour %i the grid opens on hour %i', (currentHour, expected) => {
+  expect(getInitialHour(currentHour)).toBe(expected);
 });

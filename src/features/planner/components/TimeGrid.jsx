@@ -9,7 +9,7 @@ import { toDateString } from '../../../utils/format';
 import { getMinuteOfDay, useActivityActions, useNow } from '../../activities';
 import { HOURS } from '../days';
 import { formatHour } from '../formatCalendar';
-import { clamp, GRID_PADDING, GUTTER_WIDTH, HOUR_HEIGHT } from '../gridGeometry';
+import { clamp, getInitialHour, GRID_PADDING, GUTTER_WIDTH, HOUR_HEIGHT } from '../gridGeometry';
 import { useActivityDrag } from '../useActivityDrag';
 import { usePageSwipe } from '../usePageSwipe';
 import { usePressGuard } from '../usePressGuard';
@@ -17,14 +17,6 @@ import { DayColumn } from './DayColumn';
 import { DraggedBlock } from './DraggedBlock';
 
 const DAY_HEIGHT = HOURS.length * HOUR_HEIGHT;
-const FIRST_WORKING_HOUR = 8;
-const VISIBLE_HOUR_COUNT = 6;
-
-/** Returns the hour to open on: the start of the working day, or later to keep `now` in view. */
-function getInitialHour(now) {
-  const hour = now.getHours();
-  return hour < FIRST_WORKING_HOUR + VISIBLE_HOUR_COUNT ? FIRST_WORKING_HOUR : hour - 2;
-}
 
 /** The hours of one or seven days, with their activities. */
 export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
@@ -53,7 +45,7 @@ export function TimeGrid({ dayLayouts, onTurnPage, onPlan, onShowMore }) {
     // A hidden tab measures zero.
     if (layout.height > 0) {
       Object.assign(viewportRef.current, { width: layout.width, height: layout.height });
-      scrollBy(isFirstLayout ? getInitialHour(now) * HOUR_HEIGHT : 0);
+      scrollBy(isFirstLayout ? getInitialHour(now.getHours()) * HOUR_HEIGHT : 0);
     }
   }
 
