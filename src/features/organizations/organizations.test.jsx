@@ -80,3 +80,9 @@ describe('editor', () => {
     expect(screen.getByLabelText('Not synced yet')).toBeOnTheScreen();
   });
 });
+
+test('a new organization starts with the cursor in its name', async () => {
+  await renderApp({ route: ['OrganizationEditor'] });
+
+  expect(await screen.findByLabelText('Name')).toHaveProp('autoFocus', true);
+});

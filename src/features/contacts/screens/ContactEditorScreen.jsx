@@ -83,7 +83,13 @@ function ContactForm({ contact, initialValues }) {
       onSaved={contact ? undefined : ({ id }) => navigation.replace('ContactDetail', { id })}
     >
       <Inline align="flex-start">
-        <FormTextField name="firstName" label="First name" type="name" style={styles.half} />
+        <FormTextField
+          name="firstName"
+          label="First name"
+          type="name"
+          autoFocus={!contact && !initialValues?.lastName}
+          style={styles.half}
+        />
         <FormTextField name="lastName" label="Last name" type="name" style={styles.half} />
       </Inline>
       <Extensions name="relationFormNotices" entity="contacts" record={contact} position="name" />

@@ -187,3 +187,9 @@ test('saves with the current updatedAt after Start over', async () => {
     updatedAt,
   });
 });
+
+test('a new contact starts with the cursor in the first name', async () => {
+  await renderEditor();
+
+  expect(await screen.findByLabelText('First name')).toHaveProp('autoFocus', true);
+});

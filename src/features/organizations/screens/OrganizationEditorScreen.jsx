@@ -67,7 +67,13 @@ function OrganizationForm({ organization, initialValues }) {
         organization ? undefined : ({ id }) => navigation.replace('OrganizationDetail', { id })
       }
     >
-      <FormTextField name="name" label="Name" type="name" icon="domain" />
+      <FormTextField
+        name="name"
+        label="Name"
+        type="name"
+        icon="domain"
+        autoFocus={!organization && !initialValues?.name}
+      />
       {renderNotices('name')}
       <FormTextField name="website" label="Website" type="url" icon="web" />
       <FormTextField name="phone" label="Phone" type="phone" icon="phone-outline" />
