@@ -15,7 +15,8 @@ export function describePeriod(employment, today) {
     return endDate ? `Until ${formatMonthYear(endDate)}` : 'Start date unknown';
   }
   if (endDate) {
-    return `${formatMonthYear(startDate)} – ${formatMonthYear(endDate)}`;
+    const [startMonth, endMonth] = [formatMonthYear(startDate), formatMonthYear(endDate)];
+    return startMonth === endMonth ? startMonth : `${startMonth} – ${endMonth}`;
   }
   if (getEmploymentStatus(employment, today) === 'upcoming') {
     return `Starts ${formatDate(startDate)}`;

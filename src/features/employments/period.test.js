@@ -15,6 +15,7 @@ test.each([
 test.each([
   ['2025-03-01', null, 'Since Mar 2025 · 1 yr 10 mo'],
   ['2018-06-01', '2025-02-28', 'Jun 2018 – Feb 2025'],
+  ['2025-02-03', '2025-02-28', 'Feb 2025'],
   [null, '2025-02-28', 'Until Feb 2025'],
   [null, null, 'Start date unknown'],
 ])('describes %s to %s as "%s"', (startDate, endDate, expected) => {
