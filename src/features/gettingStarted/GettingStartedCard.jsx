@@ -2,10 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 
 import { showErrorToast } from '../../components';
 import { ListRow, RowGroup, Section } from '../../design-system';
-import { useCurrentUser, useHasPulled, useIsReadOnly, useLocalValue } from '../../sync';
+import {
+  useCurrentUser,
+  useHasPulled,
+  useIsReadOnly,
+  useLocalValue,
+  useWorkspace,
+} from '../../sync';
 import { useCompletedSteps } from './queries';
 
 const STEPS = [
+  {
+    key: 'address',
+    icon: 'office-building-cog-outline',
+    title: 'Your address and logo',
+    subtitle: 'Printed on proposals and letters',
+    route: 'WorkspaceEditor',
+    getParams: (workspace) => ({ id: workspace.id }),
+    isForAdmins: true,
+  },
   {
     key: 'organization',
     icon: 'domain',
@@ -41,6 +56,7 @@ const STEPS = [
 export function GettingStartedCard() {
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const workspace = useWorkspace();
   const isReadOnly = useIsReadOnly();
   const hasPulledActivities = useHasPulled('activities');
   const hasPulledContacts = useHasPulled('contacts');
@@ -48,7 +64,8 @@ export function GettingStartedCard() {
   const hidden = useLocalValue('gettingStarted.isHidden', false);
 
   const steps = STEPS.filter((step) => isAdmin || !step.isForAdmins);
-  const isReady = hasPulledActivities && hasPulledContacts && completedSteps && !hidden.isLoading;
+  const isReady =
+    hasPulledActivities && hasPulledContacts && workspace && completedSteps && !hidden.isLoading;
   if (!isReady || isReadOnly || hidden.value || steps.every(({ key }) => completedSteps[key])) {
     return null;
   }
@@ -61,7 +78,7 @@ export function GettingStartedCard() {
       onAction={() => hidden.setValue(true).catch(showErrorToast)}
     >
       <RowGroup>
-        {steps.map(({ key, icon, title, subtitle, route }) =>
+        {steps.map(({ key, icon, title, subtitle, route, getParams }) =>
           completedSteps[key] ? (
             <ListRow key={key} icon="check" tone="success" title={title} trailing="Added" muted />
           ) : (
@@ -72,9 +89,18 @@ export function GettingStartedCard() {
               title={title}
               subtitle={subtitle}
               showChevron
-              onPress={() => navigation.navigate(route)}
+              onPress={() => navigation.navigate(route, getParams?.(workspace))}
             />
           ),
+        )}
+        {completedSteps.contact ? null : (
+          <ListRow
+            icon="tray-arrow-down"
+            title="Already have a list?"
+            subtitle="Bring it in from Excel or another CRM"
+            showChevron
+            onPress={() => navigation.navigate('Imports')}
+          />
         )}
       </RowGroup>
     </Section>

@@ -27,3 +27,19 @@ test('goes away when hidden', async () => {
 
   await waitFor(() => expect(screen.queryByText('Get started')).toBeNull());
 });
+
+test('leads an admin to the address of the workspace', async () => {
+  await renderApp({ role: 'admin' });
+
+  await userEvent.press(await screen.findByRole('button', { name: /Your address and logo/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Company details' })).toBeOnTheScreen();
+});
+
+test('offers an import while the workspace has no contacts', async () => {
+  await renderApp();
+
+  await userEvent.press(await screen.findByRole('button', { name: /Already have a list/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Import' })).toBeOnTheScreen();
+});
