@@ -65,14 +65,11 @@ func (s *Service) eraseRows(ctx context.Context, run *job.Run, contactID uuid.UU
 		return err
 	}
 	return s.Store.Write(ctx, func(tx *record.Tx) error {
-		subject, err := loadPerson(&tx.Scope, contactID)
+		current, err := subject.reload(tx)
 		if err != nil {
 			return err
 		}
-		if buildResponsePattern(subject) != search.responsePattern {
-			return errPersonChanged
-		}
-		return s.erasePerson(tx.Privileged(), subject, search)
+		return s.erasePerson(tx.Privileged(), current, search)
 	})
 }
 

@@ -19,12 +19,36 @@ type person struct {
 	contact *contact.Contact
 	// rows are the contact, the contacts merged into it, and deleted ones with its name and address.
 	rows []contact.Contact
-	// identifiers refer to this person alone, and sharedIdentifiers to another record too.
+	// candidates are all values that may identify the person.
+	candidates identifiers
+	// identifiers are the candidates that only this person has, and sharedIdentifiers the others.
 	identifiers, sharedIdentifiers identifiers
 }
 
 // loadPerson takes the id of any contact, also a deleted or merged one.
 func loadPerson(scope *record.Scope, contactID uuid.UUID) (*person, error) {
+	subject, err := loadUnclassifiedPerson(scope, contactID)
+	if err != nil {
+		return nil, err
+	}
+	return subject, subject.classifyCandidates(scope)
+}
+
+// reload returns the person as tx sees them, or errPersonChanged if their contacts or identifiers
+// differ. It keeps the classification, which reads every contact and would hold up other writes.
+func (p *person) reload(tx *record.Tx) (*person, error) {
+	current, err := loadUnclassifiedPerson(&tx.Scope, p.contact.ID)
+	if err != nil {
+		return nil, err
+	}
+	if !slices.Equal(current.listContactIDs(), p.listContactIDs()) || current.candidates.buildPattern() != p.candidates.buildPattern() {
+		return nil, errPersonChanged
+	}
+	current.identifiers, current.sharedIdentifiers = p.identifiers, p.sharedIdentifiers
+	return current, nil
+}
+
+func loadUnclassifiedPerson(scope *record.Scope, contactID uuid.UUID) (*person, error) {
 	found, err := record.GetWithDeleted[contact.Contact](scope, contactID)
 	if err == nil && found.MergedIntoID != nil {
 		found, err = record.GetWithDeleted[contact.Contact](scope, *found.MergedIntoID)
@@ -42,7 +66,7 @@ func loadPerson(scope *record.Scope, contactID uuid.UUID) (*person, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load rows of contact %s: %w", found.ID, err)
 	}
-	return subject, subject.loadIdentifiers(scope)
+	return subject, subject.loadCandidates(scope)
 }
 
 func (p *person) listContactIDs() database.UUIDArray {
@@ -72,7 +96,7 @@ func describeContact(source *contact.Contact) api.Person {
 	return api.Person{ID: source.ID, Name: source.GetFullName(), Email: source.Email, IsDeleted: source.DeletedAt != nil}
 }
 
-func (p *person) loadIdentifiers(scope *record.Scope) error {
+func (p *person) loadCandidates(scope *record.Scope) error {
 	var versions []contact.Contact
 	for _, row := range p.rows {
 		rowVersions, err := loadVersions(scope, row)
@@ -81,15 +105,19 @@ func (p *person) loadIdentifiers(scope *record.Scope) error {
 		}
 		versions = append(versions, rowVersions...)
 	}
-	candidates := listIdentifiers(versions)
-	if len(candidates) == 0 {
+	p.candidates = listIdentifiers(versions)
+	return nil
+}
+
+func (p *person) classifyCandidates(scope *record.Scope) error {
+	if len(p.candidates) == 0 {
 		return nil
 	}
-	otherTexts, err := findOtherHolders(scope, p.listContactIDs(), candidates)
+	otherTexts, err := findOtherHolders(scope, p.listContactIDs(), p.candidates)
 	if err != nil {
 		return err
 	}
-	for _, each := range candidates {
+	for _, each := range p.candidates {
 		if slices.ContainsFunc(otherTexts, func(text string) bool { return len(each.findMatches(text)) > 0 }) {
 			p.sharedIdentifiers = append(p.sharedIdentifiers, each)
 		} else {
