@@ -17,7 +17,6 @@ import (
 )
 
 const (
-	defaultPageSize         = 100
 	maxContactCampaignCount = 200
 
 	countTotal            = "total"
@@ -39,24 +38,20 @@ func (s *Service) ListCampaignMembers(ctx context.Context, request api.ListCampa
 	if parameters.Search != nil {
 		matches = relation.Search(matches, *parameters.Search)
 	}
-	if parameters.Cursor != nil && *parameters.Cursor != "" {
-		cursor, err := record.DecodeCursor(*parameters.Cursor)
-		if err != nil {
-			return nil, err
-		}
-		matches = matches.Where("(contacts.sort_key, contacts.id) > (?, ?)", cursor.Key, cursor.ID)
-	}
-	limit := defaultPageSize
-	if parameters.Limit != nil {
-		limit = *parameters.Limit
-	}
-	members, err := loadMembers(orderByName(matches).Limit(limit + 1))
+	requested, err := record.ParsePageRequest(parameters.Cursor, parameters.Limit)
 	if err != nil {
 		return nil, err
 	}
-	page := buildPage(members[:min(len(members), limit)])
-	if len(members) > limit {
-		last := members[limit-1]
+	if requested.After != nil {
+		matches = matches.Where("(contacts.sort_key, contacts.id) > (?, ?)", requested.After.Key, requested.After.ID)
+	}
+	members, err := loadMembers(orderByName(matches).Limit(requested.Size + 1))
+	if err != nil {
+		return nil, err
+	}
+	page := buildPage(members[:min(len(members), requested.Size)])
+	if len(members) > requested.Size {
+		last := members[requested.Size-1]
 		page.NextCursor.Set(record.Cursor{Key: last.SortKey, ID: last.ContactID}.Encode())
 	}
 	return api.ListCampaignMembers200JSONResponse(page), nil
