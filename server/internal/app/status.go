@@ -32,7 +32,7 @@ func (a *App) wireStatus() statusHandler {
 	return statusHandler{db: a.DB, redis: a.Redis, store: a.Store}
 }
 
-// GetHealth implements GET /health.
+// GetHealth serves GET /health.
 func (h statusHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, healthTimeout)
 	defer cancel()
@@ -43,7 +43,7 @@ func (h statusHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObje
 	return api.GetHealth200Response{}, nil
 }
 
-// GetSyncStatus implements GET /sync/status.
+// GetSyncStatus serves GET /sync/status.
 func (h statusHandler) GetSyncStatus(ctx context.Context, _ api.GetSyncStatusRequestObject) (api.GetSyncStatusResponseObject, error) {
 	status, err := h.store.LoadSyncStatus(ctx)
 	return api.GetSyncStatus200JSONResponse(status), err

@@ -27,7 +27,7 @@ type page struct {
 	NextCursor *string `json:"nextCursor"`
 }
 
-// ListHistory implements GET /history. The schema allows only entities that are never private.
+// ListHistory serves GET /history. The schema allows only entities that are never private.
 func (h *Handler) ListHistory(ctx context.Context, request api.ListHistoryRequestObject) (api.ListHistoryResponseObject, error) {
 	parameters := request.Params
 	scope := h.store.Read(ctx)

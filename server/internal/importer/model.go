@@ -37,12 +37,12 @@ type Import struct {
 	Status   api.ImportJobStatus
 	Message  string
 	RowCount int
-	Tally
+	Progress
 	CreatedAt database.Instant `gorm:"autoCreateTime:false"`
 }
 
-// Tally is what has become of the rows that were processed.
-type Tally struct {
+// Progress is what has become of the rows that were processed.
+type Progress struct {
 	ProcessedCount int
 	CreatedCount   int
 	UpdatedCount   int
@@ -51,31 +51,31 @@ type Tally struct {
 	Warnings       database.List[api.ImportWarning]
 }
 
-func (tally *Tally) addResults(results []*rowResult) {
+func (progress *Progress) addResults(results []*rowResult) {
 	for _, result := range results {
-		tally.ProcessedCount++
+		progress.ProcessedCount++
 		switch result.getOutcome() {
 		case api.ImportPreviewRowOutcomeSkipped:
-			tally.SkippedCount++
-			tally.Errors = append(tally.Errors, api.ImportRowError{Row: result.Number, Reason: result.SkipReason})
+			progress.SkippedCount++
+			progress.Errors = append(progress.Errors, api.ImportRowError{Row: result.Number, Reason: result.SkipReason})
 			continue
 		case api.ImportPreviewRowOutcomeUpdated:
-			tally.UpdatedCount++
+			progress.UpdatedCount++
 		default:
-			tally.CreatedCount++
+			progress.CreatedCount++
 		}
 		for _, message := range result.Warnings {
-			tally.addWarning(message, result.Number)
+			progress.addWarning(message, result.Number)
 		}
 	}
 }
 
-func (tally *Tally) addWarning(message string, rowNumber int) {
-	index := slices.IndexFunc(tally.Warnings, func(warning api.ImportWarning) bool { return warning.Message == message })
+func (progress *Progress) addWarning(message string, rowNumber int) {
+	index := slices.IndexFunc(progress.Warnings, func(warning api.ImportWarning) bool { return warning.Message == message })
 	if index >= 0 {
-		tally.Warnings[index].RowCount++
-	} else if len(tally.Warnings) < maxWarningCount {
-		tally.Warnings = append(tally.Warnings, api.ImportWarning{Message: message, FirstRow: rowNumber, RowCount: 1})
+		progress.Warnings[index].RowCount++
+	} else if len(progress.Warnings) < maxWarningCount {
+		progress.Warnings = append(progress.Warnings, api.ImportWarning{Message: message, FirstRow: rowNumber, RowCount: 1})
 	}
 }
 

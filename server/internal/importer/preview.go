@@ -69,8 +69,8 @@ func (s *source) buildPreview(scope *record.Scope) (*api.ImportPreview, error) {
 	if err != nil {
 		return nil, err
 	}
-	var tally Tally
-	tally.addResults(results)
+	var progress Progress
+	progress.addResults(results)
 
 	preview := &api.ImportPreview{
 		Questions:            s.mapper.Questions,
@@ -80,12 +80,12 @@ func (s *source) buildPreview(scope *record.Scope) (*api.ImportPreview, error) {
 		EncodingSample:       findEncodingSample(s.table),
 		FooterRowCount:       len(s.table.FooterRows),
 		Rows:                 []api.ImportPreviewRow{},
-		Created:              tally.CreatedCount,
-		Updated:              tally.UpdatedCount,
-		Skipped:              tally.SkippedCount,
+		Created:              progress.CreatedCount,
+		Updated:              progress.UpdatedCount,
+		Skipped:              progress.SkippedCount,
 		NewOrganizationCount: s.processor.newOrganizationCount,
-		Errors:               append([]api.ImportRowError{}, tally.Errors[:min(len(tally.Errors), previewErrorCount)]...),
-		Warnings:             append([]api.ImportWarning{}, tally.Warnings...),
+		Errors:               append([]api.ImportRowError{}, progress.Errors[:min(len(progress.Errors), previewErrorCount)]...),
+		Warnings:             append([]api.ImportWarning{}, progress.Warnings...),
 	}
 	for _, field := range importmap.GetFields(s.processor.entity) {
 		preview.Fields = append(preview.Fields, api.ImportField{Key: field.Key, Label: field.Label, Kind: string(field.Kind)})

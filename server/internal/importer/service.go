@@ -64,7 +64,7 @@ func (s *Service) loadSource(ctx context.Context, current *Import) (*source, err
 	return newSource(s.store.Read(ctx), current, table)
 }
 
-// runJob imports the rows after ProcessedCount. Each batch commits together with its tally, so an
+// runJob imports the rows after ProcessedCount. Each batch commits together with its progress, so an
 // interrupted or repeated job imports no row twice.
 func (s *Service) runJob(ctx context.Context, run *job.Run, payload jobPayload) error {
 	current, err := getImport(s.store.Read(ctx), payload.ImportID)

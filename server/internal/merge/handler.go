@@ -26,13 +26,13 @@ func NewHandler(store *record.Store, lastActivity *contact.LastActivity) *Handle
 	return &Handler{store: store, contacts: newContactMerger(lastActivity), organizations: newOrganizationMerger()}
 }
 
-// PreviewContactMerge implements GET /contacts/{id}/merge-preview.
+// PreviewContactMerge serves GET /contacts/{id}/merge-preview.
 func (h *Handler) PreviewContactMerge(ctx context.Context, request api.PreviewContactMergeRequestObject) (api.PreviewContactMergeResponseObject, error) {
 	preview, err := h.contacts.preview(h.store.Read(ctx), pair{keptID: request.ID, mergedID: request.Params.MergedID})
 	return api.PreviewContactMerge200JSONResponse(preview), err
 }
 
-// MergeContacts implements POST /contacts/{id}/merge.
+// MergeContacts serves POST /contacts/{id}/merge.
 func (h *Handler) MergeContacts(ctx context.Context, request api.MergeContactsRequestObject) (api.MergeContactsResponseObject, error) {
 	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
 		return h.contacts.merge(tx, request.ID, request.Body)
@@ -40,13 +40,13 @@ func (h *Handler) MergeContacts(ctx context.Context, request api.MergeContactsRe
 	return api.MergeContacts200JSONResponse(changeSet), err
 }
 
-// PreviewOrganizationMerge implements GET /organizations/{id}/merge-preview.
+// PreviewOrganizationMerge serves GET /organizations/{id}/merge-preview.
 func (h *Handler) PreviewOrganizationMerge(ctx context.Context, request api.PreviewOrganizationMergeRequestObject) (api.PreviewOrganizationMergeResponseObject, error) {
 	preview, err := h.organizations.preview(h.store.Read(ctx), pair{keptID: request.ID, mergedID: request.Params.MergedID})
 	return api.PreviewOrganizationMerge200JSONResponse(preview), err
 }
 
-// MergeOrganizations implements POST /organizations/{id}/merge.
+// MergeOrganizations serves POST /organizations/{id}/merge.
 func (h *Handler) MergeOrganizations(ctx context.Context, request api.MergeOrganizationsRequestObject) (api.MergeOrganizationsResponseObject, error) {
 	changeSet, err := record.RunAction(ctx, h.store, func(tx *record.Tx) error {
 		return h.organizations.merge(tx, request.ID, request.Body)

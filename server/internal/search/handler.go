@@ -22,7 +22,7 @@ func NewHandler(store *record.Store) *Handler {
 	return &Handler{store: store}
 }
 
-// Search implements GET /search. The response has one list for each entity that has a Search rule.
+// Search serves GET /search. The response has one list for each entity that has a Search rule.
 func (h *Handler) Search(ctx context.Context, request api.SearchRequestObject) (api.SearchResponseObject, error) {
 	options := record.ListOptions{Search: new(strings.TrimSpace(request.Params.Query)), Limit: defaultResultCount}
 	if *options.Search == "" {

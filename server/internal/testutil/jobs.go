@@ -47,11 +47,11 @@ func (c *Client) DownloadJobFile(jobID string) []byte {
 }
 
 // WaitForJobs waits until the tenant has no job that is running or due.
-func (w *Tenant) WaitForJobs() {
-	w.t.Helper()
+func (tn *Tenant) WaitForJobs() {
+	tn.t.Helper()
 	const statement = "SELECT NOT EXISTS (SELECT FROM jobs WHERE tenant_id = ? AND finished_at IS NULL AND run_at <= now())"
-	require.Eventually(w.t, func() bool {
+	require.Eventually(tn.t, func() bool {
 		var isIdle bool
-		return w.Server.DB.Raw(statement, w.ID).Row().Scan(&isIdle) == nil && isIdle
-	}, jobTimeout, jobPollingInterval, "jobs of tenant %s did not finish", w.ID)
+		return tn.Server.DB.Raw(statement, tn.ID).Row().Scan(&isIdle) == nil && isIdle
+	}, jobTimeout, jobPollingInterval, "jobs of tenant %s did not finish", tn.ID)
 }

@@ -55,31 +55,31 @@ func CreateTenant(t testing.TB) *Tenant {
 }
 
 // AddUser creates a user without a password and returns their signed-in client.
-func (w *Tenant) AddUser(role principal.Role, name string) *Client {
-	w.t.Helper()
-	w.userCount++
-	added := &user.User{Name: name, Role: role, Email: fmt.Sprintf("%s%d@%s", role, w.userCount, w.Domain)}
-	w.Write(func(tx *record.Tx) error { return user.Create(tx, added, "UTC") })
-	return w.SignIn(added)
+func (tn *Tenant) AddUser(role principal.Role, name string) *Client {
+	tn.t.Helper()
+	tn.userCount++
+	added := &user.User{Name: name, Role: role, Email: fmt.Sprintf("%s%d@%s", role, tn.userCount, tn.Domain)}
+	tn.Write(func(tx *record.Tx) error { return user.Create(tx, added, "UTC") })
+	return tn.SignIn(added)
 }
 
 // SignIn starts a new session of account and returns its client.
-func (w *Tenant) SignIn(account *user.User) *Client {
-	w.t.Helper()
-	session, err := w.Server.Auth.StartSession(w.t.Context(), account, "Test phone")
-	require.NoError(w.t, err)
-	client := NewAnonymousClient(w.t)
+func (tn *Tenant) SignIn(account *user.User) *Client {
+	tn.t.Helper()
+	session, err := tn.Server.Auth.StartSession(tn.t.Context(), account, "Test phone")
+	require.NoError(tn.t, err)
+	client := NewAnonymousClient(tn.t)
 	client.User, client.AccessToken, client.RefreshToken = account, session.AccessToken, session.RefreshToken
 	return client
 }
 
 // NewSystemContext returns a context in which the server itself acts in the tenant.
-func (w *Tenant) NewSystemContext() context.Context {
-	return principal.NewContext(w.t.Context(), principal.NewSystem(w.ID))
+func (tn *Tenant) NewSystemContext() context.Context {
+	return principal.NewContext(tn.t.Context(), principal.NewSystem(tn.ID))
 }
 
 // Write runs write as the system principal and requires it to succeed.
-func (w *Tenant) Write(write func(tx *record.Tx) error) {
-	w.t.Helper()
-	require.NoError(w.t, w.Server.Store.Write(w.NewSystemContext(), write))
+func (tn *Tenant) Write(write func(tx *record.Tx) error) {
+	tn.t.Helper()
+	require.NoError(tn.t, tn.Server.Store.Write(tn.NewSystemContext(), write))
 }

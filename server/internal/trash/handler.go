@@ -33,7 +33,7 @@ type page struct {
 	Entities   []string `json:"entities"`
 }
 
-// ListTrash implements GET /trash.
+// ListTrash serves GET /trash.
 func (h *Handler) ListTrash(ctx context.Context, request api.ListTrashRequestObject) (api.ListTrashResponseObject, error) {
 	selected, err := parseFilter(request.Params)
 	if err != nil {
