@@ -109,6 +109,40 @@ func TestMailThatThePersonWroteIsErasedForItsRecipientsToo(t *testing.T) {
 	assert.Nil(t, f.GetRecord("contacts", f.finn.GetID())["lastActivityAt"])
 }
 
+func TestUnsentMailStaysForItsOtherRecipient(t *testing.T) {
+	f := createFixture(t)
+	mail := f.createFailedMail(object{"to": []string{f.zoeEmail, f.finnEmail}, "subject": "Plan", "contactId": f.zoe.GetID()})
+
+	f.erase(f.zoe)
+
+	assert.Subset(t, f.GetRecord("outgoing-mails", mail.GetID()), object{"to": []any{f.finnEmail}, "contactId": nil, "subject": "Plan"})
+}
+
+func TestMailOfTheFormerHolderOfAnAddressStays(t *testing.T) {
+	f := createFixture(t)
+	mail := f.archiveMail(buildMail(f.finnEmail, f.User.Email, "Hello", "Agenda"))
+	f.update("contacts", f.finn, object{"email": "finn@molen.example"})
+	f.update("contacts", f.zoe, object{"email": f.finnEmail})
+
+	f.erase(f.zoe)
+
+	assert.Equal(t, mail, f.GetRecord("correspondence", mail.GetID()))
+}
+
+func TestMailFromAUsersMailboxStaysWhenAContactHasItsAddress(t *testing.T) {
+	f := createFixture(t)
+	require.NoError(t, f.tenant.Server.DB.Exec(`
+		INSERT INTO mailboxes (id, tenant_id, user_id, address, host, port, security, username, encrypted_password,
+			positions, last_error, skipped_count, next_poll_at)
+		VALUES (gen_random_uuid(), ?, ?, ?, '', 993, 'tls', '', '', '{}', '', 0, '2999-01-01')`,
+		f.tenant.ID, f.GetUserID(), "office@"+f.tenant.Domain).Error)
+	mail := f.archiveMail(buildMail("office@"+f.tenant.Domain, f.finnEmail, "Hello", "Agenda"))
+
+	f.erase(f.create("contacts", object{"lastName": "Office", "email": "office@" + f.tenant.Domain}))
+
+	assert.Equal(t, mail, f.GetRecord("correspondence", mail.GetID()))
+}
+
 func TestErasedMailCannotBeArchivedAgain(t *testing.T) {
 	f := createFixture(t)
 	content := buildMail(f.zoeEmail, f.User.Email, "Hello", "Agenda")

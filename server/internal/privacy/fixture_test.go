@@ -109,6 +109,16 @@ func (f *fixture) archiveMail(content []byte) object {
 	return f.Upload("/correspondence/archive", nil, "mail.eml", content).RequireStatus(http.StatusCreated).GetObject()
 }
 
+// createFailedMail adds a Cc recipient whom the mail server refuses, so that the mail stays unsent.
+func (f *fixture) createFailedMail(fields object) object {
+	f.t.Helper()
+	f.tenant.Server.Mail.RefuseRecipient("refused@"+f.tenant.Domain, 550)
+	fields["cc"] = []string{"refused@" + f.tenant.Domain}
+	mail := f.create("outgoing-mails", fields)
+	f.tenant.WaitForJobs()
+	return mail
+}
+
 // addOwnRecords gives person a record in every feature, none of which involves another contact.
 func (f *fixture) addOwnRecords(person object) {
 	id, email := person.GetID(), person.GetString("email")
@@ -172,12 +182,11 @@ func (f *fixture) addTracesOfZoe() {
 	f.tenant.Sales.CreateRecord("queries", object{
 		"name": "Zoë Quillon", "entity": "contact", "criteria": []object{{"field": "email", "op": "equals", "value": f.zoeEmail}},
 	})
-	f.tenant.Server.Mail.RefuseRecipient("refused@"+f.tenant.Domain, 550)
 	upload := f.Upload("/mail-uploads", nil, "notes.txt", []byte("For Quillon")).RequireStatus(http.StatusCreated).GetObject()
-	f.create("outgoing-mails", object{
-		"to": []string{"refused@" + f.tenant.Domain}, "bcc": []string{f.zoeEmail}, "subject": "Quillon",
-		"attachments": []object{{"id": upload.GetID(), "isUpload": true}},
+	f.createFailedMail(object{
+		"to": []string{f.zoeEmail}, "subject": "Quillon", "attachments": []object{{"id": upload.GetID(), "isUpload": true}},
 	})
+	f.createFailedMail(object{"to": []string{f.finnEmail}, "bcc": []string{f.zoeEmail}, "subject": "About Zoë Quillon"})
 
 	rows := "firstName,lastName,email\nZoë,Quillon," + f.zoeEmail + "\n,,zquillon@" + f.tenant.Domain + " x\n"
 	uploaded := f.Upload("/imports", map[string]string{"entity": "contact"}, "Zoë Quillon.csv", []byte(rows)).RequireStatus(http.StatusCreated).GetObject()

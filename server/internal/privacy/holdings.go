@@ -31,6 +31,11 @@ const (
 	isLinkedToMail  = "contact_ids @> " + contactArrays
 	isInReport      = `delivery_statuses @> ANY(ARRAY(
 		SELECT jsonb_build_array(jsonb_build_object('recipient', jsonb_array_elements_text(CAST(@emails AS jsonb))))))`
+	isInOutgoingMail = "(" + ofContact + " OR jsonb_exists_any(to_emails || cc_emails || bcc_emails, " + emailTexts + "))"
+
+	unlinkContact    = "contact_id = CASE WHEN " + ofContact + " THEN NULL ELSE contact_id END"
+	unlinkRecipients = "to_emails = to_emails - " + emailTexts + ", cc_emails = cc_emails - " + emailTexts
+
 	// selectOwnDocuments is continued by a condition on correspondence.
 	selectOwnDocuments = `SELECT CAST(jsonb_array_elements_text(own_document_ids) AS uuid)
 		FROM correspondence WHERE tenant_id = @tenant AND `
@@ -48,7 +53,7 @@ var holdings = []holding{
 	{
 		name: "sharedActivities", title: "Activities with other contacts", table: "activities",
 		condition: attendsActivity + " AND id <> ALL(@activities)",
-		unlink:    "contact_id = CASE WHEN " + ofContact + " THEN NULL ELSE contact_id END, attendee_ids = attendee_ids - " + contactTexts,
+		unlink:    unlinkContact + ", attendee_ids = attendee_ids - " + contactTexts,
 	},
 	{
 		name: "invitations", title: "Meeting invitations", table: "meeting_invitations", keyColumn: "activity_id",
@@ -73,12 +78,15 @@ var holdings = []holding{
 		condition: "id <> ALL(@mail) AND (" + isLinkedToMail + " OR " + isInReport +
 			" OR jsonb_exists_any(to_emails || cc_emails || reply_to_emails, " + emailTexts + "))",
 		unlink: "contact_ids = contact_ids - " + contactTexts + ", contact_id = CAST((contact_ids - " + contactTexts + ") ->> 0 AS uuid)" +
-			", to_emails = to_emails - " + emailTexts + ", cc_emails = cc_emails - " + emailTexts +
-			", reply_to_emails = reply_to_emails - " + emailTexts,
+			", " + unlinkRecipients + ", reply_to_emails = reply_to_emails - " + emailTexts,
 	},
 	{
 		name: "outgoingMails", table: "outgoing_mails",
-		condition: ofContact + " OR jsonb_exists_any(to_emails || cc_emails || bcc_emails, " + emailTexts + ")",
+		condition: isInOutgoingMail + " AND (to_emails <@ CAST(@emails AS jsonb) OR " + ofContact + " AND jsonb_array_length(to_emails) = 1)",
+	},
+	{
+		name: "sharedOutgoingMails", table: "outgoing_mails", condition: isInOutgoingMail + " AND id <> ALL(@outgoingMails)",
+		unlink: unlinkContact + ", " + unlinkRecipients + ", bcc_emails = bcc_emails - " + emailTexts,
 	},
 	{
 		name: "forwards", table: "outgoing_mails", condition: "parent_id = ANY(@mail) AND id <> ALL(@outgoingMails)",

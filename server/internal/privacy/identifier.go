@@ -7,6 +7,7 @@ import (
 	"unicode/utf8"
 
 	"entente/server/internal/relation"
+	"entente/server/internal/socialprofile"
 	"entente/server/internal/textnorm"
 )
 
@@ -34,9 +35,9 @@ type identifier struct {
 	// pattern is valid in Go and in PostgreSQL, is meant to ignore case, and checks no word boundary.
 	pattern string
 	matcher *regexp.Regexp
-	// joiners are characters that make a match part of a longer value when a letter or digit follows.
-	joiners string
-	isEmail bool
+	// A joiner between a match and a letter or digit makes the match part of a longer value.
+	prefixJoiners, suffixJoiners string
+	isEmail                      bool
 }
 
 func newIdentifier(text, pattern string) identifier {
@@ -44,26 +45,31 @@ func newIdentifier(text, pattern string) identifier {
 }
 
 // newNameIdentifier matches "Zoë Brûlé", "Brûlé, Zoë", and both without accents.
-func newNameIdentifier(firstName, lastName string) identifier {
+// It needs both names, and a placeholder such as "-" is none.
+func newNameIdentifier(firstName, lastName string) (created identifier, isDistinctive bool) {
 	name, reversedName := firstName+" "+lastName, lastName+", "+firstName
 	var patterns []string
 	for _, variant := range []string{name, reversedName, textnorm.Fold(name), textnorm.Fold(reversedName)} {
 		patterns = append(patterns, quoteText(variant))
 	}
-	return newIdentifier(name, strings.Join(patterns, "|"))
+	hasBothNames := strings.ContainsFunc(firstName, unicode.IsLetter) && strings.ContainsFunc(lastName, unicode.IsLetter)
+	return newIdentifier(name, strings.Join(patterns, "|")), hasBothNames
 }
 
 func newEmailIdentifier(email string) identifier {
 	created := newIdentifier(email, quoteText(email))
-	created.joiners, created.isEmail = "._+-", true
+	created.prefixJoiners, created.suffixJoiners, created.isEmail = "._+-", "._+-", true
 	return created
 }
 
-func newURLIdentifier(url string) identifier {
+// newURLIdentifier takes only a person's own profile. A website or company page is their colleagues'
+// too, and its domain is part of their e-mail addresses.
+func newURLIdentifier(url string) (created identifier, isDistinctive bool) {
 	location := strings.TrimSuffix(urlPrefixPattern.ReplaceAllString(url, ""), "/")
-	created := newIdentifier(url, `(?:https?://)?(?:www\.)?`+quoteText(location))
-	created.joiners = "_-"
-	return created
+	created = newIdentifier(url, `(?:https?://)?(?:www\.)?`+quoteText(location))
+	created.prefixJoiners, created.suffixJoiners = "_-", "._-"
+	link, _ := socialprofile.Parse(url)
+	return created, link.IsPersonal()
 }
 
 // newPhoneIdentifier matches the number with any separators, in national or international form.
@@ -111,7 +117,7 @@ func (i identifier) findMatches(text string) [][]int {
 
 func (i identifier) continuesBefore(prefix string) bool {
 	character, size := utf8.DecodeLastRuneInString(prefix)
-	if strings.ContainsRune(i.joiners, character) {
+	if strings.ContainsRune(i.prefixJoiners, character) {
 		character, _ = utf8.DecodeLastRuneInString(prefix[:len(prefix)-size])
 	}
 	return isWordCharacter(character)
@@ -119,7 +125,7 @@ func (i identifier) continuesBefore(prefix string) bool {
 
 func (i identifier) continuesAfter(suffix string) bool {
 	character, size := utf8.DecodeRuneInString(suffix)
-	if strings.ContainsRune(i.joiners, character) {
+	if strings.ContainsRune(i.suffixJoiners, character) {
 		character, _ = utf8.DecodeRuneInString(suffix[size:])
 	}
 	return isWordCharacter(character)

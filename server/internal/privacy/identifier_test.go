@@ -34,9 +34,21 @@ func TestRedactReplacesWholeIdentifiersOnly(t *testing.T) {
 		"order 9648172935":           "order 9648172935",
 		"112 at the Markt":           "112 at the Markt",
 		"linkedin.com/in/ann":        "[erased]",
+		"nl.linkedin.com/in/ann.":    "nl.[erased].",
+		"linkedin.com/in/ann.berg":   "linkedin.com/in/ann.berg",
 		"linkedin.com/in/ann-de-wit": "linkedin.com/in/ann-de-wit",
 	}
 	for text, expected := range expectedByText {
 		assert.Equal(t, expected, list.redact(text))
 	}
+}
+
+func TestWebsiteAndCompanyPageAreNoIdentifiers(t *testing.T) {
+	urls := database.Map[string]{"website": "https://kade.example", "linkedin": "https://www.linkedin.com/company/kade"}
+
+	assert.Empty(t, listIdentifiers([]contact.Contact{{LastName: "Berg", Details: relation.Details{SocialURLs: urls}}}))
+}
+
+func TestNameWithAPlaceholderIsNoIdentifier(t *testing.T) {
+	assert.Empty(t, listIdentifiers([]contact.Contact{{FirstName: "Finn", LastName: "-"}, {FirstName: ".", LastName: "Berg"}}))
 }

@@ -148,8 +148,7 @@ func loadVersions(scope *record.Scope, current contact.Contact) ([]contact.Conta
 	return versions, nil
 }
 
-// listIdentifiers returns addresses before names, because an address may contain the name. A last
-// name alone identifies no one.
+// listIdentifiers returns addresses before names, because an address may contain the name.
 func listIdentifiers(versions []contact.Contact) identifiers {
 	var addresses, names identifiers
 	for _, version := range versions {
@@ -167,10 +166,12 @@ func listIdentifiers(versions []contact.Contact) identifiers {
 			addresses = append(addresses, street)
 		}
 		for _, url := range slices.Sorted(maps.Values(version.SocialURLs)) {
-			addresses = append(addresses, newURLIdentifier(url))
+			if profile, isDistinctive := newURLIdentifier(url); isDistinctive {
+				addresses = append(addresses, profile)
+			}
 		}
-		if version.FirstName != "" {
-			names = append(names, newNameIdentifier(version.FirstName, version.LastName))
+		if name, isDistinctive := newNameIdentifier(version.FirstName, version.LastName); isDistinctive {
+			names = append(names, name)
 		}
 	}
 	isListed := map[string]bool{}
@@ -182,12 +183,21 @@ func listIdentifiers(versions []contact.Contact) identifiers {
 }
 
 // findOtherHolders returns the name and addresses, as one text, of the other contacts, organizations
-// and users that may have one of candidates.
+// and users that may have one of candidates. A contact still holds a former e-mail address under which
+// their mail was archived, and a user holds that of their mailbox.
 func findOtherHolders(scope *record.Scope, contactIDs database.UUIDArray, candidates identifiers) ([]string, error) {
 	const statement = `
 		SELECT details FROM (
 			SELECT concat_ws('|', first_name || ' ' || last_name, email, other_emails, phone, mobile_phone, address, social_urls)
 			FROM contacts WHERE tenant_id = @tenant AND id <> ALL(@contacts)
+			UNION ALL
+			SELECT fields -> 'email' ->> 'old' FROM record_changes
+			WHERE tenant_id = @tenant AND entity = 'contacts' AND record_id <> ALL(@contacts) AND jsonb_exists(fields, 'email')
+				AND EXISTS (
+					SELECT FROM correspondence WHERE tenant_id = @tenant AND contact_ids @> jsonb_build_array(record_id)
+						AND jsonb_exists(to_emails || cc_emails || to_jsonb(from_email), fields -> 'email' ->> 'old'))
+			UNION ALL
+			SELECT address FROM mailboxes WHERE tenant_id = @tenant
 			UNION ALL
 			SELECT concat_ws('|', name, email, phone, address, social_urls) FROM organizations WHERE tenant_id = @tenant
 			UNION ALL
