@@ -56,6 +56,9 @@ func newContactMerger(lastActivity *contact.LastActivity) merger[contact.Contact
 		checkResult:   checkContactLimits,
 		beforeMove:    dropContactDoubles,
 		afterMerge: func(tx *record.Tx, kept, merged *contact.Contact) error {
+			if err := moveReplacedEmail(tx, kept, merged.ID); err != nil {
+				return err
+			}
 			if err := removeContactFromAttendees(tx, kept.ID); err != nil {
 				return err
 			}
@@ -110,6 +113,17 @@ func dropContactDoubles(tx *record.Tx, ids pair) error {
 		dropDoubles[jobsuggestion.Suggestion](tx, ids, "contact_id", `lower(company), lower("position")`),
 		dropDoubles[feed.Feed](tx, ids, "contact_id", "url"),
 	)
+}
+
+// moveReplacedEmail gives the merged record the address that the kept one gave up, with the opt-out.
+// Imports and opt-outs look for a former address on deleted records.
+func moveReplacedEmail(tx *record.Tx, kept *contact.Contact, mergedID uuid.UUID) error {
+	result, err := record.Get[contact.Contact](tx, kept.ID)
+	if err != nil || kept.Email == "" || kept.Email == result.Email {
+		return err
+	}
+	values := map[string]any{"email": kept.Email, "opt_out": result.OptOut, "opt_out_at": result.OptOutAt, "opt_out_source": result.OptOutSource}
+	return record.UpdateDerived[contact.Contact](tx, values, "id = ?", mergedID)
 }
 
 // removeContactFromAttendees covers a meeting that had one record as its contact and the other as an attendee.

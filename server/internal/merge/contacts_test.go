@@ -116,6 +116,15 @@ func TestMergeOfDeletedContactBringsBackWhatWasHidden(t *testing.T) {
 	assert.Equal(t, []string{f.kept.GetID()}, f.listValues("employments", "contactId"))
 }
 
+func TestOptOutStillCoversTheAddressThatTheKeptContactGaveUp(t *testing.T) {
+	f := createContacts(t, object{"email": "bo@kade.example", "optOut": true}, object{"email": "bo@molen.example"})
+	f.merge("email")
+
+	actual := f.CreateRecord("contacts", object{"lastName": "New", "email": "bo@kade.example"})
+
+	assert.Equal(t, true, actual["optOut"])
+}
+
 func TestInvitationToLosingAddressCountsForKeptContact(t *testing.T) {
 	f := createContacts(t, nil, nil)
 	f.kept = f.UpdateRecord("contacts", f.kept, object{"email": "new@" + f.tenant.Domain})
