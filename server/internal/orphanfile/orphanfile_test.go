@@ -73,6 +73,18 @@ func TestFileOfAnUnknownTenantIsKept(t *testing.T) {
 	assert.Len(t, listFiles(t, tenantID), 1)
 }
 
+func TestFileThatTheServerDidNotNameIsKept(t *testing.T) {
+	tenant := testutil.CreateTenant(t)
+	saveOrphanFile(t, tenant.ID)
+	foreignPath := listFiles(t, tenant.ID)[0] + ".backup"
+	require.NoError(t, os.WriteFile(foreignPath, []byte("copy"), 0o600))
+	backdateFiles(t, tenant.ID)
+
+	runTask(t)
+
+	assert.Equal(t, []string{foreignPath}, listFiles(t, tenant.ID))
+}
+
 func TestReferencedFilesAreKept(t *testing.T) {
 	tenant := testutil.CreateTenant(t)
 	client := tenant.Admin

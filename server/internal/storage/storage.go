@@ -8,6 +8,7 @@ import (
 	"io"
 	"log/slog"
 	"net/url"
+	"regexp"
 	"strings"
 	"time"
 
@@ -20,6 +21,9 @@ import (
 
 // listPageSize is large because the file driver walks the whole directory for each page.
 const listPageSize = 100_000
+
+// generatedPathPattern matches the paths of Write, and those of the file driver's temporary files.
+var generatedPathPattern = regexp.MustCompile(`^[0-9a-f-]{36}/[0-9a-f-]{36}(?:\.[0-9a-f]+\.tmp)?$`)
 
 // ErrTooLarge is returned by Save when the content exceeds maxBytes.
 var ErrTooLarge = errors.New("content exceeds the size limit")
@@ -104,7 +108,7 @@ func BelongsToTenant(path string, tenantID uuid.UUID) bool {
 }
 
 // ListPathsBefore returns the tenant's files that were last written before cutoff. They include the
-// temporary files of writes that a crash interrupted.
+// temporary files of writes that a crash interrupted, but no file that another program put there.
 func (s *Store) ListPathsBefore(ctx context.Context, tenantID uuid.UUID, cutoff time.Time) ([]string, error) {
 	var paths []string
 	options := &blob.ListOptions{Prefix: tenantID.String() + "/"}
@@ -114,7 +118,7 @@ func (s *Store) ListPathsBefore(ctx context.Context, tenantID uuid.UUID, cutoff 
 			return nil, fmt.Errorf("list files of tenant %s: %w", tenantID, err)
 		}
 		for _, object := range objects {
-			if object.ModTime.Before(cutoff) {
+			if object.ModTime.Before(cutoff) && generatedPathPattern.MatchString(object.Key) {
 				paths = append(paths, object.Key)
 			}
 		}
