@@ -60,7 +60,7 @@ function buildContact(context, random, person) {
     lastName,
     email: hasNoEmail ? '' : `${mailbox}@${getDomain(employerName)}`,
     phone: createPhoneNumber(city, random),
-    mobilePhone: country === 'NL' ? `+31 6 5550 0${random.getInteger(100, 999)}` : '',
+    mobilePhone: country === 'NL' ? `+31 6 5550 ${random.getInteger(1000, 9999)}` : '',
     address,
     postcode,
     city,

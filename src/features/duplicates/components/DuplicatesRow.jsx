@@ -3,7 +3,7 @@ import { RouteRow } from '../../../components';
 export function DuplicatesRow() {
   return (
     <RouteRow
-      icon="set-merge"
+      icon="call-merge"
       tone="info"
       title="Duplicates"
       subtitle="Find and merge double entries"

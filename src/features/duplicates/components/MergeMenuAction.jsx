@@ -18,7 +18,7 @@ export function MergeMenuAction({ contact, organization, onClose }) {
 
   return isReadOnly ? null : (
     <>
-      <ActionRow icon="set-merge" label="Merge with…" onPress={picker.open} />
+      <ActionRow icon="call-merge" label="Merge with…" onPress={picker.open} />
       <RecordPicker
         visible={picker.isOpen}
         entity={entity}

@@ -16,10 +16,16 @@ import { getRecordKind } from '../../../utils/recordKinds';
 import { describeMatchKinds } from '../matches';
 import { RelationRow } from './RelationRow';
 
-function describeDetails(record) {
-  return record.website === undefined
-    ? joinParts(record.position && record.email, record.mobilePhone || record.phone)
-    : joinParts(record.website.replace(/^https?:\/\/(www\.)?|\/$/g, ''), record.regNo);
+/** Returns one line that shows the match, or else one that tells the two apart. */
+function describeDetails(entity, record, kinds) {
+  if (kinds.includes('phone')) {
+    return joinParts(record.mobilePhone, record.phone);
+  }
+  if (entity === 'organizations') {
+    return joinParts(record.website.replace(/^https?:\/\/(www\.)?|\/$/g, ''), record.regNo);
+  }
+  // Without a position, the row already shows the main address.
+  return joinParts(record.position && record.email, ...record.otherEmails);
 }
 
 export function PairCard({ entity, pair }) {
@@ -35,8 +41,16 @@ export function PairCard({ entity, pair }) {
         ))}
       </Inline>
       <View>
-        <RelationRow entity={entity} record={first} detail={describeDetails(first)} />
-        <RelationRow entity={entity} record={second} detail={describeDetails(second)} />
+        <RelationRow
+          entity={entity}
+          record={first}
+          detail={describeDetails(entity, first, kinds)}
+        />
+        <RelationRow
+          entity={entity}
+          record={second}
+          detail={describeDetails(entity, second, kinds)}
+        />
       </View>
       {isReadOnly ? null : <PairActions entity={entity} first={first} second={second} />}
     </RowGroup>
@@ -76,7 +90,7 @@ function PairActions({ entity, first, second }) {
       <Button
         variant="secondary"
         size="small"
-        icon="set-merge"
+        icon="call-merge"
         title="Compare"
         style={styles.button}
         onPress={openMerge}

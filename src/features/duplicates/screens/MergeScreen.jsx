@@ -81,7 +81,7 @@ export function MergeScreen({ navigation, route }) {
           ) : null}
           <Button
             title="Merge"
-            icon="set-merge"
+            icon="call-merge"
             disabled={Boolean(preview.refusal) || !isOnline || query.currentData === undefined}
             onPress={() => setConfirmedPreview(preview)}
           />
@@ -129,7 +129,7 @@ function PreviewErrorState({ query }) {
   const isGone = query.error.status === 404 || query.error.status === 422;
   return isGone ? (
     <EmptyState
-      icon="set-merge"
+      icon="call-merge"
       tone="neutral"
       title="Nothing left to merge"
       message={query.error.message}
