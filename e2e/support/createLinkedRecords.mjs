@@ -5,7 +5,7 @@ import { getDate, getInstant } from '../../dev/seed/dates.mjs';
  * `title`. `api` must be an admin's client.
  */
 export async function createLinkedRecords(api, { firstName, lastName, organizationName, title }) {
-  const label = await api.createRecord('labels', { name: 'Customer', color: 'success' });
+  const [label] = await api.listRecords('labels');
   const parent = await api.createRecord('organizations', { name: `${organizationName} Group` });
   const organization = await api.createRecord('organizations', {
     name: organizationName,
