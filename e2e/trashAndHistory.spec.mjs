@@ -86,5 +86,5 @@ test("shows a colleague's changes in a contact's history", async ({ page, api, w
   await expect(page.getByText('Ended an employment')).toBeVisible();
   await colleague.updateRecord('contacts', contact, { lastName: 'de Smit' });
 
-  await expect(page.getByText('Smit → de Smit')).toBeVisible();
+  await expect(page.getByText('→ de Smit')).toBeVisible();
 });

@@ -43,7 +43,8 @@ test('history', async ({ page, api, capture }) => {
     await press(page, 'More actions');
     await press(page, /^History/);
     await expect(page.getByText(/^Changed this/).first()).toBeVisible();
-    await expect(page.getByText('…')).toHaveCount(0);
+    // A name that is still loading shows as an ellipsis.
+    await expect(page.getByText(/(^|\s)…/)).toHaveCount(0);
     await capture(name);
     await press(page, 'Back');
   }

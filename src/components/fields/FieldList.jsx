@@ -23,6 +23,6 @@ export function FieldList({ definition, record, fieldNames, valueLines }) {
 }
 
 const useStyles = createThemedStyles(() => ({
-  label: { width: '28%' },
+  label: { width: '36%' },
   value: { flex: 1 },
 }));

@@ -41,14 +41,15 @@ function renderHistory(items, options) {
 }
 
 test.each([
-  ['ownerId', [TEST_USER.id, TEST_COLLEAGUE.id], 'Sanne Visser → Daan Mulder'],
-  ['labels', [[label.id, kade.id], []], 'Customer, A deleted label → None'],
-  ['country', ['NL', 'DE'], 'Netherlands → Germany'],
-  ['optOut', [false, true], 'No → Yes'],
-])('shows a change of %s in the user’s words', async (name, values, expected) => {
+  ['ownerId', [TEST_USER.id, TEST_COLLEAGUE.id], 'Sanne Visser', '→ Daan Mulder'],
+  ['labels', [[label.id, kade.id], []], 'Customer, A deleted label', '→ None'],
+  ['country', ['NL', 'DE'], 'Netherlands', '→ Germany'],
+  ['optOut', [false, true], 'No', '→ Yes'],
+])('shows a change of %s in the user’s words', async (name, values, expectedOld, expectedNew) => {
   await renderHistory([buildEntry('contacts', contact, { [name]: values })]);
 
-  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedOld)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedNew)).toBeOnTheScreen();
 });
 
 test('shows each amount in the currency that it had', async () => {
@@ -56,7 +57,8 @@ test('shows each amount in the currency that it had', async () => {
 
   await renderHistory([buildEntry('sales', { id: 'sale' }, changes)]);
 
-  expect(await screen.findByText(/^€100(\.00)? → £120(\.00)?$/)).toBeOnTheScreen();
+  expect(await screen.findByText('€100')).toBeOnTheScreen();
+  expect(screen.getByText('→ £120')).toBeOnTheScreen();
 });
 
 test('names the employer and the role of an employment that ended', async () => {
