@@ -38,10 +38,6 @@ export async function pressElement(role, name) {
   await fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 }
 
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function waitForRequestBody(app, method, path) {
   await waitFor(() => expect(app.network.listRequests(method, path)).not.toHaveLength(0));
   return app.network.listRequests(method, path).at(-1).body;

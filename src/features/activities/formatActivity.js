@@ -1,11 +1,7 @@
-import { formatCount, formatDuration } from '../../utils/format';
+import { formatCount, formatDuration, getFirstName } from '../../utils/format';
 
 const MINUTES_PER_DAY = 24 * 60;
 const SPOKEN_TYPES = ['call', 'meeting'];
-
-export function getFirstName(fullName) {
-  return fullName.split(' ')[0];
-}
 
 /** "Mira Okafor, Halden Marine", for an activity from selectActivities. */
 export function formatRelationNames({ contactName, organizationName }) {

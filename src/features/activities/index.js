@@ -16,7 +16,6 @@ export {
   formatRelationNames,
   formatReminder,
   getColleagueName,
-  getFirstName,
   joinDetails,
 } from './formatActivity';
 export {

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillField } from '../../testing/interactions';
+import { fillField, pressButton } from '../../testing/interactions';
 import { buildRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import { campaignSchema, launchSchema } from './schema';
@@ -47,8 +47,6 @@ async function renderCampaign(campaign, routeName, { members = [], ...options } 
   await app.navigate(routeName, { id: campaign.id });
   return { ...app, listActions: (action) => app.network.listRequests('POST', `${path}/${action}`) };
 }
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('measures the response rate of a mailing against those who were mailed', () => {
   const counts = { total: 10, mailed: 8, responded: 2 };
@@ -99,7 +97,7 @@ test('keeps a campaign that was added offline and explains its missing members',
   await renderApp({ role: 'marketing', isOnline: false, route: ['CampaignEditor'] });
   await userEvent.paste(await screen.findByLabelText('Name'), 'Autumn');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/once this campaign has synced/)).toBeOnTheScreen();
 });
@@ -108,7 +106,7 @@ test('explains an outage and offers to resume', async () => {
   const campaign = buildLaunchedCampaign({ mailingStatus: 'paused', pauseReason: 'outage' });
   const { listActions } = await renderCampaign(campaign, 'CampaignDetail');
 
-  await press('Resume');
+  await pressButton('Resume');
 
   expect(screen.getByText(/mail server can’t be reached/)).toBeOnTheScreen();
   await waitFor(() => expect(listActions('resume')).toHaveLength(1));
@@ -120,9 +118,9 @@ test('asks before resending a mail whose delivery is unknown', async () => {
   const { listActions } = await renderCampaign(buildLaunchedCampaign(), 'CampaignMembers', {
     members,
   });
-  await press(/Bo Smit/);
+  await pressButton(/Bo Smit/);
 
-  await press(/Send again/);
+  await pressButton(/Send again/);
 
   expect(await screen.findByText(/may already have this e-mail/)).toBeOnTheScreen();
   expect(listActions('retry')).toEqual([]);
@@ -134,10 +132,10 @@ describe('the editor', () => {
   test('selects a query that was built from it', async () => {
     await openEditor();
 
-    await press(/Build a query/);
+    await pressButton(/Build a query/);
     await screen.findByRole('heading', { name: 'New query' });
     await fillField('Name', 'Readers');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Query, Readers' })).toBeOnTheScreen();
   });
@@ -145,12 +143,12 @@ describe('the editor', () => {
   test('selects a template that was written from it', async () => {
     await openEditor();
 
-    await press(/^E-mail template/);
-    await press(/New template/);
+    await pressButton(/^E-mail template/);
+    await pressButton(/New template/);
     await screen.findByRole('heading', { name: /^New .*template/ });
     await fillField('Name', 'News');
     await fillField('Text', 'Our news');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'E-mail template, News' })).toBeOnTheScreen();
   });

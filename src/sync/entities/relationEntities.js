@@ -1,6 +1,7 @@
 import { isFuture, parseISO } from 'date-fns';
 
 import { foldText } from '../../utils/foldText';
+import { RECORD_KINDS } from '../../utils/recordKinds';
 import { ADDRESS_FIELDS, EMPTY_ADDRESS } from './addressFields';
 
 const RELATION_DEFAULTS = {
@@ -33,7 +34,7 @@ export const organizationsEntity = {
   noun: 'organization',
   icon: 'office-building-outline',
   editorRoute: 'OrganizationEditor',
-  getTitle: (organization) => organization.name,
+  getTitle: RECORD_KINDS.org.getName,
   deriveFields: (organization) => ({ sortKey: foldText(organization.name) }),
   defaults: { ...RELATION_DEFAULTS, regNo: '', website: '', parentId: null },
   fields: {
@@ -50,7 +51,7 @@ export const contactsEntity = {
   noun: 'contact',
   icon: 'account-outline',
   editorRoute: 'ContactEditor',
-  getTitle: (contact) => `${contact.firstName} ${contact.lastName}`.trim(),
+  getTitle: RECORD_KINDS.contact.getName,
   deriveFields: (contact) => ({ sortKey: foldText(`${contact.lastName} ${contact.firstName}`) }),
   defaults: {
     ...RELATION_DEFAULTS,

@@ -10,3 +10,7 @@ export function joinParts(...parts) {
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function getFirstName(fullName) {
+  return fullName.split(' ')[0];
+}

@@ -23,7 +23,13 @@ export function FieldChange({ definition, name, previousRecord, record }) {
       </Text>
       <View style={styles.values}>
         {hasOldValue ? (
-          <Text selectable variant="caption" color="textTertiary" numberOfLines={numberOfLines} style={[styles.value, styles.oldValue]}>
+          <Text
+            selectable
+            variant="caption"
+            color="textTertiary"
+            numberOfLines={numberOfLines}
+            style={[styles.value, styles.oldValue]}
+          >
             <FieldValue definition={definition} record={previousRecord} name={name} />
           </Text>
         ) : null}

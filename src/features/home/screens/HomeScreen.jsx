@@ -16,8 +16,8 @@ import {
   useLocalValue,
   useRefresh,
 } from '../../../sync';
-import { formatLongDate } from '../../../utils/format';
-import { getFirstName, useNow } from '../../activities';
+import { formatLongDate, getFirstName } from '../../../utils/format';
+import { useNow } from '../../activities';
 import { FirstSyncCard } from '../components/FirstSyncCard';
 
 const SCOPE_OPTIONS = [

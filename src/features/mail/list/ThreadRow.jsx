@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { UnsyncedMarker } from '../../../components';
 import { Avatar, Badge, createThemedStyles, Icon, Inline, Text } from '../../../design-system';
 import { useCurrentUser } from '../../../sync';
-import { formatCount } from '../../../utils/format';
+import { formatCount, getFirstName } from '../../../utils/format';
 import {
   formatListDate,
   getCounterpartName,
@@ -17,7 +17,7 @@ function getSnippet(item, user) {
   if (item.direction === 'in' || !item.snippet) {
     return item.snippet;
   }
-  const author = item.userId === user.id ? 'You' : item.userName?.split(' ')[0];
+  const author = item.userId === user.id ? 'You' : getFirstName(item.userName ?? '');
   return author ? `${author}: ${item.snippet}` : item.snippet;
 }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { UnsyncedMarker } from '../../../components';
 import { ListRow } from '../../../design-system';
 import { useCurrentUser } from '../../../sync';
-import { formatDateTime, joinParts } from '../../../utils/format';
+import { formatDateTime, getFirstName, joinParts } from '../../../utils/format';
 import { getCounterpartName, getSubject } from '../formatMail';
 
 function getIcon({ channel, direction }) {
@@ -17,7 +17,7 @@ function describeDirection(item, user, showsRelation) {
   if (item.direction === 'in') {
     return showsRelation ? `From ${getCounterpartName(item)}` : 'Received';
   }
-  const colleagueName = item.userId !== user.id && item.userName.split(' ')[0];
+  const colleagueName = item.userId !== user.id && getFirstName(item.userName);
   const action = colleagueName ? `Sent by ${colleagueName}` : 'Sent';
   return showsRelation ? `${action} to ${getCounterpartName(item)}` : action;
 }

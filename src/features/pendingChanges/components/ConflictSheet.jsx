@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../../design-system';
 import { describeConflict, useAccount, useCurrentUser, useOutbox, useRecord } from '../../../sync';
-import { formatDateTime, joinParts } from '../../../utils/format';
+import { formatDateTime, getFirstName, joinParts } from '../../../utils/format';
 
 /** Shows both versions of a record that changed on the server, and keeps the chosen one. */
 export function ConflictSheet({ conflict, onClose }) {
@@ -26,7 +26,7 @@ export function ConflictSheet({ conflict, onClose }) {
   const [keepsMine, setKeepsMine] = useState(true);
 
   const title = definition.getTitle(currentRecord);
-  const authorName = author?.name.split(' ')[0] ?? 'Someone';
+  const authorName = author ? getFirstName(author.name) : 'Someone';
   const fieldNames = Object.keys(fields);
 
   function describeCause() {

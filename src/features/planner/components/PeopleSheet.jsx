@@ -1,6 +1,6 @@
 import { Avatar, Button, OptionRow, Sheet } from '../../../design-system';
 import { useSession } from '../../../sync';
-import { getFirstName } from '../../activities';
+import { getFirstName } from '../../../utils/format';
 
 const MAXIMUM_NAME_COUNT = 2;
 

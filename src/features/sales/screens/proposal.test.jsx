@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillField } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import {
   buildSale,
   buildSalesRecord,
   completeCreatedRecords,
-  fillField,
   getDate,
   organization,
   pressElement,

@@ -8,7 +8,7 @@ import {
   FormTextField,
   pickFormValues,
   RecordLoader,
-  useDeleteRecord,
+  useDeletionProps,
   useEditorForm,
   useSaveRecord,
 } from '../../../components';
@@ -72,7 +72,7 @@ function TemplateForm({ template, kind, initialValues, newId }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const saveTemplate = useSaveRecord('templates', template);
-  const deleteWithUndo = useDeleteRecord('templates');
+  const deletionProps = useDeletionProps('templates', template, canDeleteTemplate);
   const fieldSheet = useDisclosure();
   const { noun, initialBody } = TEMPLATE_KINDS[kind];
   const form = useEditorForm({
@@ -101,11 +101,7 @@ function TemplateForm({ template, kind, initialValues, newId }) {
       title={`${template ? 'Edit' : 'New'} ${noun}`}
       form={form}
       onSubmit={submitTemplate}
-      onDelete={
-        template && canDeleteTemplate(user, template)
-          ? () => deleteWithUndo(template, 'Template deleted')
-          : undefined
-      }
+      {...deletionProps}
     >
       <FormTextField name="name" label="Name" />
       {kind === 'label' ? null : (
