@@ -125,10 +125,10 @@ func (c isolationCheck) tryParameters() {
 		c.send(c.valid)
 	}
 	for _, reference := range c.valid.Parameters {
-		switch parameter := reference.Value; {
-		case parameter.Name == "query" || parameter.Name == "search":
+		switch parameter := reference.Value; parameter.Name {
+		case "query", "search":
 			c.send(c.valid.withParameter(parameter.Name, confidentialMarker))
-		case parameter.Name == "id":
+		case "id":
 			if target := c.inaccessible[c.valid.getCollection()]; target != nil {
 				// A repeatable DELETE may report success.
 				expected := []int{http.StatusNotFound, http.StatusNoContent}
