@@ -180,11 +180,14 @@ test('More, settings and administration are accessible', async ({ page, api }) =
   await expectAccessibleScreen(page, /^Word templates/, 'No Word templates yet');
   await expectAccessibleScreen(page, /^Integrations/, 'Calendar feed');
   await expectAccessibleScreen(page, /^Settings/, 'Devices');
+  await expectAccessibleScreen(page, /^Trash/, 'The Trash is empty');
+  await expectAccessibleScreen(page, /^Duplicates/, 'No duplicates found');
   await press(page, /^Templates/);
   await expectAccessibleScreen(page, 'New template', 'Subject');
   await press(page, 'Back');
   await press(page, /^Admin/);
   await expectAccessible(page, 'Company details and logo');
+  await expectAccessibleScreen(page, /^Privacy and data/, 'Export workspace');
   await press(page, /^Users/);
   await expectAccessibleScreen(page, 'Invite a colleague', 'Role');
 });
