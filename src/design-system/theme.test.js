@@ -1,4 +1,5 @@
-import { darkTheme, lightTheme, TONES } from '.';
+import { darkTheme, lightTheme } from './theme';
+import { TONES } from './tokens/colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
