@@ -26,7 +26,12 @@ const (
 	phonePrefixPattern = `(?:(?:\+|00)[0-9]{1,3}[ .-]?(?:\(0\))?[ (]?|\(?0)?`
 )
 
-var urlPrefixPattern = regexp.MustCompile(`^https?://(?:www\.)?`)
+var (
+	urlPrefixPattern = regexp.MustCompile(`^https?://(?:www\.)?`)
+	// These match a capitalized word directly before and after a match.
+	precedingNamePattern = regexp.MustCompile(`\p{Lu}\p{Ll}+ $`)
+	followingNamePattern = regexp.MustCompile(`^ \p{Lu}\p{Ll}`)
+)
 
 // identifier is a value by which free text can refer to a person.
 type identifier struct {
@@ -37,7 +42,7 @@ type identifier struct {
 	matcher *regexp.Regexp
 	// A joiner between a match and a letter or digit makes the match part of a longer value.
 	prefixJoiners, suffixJoiners string
-	isEmail                      bool
+	isEmail, isName              bool
 }
 
 func newIdentifier(text, pattern string) identifier {
@@ -53,7 +58,9 @@ func newNameIdentifier(firstName, lastName string) (created identifier, isDistin
 		patterns = append(patterns, quoteText(variant))
 	}
 	hasBothNames := strings.ContainsFunc(firstName, unicode.IsLetter) && strings.ContainsFunc(lastName, unicode.IsLetter)
-	return newIdentifier(name, strings.Join(patterns, "|")), hasBothNames
+	created = newIdentifier(name, strings.Join(patterns, "|"))
+	created.isName = true
+	return created, hasBothNames
 }
 
 func newEmailIdentifier(email string) identifier {
@@ -108,11 +115,17 @@ func quoteText(text string) string {
 func (i identifier) findMatches(text string) [][]int {
 	var matches [][]int
 	for _, match := range i.matcher.FindAllStringIndex(text, -1) {
-		if !i.continuesBefore(text[:match[0]]) && !i.continuesAfter(text[match[1]:]) {
+		if !i.continuesBefore(text[:match[0]]) && !i.continuesAfter(text[match[1]:]) && !i.spansTwoNames(text, match) {
 			matches = append(matches, match)
 		}
 	}
 	return matches
+}
+
+// spansTwoNames is true for "Berg, Finn" in "Anna Berg, Finn Smit".
+func (i identifier) spansTwoNames(text string, match []int) bool {
+	return i.isName && strings.Contains(text[match[0]:match[1]], ",") &&
+		followingNamePattern.MatchString(text[match[1]:]) && precedingNamePattern.MatchString(text[:match[0]])
 }
 
 func (i identifier) continuesBefore(prefix string) bool {

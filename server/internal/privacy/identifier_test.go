@@ -21,6 +21,7 @@ func TestRedactReplacesWholeIdentifiersOnly(t *testing.T) {
 	expectedByText := map[string]string{
 		"ANN O’LÉA's desk":           "[erased]'s desk",
 		"O'Lea, Ann":                 "[erased]",
+		"Bo O'Lea, Ann Smit":         "Bo O'Lea, Ann Smit",
 		"Ann&nbsp;O&#39;Léa":         "[erased]",
 		"CV_Ann_O'Léa.pdf":           "CV_[erased].pdf",
 		"Joann O'Léa":                "Joann O'Léa",
