@@ -1,15 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { NoResults, OfflineState } from '../../../components';
-import {
-  ErrorState,
-  RowGroup,
-  SearchField,
-  SkeletonList,
-  Stack,
-  Text,
-} from '../../../design-system';
+import { NoResults, QueryErrorState } from '../../../components';
+import { RowGroup, SearchField, SkeletonList, Stack, Text } from '../../../design-system';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { usePeopleSearch } from '../queries';
 import { PersonRow } from './PersonRow';
@@ -19,7 +12,8 @@ export function PeopleSearch() {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
-  const { data, error, refetch } = usePeopleSearch(searchText, { skip: !searchText });
+  const query = usePeopleSearch(searchText, { skip: !searchText });
+  const { data, error } = query;
 
   function renderResults() {
     if (!searchText) {
@@ -31,11 +25,7 @@ export function PeopleSearch() {
       );
     }
     if (error) {
-      return error.isNetworkError ? (
-        <OfflineState compact onRetry={refetch} />
-      ) : (
-        <ErrorState compact message={error.message} onRetry={refetch} />
-      );
+      return <QueryErrorState compact query={query} />;
     }
     if (!data) {
       return <SkeletonList rowCount={2} />;

@@ -1,18 +1,12 @@
-import { OfflineState } from '../../../components';
-import {
-  EmptyState,
-  ErrorState,
-  Header,
-  Screen,
-  ScreenScrollView,
-  SkeletonList,
-} from '../../../design-system';
+import { QueryErrorState } from '../../../components';
+import { EmptyState, Header, Screen, ScreenScrollView, SkeletonList } from '../../../design-system';
 import { useRecordSyncStatus } from '../../../sync';
 import { usePersonalData } from '../queries';
 
 /** Calls `children` with what the server holds about the contact, or shows why it cannot. */
 export function PersonalDataLoader({ contactId, title, children }) {
-  const { data, error, refetch } = usePersonalData(contactId);
+  const query = usePersonalData(contactId);
+  const { data, error, refetch } = query;
   const isUnsynced = Boolean(useRecordSyncStatus(contactId));
 
   if (data && error?.status !== 404) {
@@ -23,11 +17,8 @@ export function PersonalDataLoader({ contactId, title, children }) {
     if (!error) {
       return <SkeletonList rowCount={5} />;
     }
-    if (error.isNetworkError) {
-      return <OfflineState onRetry={refetch} />;
-    }
     if (error.status !== 404) {
-      return <ErrorState message={error.message} onRetry={refetch} />;
+      return <QueryErrorState query={query} />;
     }
     return isUnsynced ? (
       <EmptyState
