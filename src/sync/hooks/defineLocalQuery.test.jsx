@@ -65,6 +65,19 @@ test('renders only for a pulled change that alters the result', async () => {
   expect(onRender).toHaveBeenCalledTimes(1);
 });
 
+test('runs a query again when its entity changed while it was running', async () => {
+  const { run, pullCity, waitForCity } = await renderCityQuery();
+  let finishRun;
+  run.mockReturnValueOnce(new Promise((resolve) => (finishRun = resolve)));
+  await pullCity(shownContact, 'Gent');
+  await pullCity(shownContact, 'Lyon');
+
+  await act(async () => finishRun('Gent'));
+
+  await waitForCity('Lyon');
+  expect(run).toHaveBeenCalledTimes(3);
+});
+
 test('runs the query of a covered screen once, when it is back in view', async () => {
   const { navigation, run, pullCity, waitForCity } = await renderCityQuery();
   run.mockClear();
