@@ -122,6 +122,35 @@ test('removes the drafts about the person and keeps the others', async () => {
   expect(await readLocalValue(database, 'mailDrafts')).toEqual({ b: otherMail });
 });
 
+/** Returns the mail drafts that are left of one with `fields` after Zoë is erased. */
+async function eraseWithMailDraft(fields, storedRecords = records) {
+  const device = await openTestAccount({ records: storedRecords });
+  const { database } = device.getAccount();
+  await writeLocalValue(database, 'mailDrafts', { a: { id: 'a', ...fields } });
+  await eraseZoe(device);
+  return Object.values(await readLocalValue(database, 'mailDrafts'));
+}
+
+test.each([
+  ['contacts', buildRecord('contacts', { lastName: 'Vos', otherEmails: [zoe.email] })],
+  ['organizations', buildRecord('organizations', { name: 'Kade', email: zoe.email })],
+])('keeps a draft to an address that is still used in %s', async (entity, holder) => {
+  const storedRecords = { ...records, [entity]: [...(records[entity] ?? []), holder] };
+
+  expect(await eraseWithMailDraft({ to: [zoe.email] }, storedRecords)).toHaveLength(1);
+});
+
+test('keeps a draft to an address that differs before an apostrophe', async () => {
+  expect(await eraseWithMailDraft({ to: [`o'${zoe.email}`] })).toHaveLength(1);
+});
+
+test.each([`Write to ${zoe.email}.`, `Write to\n${zoe.email}`, `Write to '${zoe.email}'`])(
+  'removes a draft with the text %j',
+  async (body) => {
+    expect(await eraseWithMailDraft({ body })).toEqual([]);
+  },
+);
+
 test('removes stored responses and downloaded files', async () => {
   const device = await openTestAccount({ records });
   const { database } = device.getAccount();
