@@ -13,5 +13,5 @@ export function getDomain(organizationName) {
 }
 
 export function createPhoneNumber(city, random) {
-  return `${CITIES[city].phonePrefix} 555 0${random.getInteger(100, 199)}`;
+  return `${CITIES[city].phonePrefix} 555 ${random.getInteger(1000, 9999)}`;
 }
