@@ -61,6 +61,18 @@ test('finds similar records and pairs without scanning a table', async () => {
   expect(steps.filter((step) => /^SCAN (entry|record|one|other|distinct)/.test(step))).toEqual([]);
 });
 
+test('lists the phone numbers of a pair one a line', async () => {
+  const phones = { mobilePhone: '06 5550 0210', phone: '076 555 0162' };
+  await renderApp({
+    records: { contacts: contacts.map((contact) => ({ ...contact, ...phones })) },
+    route: ['Duplicates'],
+  });
+
+  expect(
+    await screen.findAllByText('06 5550 0210\n076 555 0162', { normalizer: (text) => text }),
+  ).toHaveLength(2);
+});
+
 test('hides a pair that is marked as not a duplicate, and tells the workspace', async () => {
   const { network } = await renderApp({ records: { contacts }, route: ['Duplicates'] });
   await screen.findByText('Same name');

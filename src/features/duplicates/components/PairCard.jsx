@@ -11,21 +11,22 @@ import {
   showToast,
 } from '../../../design-system';
 import { useCurrentUser, useIsReadOnly, useRecordWriter } from '../../../sync';
-import { joinParts } from '../../../utils/format';
 import { getRecordKind } from '../../../utils/recordKinds';
 import { describeMatchKinds } from '../matches';
 import { RelationRow } from './RelationRow';
 
-/** Returns one line that shows the match, or else one that tells the two apart. */
+const joinLines = (...values) => values.filter(Boolean).join('\n');
+
+/** Returns the values that show the match, or else those that tell the two apart, one a line. */
 function describeDetails(entity, record, kinds) {
   if (kinds.includes('phone')) {
-    return joinParts(record.mobilePhone, record.phone);
+    return joinLines(record.mobilePhone, record.phone);
   }
   if (entity === 'organizations') {
-    return joinParts(record.website.replace(/^https?:\/\/(www\.)?|\/$/g, ''), record.regNo);
+    return joinLines(record.website.replace(/^https?:\/\/(www\.)?|\/$/g, ''), record.regNo);
   }
   // Without a position, the row already shows the main address.
-  return joinParts(record.position && record.email, ...record.otherEmails);
+  return joinLines(record.position && record.email, ...record.otherEmails);
 }
 
 export function PairCard({ entity, pair }) {
