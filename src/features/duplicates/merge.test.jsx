@@ -77,6 +77,53 @@ test('keeps a choice when the two are swapped', async () => {
   expect(screen.getByRole('radio', { name: /^020 111/ })).toBeChecked();
 });
 
+test('omits a chosen owner that the user may not change after a swap', async () => {
+  const choices = ['ownerId'];
+  const otherContact = { ...merged, ownerId: 'colleague' };
+  const swappedPath = `/contacts/${merged.id}/merge`;
+  const { network } = await renderMerge({
+    role: 'sales',
+    previewFields: { choices, merged: otherContact },
+  });
+  network.respondTo('GET', `${swappedPath}-preview`, {
+    body: { ...preview, choices, kept: otherContact, merged: kept },
+  });
+  network.respondTo('POST', swappedPath, { body: { changes: [] } });
+  await userEvent.press((await screen.findAllByRole('radio'))[0]);
+  await pressButton('Keep the other one');
+  await waitFor(() => expect(screen.queryAllByRole('radio')).toEqual([]));
+
+  await confirmMerge();
+
+  await screen.findByText('Merged into one contact');
+  expect(network.listRequests('POST', swappedPath)[0].body.takenFields).toEqual([]);
+});
+
+test('merges two organizations with the chosen address', async () => {
+  const [kade, kadeBv] = [
+    { name: 'Kade', city: 'Delft' },
+    { name: 'Kade B.V.', city: 'Gent' },
+  ].map((fields) => buildRecord('organizations', { createdAt: OPENED_AT, ...fields }));
+  const path = `/organizations/${kade.id}/merge`;
+  const app = await renderApp({
+    records: { organizations: [kade, kadeBv] },
+    route: ['Merge', { entity: 'organizations', keptId: kade.id, mergedId: kadeBv.id }],
+    prepare({ network }) {
+      network.respondTo('GET', `${path}-preview`, {
+        body: { ...preview, kept: kade, merged: kadeBv, choices: ['address'], additions: [] },
+      });
+      network.respondTo('POST', path, { body: { changes: [] } });
+    },
+  });
+  await userEvent.press(await screen.findByRole('radio', { name: /Gent/ }));
+
+  await pressButton('Merge');
+  await pressButton('Merge organizations');
+
+  await screen.findByText('Merged into one organization');
+  expect(app.network.listRequests('POST', path)[0].body.takenFields).toEqual(['address']);
+});
+
 test("shows a colleague's edit instead of merging over it", async () => {
   const { network } = await renderMerge();
   await screen.findByText('2 activities');

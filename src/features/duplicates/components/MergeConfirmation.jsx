@@ -50,7 +50,7 @@ export function MergeConfirmation({ entity, preview, takenFields, onMerged, onCo
     <ConfirmSheet
       visible
       title={`Merge these two ${noun}s?`}
-      message={`Everything of ${getTitle(preview.merged)} moves to the ${noun} that stays. Values that you didn’t choose are dropped. This can’t be undone.`}
+      message={`Everything linked to ${getTitle(preview.merged)} moves to the ${noun} that stays. Values that you didn’t choose are dropped. This can’t be undone.`}
       confirmLabel={`Merge ${noun}s`}
       destructive
       loading={isMerging}

@@ -1,4 +1,3 @@
-import { canChangeOwner } from '../../../components';
 import {
   createThemedStyles,
   ListRow,
@@ -8,22 +7,13 @@ import {
   Stack,
   Text,
 } from '../../../design-system';
-import { useAccount, useCurrentUser } from '../../../sync';
+import { useAccount } from '../../../sync';
 import { getMergeFieldLabel, MergeFieldValue } from './MergeFieldValue';
 
-function canChooseField(user, fieldName, kept) {
-  if (fieldName === 'ownerId') {
-    return canChangeOwner(user, kept);
-  }
-  return fieldName !== 'parentId' || user.role === 'admin';
-}
-
 /** The fields in which the two records of `preview` differ: those to choose, then those added. */
-export function MergeFields({ entity, preview, takenFields, onChoose }) {
-  const user = useCurrentUser();
+export function MergeFields({ entity, preview, choices, takenFields, onChoose }) {
   const definition = useAccount().entities.get(entity);
   const { kept, merged } = preview;
-  const choices = preview.choices.filter((fieldName) => canChooseField(user, fieldName, kept));
   // The address that loses the choice is explained there.
   const additions = preview.additions.filter(
     (fieldName) => fieldName !== 'otherEmails' || merged.otherEmails.length > 0,

@@ -30,7 +30,7 @@ export function MergeScreen({ navigation, route }) {
   const hasUnsyncedEdits = syncStatuses.some(Boolean);
   const query = useMergePreview({ entity, keptId, mergedId }, { skip: hasUnsyncedEdits });
   const preview = query.data;
-  const { chooseRecord, listTakenFields } = useMergeChoices();
+  const { listChoices, chooseRecord, listTakenFields } = useMergeChoices();
   const hasChanged = useHasChanged(preview);
   // The merge is of the versions that showed when the user pressed the button.
   const [confirmedPreview, setConfirmedPreview] = useState(null);
@@ -61,6 +61,7 @@ export function MergeScreen({ navigation, route }) {
         <MergeFields
           entity={entity}
           preview={preview}
+          choices={listChoices(preview)}
           takenFields={listTakenFields(preview)}
           onChoose={chooseRecord}
         />
