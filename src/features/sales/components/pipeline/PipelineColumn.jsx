@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { PagedList } from '../../../../components';
 import { createThemedStyles, Inline, Skeleton, Text } from '../../../../design-system';
+import { useHasPulled } from '../../../../sync';
 import { formatNumber, joinParts } from '../../../../utils/format';
 import { formatCompactMoney } from '../../../../utils/moneyFormat';
 import { formatAmounts } from '../../formatSale';
@@ -24,7 +25,8 @@ export function PipelineColumn({ stage, ownerId, today, width, showsCards, drag,
         sort: 'lastClosed',
       };
   const query = useSalePages(filter);
-  const { data: totals } = useSaleTotals(filter);
+  const { data: storedTotals } = useSaleTotals(filter);
+  const totals = useHasPulled('sales') ? storedTotals : undefined;
   const { label } = STAGE_DETAILS[stage];
   const isDropTarget = drag?.stage === stage && drag.sale.stage !== stage;
 
