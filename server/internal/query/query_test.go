@@ -166,6 +166,17 @@ func TestFindContactIDsListsEachCurrentEmployeeOnce(t *testing.T) {
 	assert.Equal(t, "Berg", data.Sales.GetRecord("contacts", actual[0].String())["lastName"])
 }
 
+func TestCountByFieldReturnsTheLargestGroupsAndCountsAll(t *testing.T) {
+	t.Parallel()
+	contacts := resolveSelection(t, createFixture(t), selection.Selection{Entity: selection.EntityContact})
+
+	groups, groupCount, err := contacts.CountByField("organizationCity", 1)
+
+	require.NoError(t, err)
+	assert.Equal(t, []query.Group{{Key: "", Count: 2}}, groups)
+	assert.Equal(t, 3, groupCount)
+}
+
 func TestCountByFieldGroupsTheMatches(t *testing.T) {
 	t.Parallel()
 	data := createFixture(t)
@@ -176,7 +187,7 @@ func TestCountByFieldGroupsTheMatches(t *testing.T) {
 		"organizationCity": {{Key: "", Count: 2}, {Key: "Delft", Count: 1}, {Key: "Gouda", Count: 1}},
 		"lastActivityAt":   {{Key: "", Count: 2}, {Key: time.Now().AddDate(0, 0, -10).UTC().Format("2006-01"), Count: 1}},
 	} {
-		actual, err := contacts.CountByField(fieldName)
+		actual, _, err := contacts.CountByField(fieldName, 10)
 		require.NoError(t, err)
 		assert.Equal(t, expected, actual, fieldName)
 	}

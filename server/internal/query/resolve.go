@@ -125,18 +125,24 @@ func (m *Matches) NewGroupQuery(fieldName string) (*gorm.DB, error) {
 	return m.NewQuery().Joins(join.SQL, join.Arguments...), nil
 }
 
-// CountByField counts the matches per value of a criteria field, largest group first. A record with
-// several labels or employments counts in each of their groups.
-func (m *Matches) CountByField(fieldName string) ([]Group, error) {
+// CountByField counts the matches per value of a criteria field. It returns the largest groups, at most
+// limit, and the number of all groups. A record with several labels or employments counts in each.
+func (m *Matches) CountByField(fieldName string, limit int) (groups []Group, groupCount int, err error) {
 	groupQuery, err := m.NewGroupQuery(fieldName)
 	if err != nil {
-		return nil, err
+		return nil, 0, err
 	}
-	var groups []Group
-	err = groupQuery.Select("coalesce(grouped.key, '') AS key, count(*) AS count").
-		Group("coalesce(grouped.key, '')").Order("2 DESC, 1").Scan(&groups).Error
+	var rows []struct {
+		Group
+		GroupCount int
+	}
+	err = groupQuery.Select("coalesce(grouped.key, '') AS key, count(*) AS count, count(*) OVER () AS group_count").
+		Group("coalesce(grouped.key, '')").Order("2 DESC, 1").Limit(limit).Scan(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("count matching %s by %s: %w", m.TableName, fieldName, err)
+		return nil, 0, fmt.Errorf("count matching %s by %s: %w", m.TableName, fieldName, err)
 	}
-	return groups, nil
+	for _, row := range rows {
+		groups, groupCount = append(groups, row.Group), row.GroupCount
+	}
+	return groups, groupCount, nil
 }

@@ -33,12 +33,12 @@ func (h *Handler) GetQueryReportSummary(ctx context.Context, request api.GetQuer
 	if err != nil {
 		return nil, err
 	}
-	groups, err := matches.CountByField(request.Body.Field)
+	groups, groupCount, err := matches.CountByField(request.Body.Field, maxCellCount)
 	if err != nil {
 		return nil, err
 	}
-	summary := api.ReportSummary{Cells: []api.ReportCell{}, CellCount: len(groups)}
-	for _, group := range groups[:min(len(groups), maxCellCount)] {
+	summary := api.ReportSummary{Cells: []api.ReportCell{}, CellCount: groupCount}
+	for _, group := range groups {
 		summary.Cells = append(summary.Cells, api.ReportCell{Group: group.Key, Count: group.Count, Amount: "0"})
 	}
 	summary.TotalCount, err = matches.Count()
