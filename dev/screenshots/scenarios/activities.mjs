@@ -58,8 +58,7 @@ test('logging and the next step', async ({ page, api, capture }) => {
   await page.getByRole('button', { name: 'Don’t log' }).click();
 
   await page.getByRole('button', { name: 'Log', exact: true }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
-  await capture('editor-invalid');
+  await capture('editor-log');
   await page.getByLabel('Subject').fill('Caught up at the trade fair');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('What’s the next step?')).toBeVisible();
