@@ -61,8 +61,8 @@ func TestRunningTwiceImportsOnce(t *testing.T) {
 	assert.Len(t, client.ListRecords("contacts"), 1)
 }
 
+// ALTER TABLE needs the contacts table to itself, so this test is not parallel.
 func TestAnInterruptedImportResumesAfterItsLastBatch(t *testing.T) {
-	t.Parallel()
 	tenant := testutil.CreateTenant(t)
 	content := "lastName\n"
 	for index := range 600 {

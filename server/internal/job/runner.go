@@ -53,7 +53,7 @@ type Runner struct {
 	taskSlots   *semaphore.Weighted
 	finishRules []func(tx *record.Tx, finished *Job) error
 
-	// runContext is the parent of all work; Stop cancels it.
+	// Stop cancels runContext, and with it all work.
 	runContext context.Context
 	cancelRuns context.CancelFunc
 }
@@ -79,7 +79,6 @@ func NewRunner(dependencies Dependencies) *Runner {
 		Queues:                   map[string]int{runner.queueName: 1},
 		TaskCheckInterval:        taskCheckInterval,
 		DelayedTaskCheckInterval: time.Second,
-		BaseContext:              func() context.Context { return runContext },
 		Logger:                   asynqLogger{},
 		LogLevel:                 asynq.WarnLevel,
 	})
@@ -134,6 +133,12 @@ func (r *Runner) wakeWorker(jobID uuid.UUID, runAt time.Time) {
 
 // handleTask reports no error to asynq, since retries are decided in PostgreSQL.
 func (r *Runner) handleTask(ctx context.Context, task *asynq.Task) error {
+	// asynq stops waiting for a handler once its own ctx is cancelled, so Stop cancels only a child.
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	detach := context.AfterFunc(r.runContext, cancel)
+	defer detach()
+
 	jobID, err := uuid.FromBytes(task.Payload())
 	if err == nil {
 		err = r.runJob(ctx, jobID)
