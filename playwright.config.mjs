@@ -10,6 +10,7 @@ export default defineConfig({
   outputDir: './.cache/e2e-results',
   globalSetup: './e2e/support/globalSetup.mjs',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   timeout: 180_000,

@@ -73,7 +73,8 @@ components:
         id: { type: string, format: uuid }
         syncTimestamp: { type: string, format: date-time }
         deletedAt: { type: string, format: date-time }
-        mergedIntoId: { type: string, format: uuid, description: The record that a merge kept instead. }
+        mergedIntoId:
+          { type: string, format: uuid, description: The record that a merge kept instead. }
     ChangeSet:
       type: object
       description: Every record that an action changed.
