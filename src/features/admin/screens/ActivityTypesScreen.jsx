@@ -28,7 +28,7 @@ export function ActivityTypesScreen({ navigation }) {
         header={
           hasTypes ? (
             <Text variant="caption" color="textSecondary">
-              Everyone can choose these, besides call, meeting, task, e-mail and letter.
+              Everyone can choose these, besides call, meeting, task, e-mail, message and letter.
             </Text>
           ) : null
         }
@@ -46,7 +46,7 @@ export function ActivityTypesScreen({ navigation }) {
           <EmptyState
             icon="shape-outline"
             title="No types of your own yet"
-            message="Call, meeting, task, e-mail and letter are built in. Add what else your team does, such as a demo."
+            message="Call, meeting, task, e-mail, message and letter are built in. Add what else your team does, such as a demo."
             actionLabel="Add type"
             actionIcon="plus"
             onAction={() => openEditor()}
